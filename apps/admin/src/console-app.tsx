@@ -1,0 +1,42 @@
+import { hasStaffAccess, type StaffRole } from '@combat/domain';
+import type { ReactNode } from 'react';
+import { Admin, Resource } from 'react-admin';
+
+import { authProvider } from './api/auth-provider';
+import { dataProvider } from './api/data-provider';
+import { queryClient } from './api/queries';
+import { MENU_GROUPS } from './menu-groups';
+import { ConsoleLayout } from './shell/console-layout';
+import { SignInPage } from './shell/sign-in-page';
+import { theme } from './shell/theme';
+
+function renderResources(role: StaffRole | null): ReactNode {
+  const pages = MENU_GROUPS.flatMap((group) => group.pages).filter((page) =>
+    hasStaffAccess(role, page.access),
+  );
+  return (
+    <>
+      {pages.map(({ name, label, routes }) => (
+        <Resource key={name} name={name} options={{ label }} {...routes} />
+      ))}
+    </>
+  );
+}
+
+export function ConsoleApp(): ReactNode {
+  return (
+    <Admin
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      queryClient={queryClient}
+      layout={ConsoleLayout}
+      loginPage={SignInPage}
+      theme={theme}
+      darkTheme={null}
+      requireAuth
+      disableTelemetry
+    >
+      {renderResources}
+    </Admin>
+  );
+}

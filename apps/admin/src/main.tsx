@@ -1,0 +1,17 @@
+import '@fontsource/barlow-condensed/700.css';
+
+import { brand } from '@combat/domain';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+import { ConsoleApp } from './console-app';
+
+const container = document.getElementById('root');
+if (!container) throw new Error('index.html has no element with the id "root"');
+
+document.title = `${brand.name} console`;
+createRoot(container).render(
+  <StrictMode>
+    <ConsoleApp />
+  </StrictMode>,
+);

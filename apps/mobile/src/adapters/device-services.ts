@@ -1,0 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { DeviceServices } from '../interfaces/app-services';
+import { getApiUrl } from './api-url';
+import { networkMonitor } from './network-monitor';
+import { secureStorage } from './secure-storage';
+
+export function createDeviceServices(): DeviceServices {
+  return { apiUrl: getApiUrl(), storage: AsyncStorage, secureStorage, networkMonitor };
+}

@@ -1,0 +1,14 @@
+import type { NetworkMonitor } from '../interfaces/network-monitor';
+
+export const networkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), {
+        signal: controller.signal,
+      });
+    }
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,1 @@
+export { FightersScreen as default } from '../../features/fighters/fighters-screen';

@@ -1,0 +1,5 @@
+/** Reports whether the device has a network connection, not whether the server is reachable. */
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

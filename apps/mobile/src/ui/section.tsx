@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface SectionHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shown at the end of the heading's row. */
+  accessory?: ReactNode;
+}
+
+export function SectionHeader({ title, subtitle, accessory }: SectionHeaderProps): ReactNode {
+  return (
+    <Row gap="sm">
+      <Column grow>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {accessory}
+    </Row>
+  );
+}
+
+export function Section({
+  children,
+  ...header
+}: SectionHeaderProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column role="region" aria-label={header.title} gap="sm">
+      <SectionHeader {...header} />
+      {children}
+    </Column>
+  );
+}

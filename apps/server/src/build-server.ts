@@ -1,0 +1,59 @@
+import type { FastifyInstance } from 'fastify';
+
+import { ChangeListener } from './database/change-listener';
+import { createDatabase } from './database/connection';
+import { createHttpApp } from './http/http-app';
+import { ResponseCache } from './http/response-cache';
+import { createRouter, type Router } from './http/router';
+import { runDueJobs, startWorker } from './jobs/worker';
+import { createSessionReader } from './modules/accounts';
+import type { ServerContext, ServerDependencies } from './server-context';
+import type { StopFunction } from './server-module';
+import { SERVER_MODULES } from './server-modules';
+
+export interface Server {
+  app: FastifyInstance;
+  router: Router;
+  context: ServerContext;
+  startWorker(): Promise<void>;
+  /** Runs the jobs that are due, and those that they enqueue, without starting a worker. */
+  runDueJobs(): Promise<void>;
+  /** Finishes running requests and jobs. The caller still owns the pool. */
+  close(): Promise<void>;
+}
+
+/** Assembles the server on a migrated database. The caller starts listening, the worker or both. */
+export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
+  const changes = new ChangeListener(dependencies.config.DATABASE_URL, dependencies.logger);
+  const context: ServerContext = {
+    ...dependencies,
+    database: createDatabase(dependencies.pool),
+    changes,
+  };
+
+  const cache = new ResponseCache();
+  changes.on('change', ({ tags, userId }) => {
+    if (userId === undefined) cache.evictTags(tags);
+  });
+  changes.on('reset', () => cache.clear());
+
+  const app = await createHttpApp(context, cache);
+  const router = createRouter(app, context, cache, createSessionReader(context.database));
+  for (const serverModule of SERVER_MODULES) await serverModule.registerRoutes?.(router, context);
+  await changes.start();
+
+  let stopWorker: StopFunction | undefined;
+  return {
+    app,
+    router,
+    context,
+    async startWorker() {
+      stopWorker = await startWorker(context, SERVER_MODULES);
+    },
+    runDueJobs: () => runDueJobs(context, SERVER_MODULES),
+    async close() {
+      await Promise.all([app.close(), stopWorker?.()]);
+      await changes.stop();
+    },
+  };
+}

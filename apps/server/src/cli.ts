@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+
+import { registerAccountCommands } from './commands/account-commands';
+import { withDatabase } from './commands/command-database';
+import { registerImportCommand } from './commands/import-command';
+import { exitWithError, loadEnvironmentFile } from './process';
+
+loadEnvironmentFile();
+
+const program = new Command('npm run cli --').showHelpAfterError();
+program
+  .command('migrate')
+  .description('bring the database at DATABASE_URL up to date')
+  .action(() => withDatabase(() => console.log('The database is up to date.')));
+registerAccountCommands(program);
+registerImportCommand(program);
+
+await program.parseAsync().catch(exitWithError);

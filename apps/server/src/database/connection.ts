@@ -1,0 +1,56 @@
+import { userInfo } from 'node:os';
+
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type Transaction as KyselyTransaction,
+} from 'kysely';
+import pg from 'pg';
+
+import type { DB } from './generated-types';
+
+/** Also accepts a `Transaction`. */
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+// libpq defaults to the operating system's user name; pg reads only USER, which may be unset.
+pg.defaults.user ??= userInfo().username;
+// Counts and sums are far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// pg's default parser shifts a calendar date into the process's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function getClientConfig(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  };
+}
+
+export function createPool(
+  databaseUrl: string,
+  maxConnections: number,
+  onError: (error: Error) => void,
+): pg.Pool {
+  // JIT compilation takes longer than any of this server's queries.
+  const pool = new pg.Pool({
+    ...getClientConfig(databaseUrl),
+    max: maxConnections,
+    options: '-c jit=off',
+  });
+  // Without both listeners, a lost connection is an unhandled 'error' event that ends the process.
+  pool.on('error', onError);
+  pool.on('connect', (client) => client.on('error', onError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

@@ -1,0 +1,41 @@
+import { ApiError } from '@combat/contract';
+import type { StaffAccessLevel } from '@combat/domain';
+import { errorCodes, type FastifyRequest } from 'fastify';
+
+import { createFieldError } from './errors';
+import type { Router } from './router';
+
+export interface FileUploadOptions {
+  path: string;
+  summary: string;
+  access: StaffAccessLevel;
+  maxMegabytes: number;
+}
+
+/** Registers a POST route whose whole request body is one file, of any content type. */
+export function registerFileUpload(
+  { app }: Router,
+  { path, summary, access, maxMegabytes }: FileUploadOptions,
+  handler: (content: Buffer, request: FastifyRequest) => Promise<object>,
+): void {
+  app.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, callback) =>
+      callback(null, body),
+    );
+    scope.setErrorHandler((error) => {
+      throw error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE
+        ? new ApiError(413, 'file_too_large', `file: The limit is ${maxMegabytes} MB`)
+        : error;
+    });
+    scope.post<{ Body: Buffer | undefined }>(
+      path,
+      { config: { access }, schema: { summary }, bodyLimit: maxMegabytes * 1024 * 1024 },
+      (request) => {
+        if (!request.body?.length) throw createFieldError('file', 'The file is empty');
+        return handler(request.body, request);
+      },
+    );
+    done();
+  });
+}

@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../database/connection';
+import type { JobName, JobPayloads } from './job-payloads';
+
+export interface JobOptions {
+  runAt?: Date;
+  /** Replaces a waiting job with the same key. */
+  jobKey?: string;
+  /** Jobs in one queue run one at a time. Use a small, fixed set of names. */
+  queueName?: string;
+  /** Lower runs first; the default is 0. */
+  priority?: number;
+  /** The default is 25, with exponential backoff. */
+  maxAttempts?: number;
+}
+
+/** Pass the transaction that causes the job, so that both commit or neither does. */
+export async function enqueueJob<Name extends JobName>(
+  transaction: Database,
+  name: Name,
+  payload: JobPayloads[Name],
+  { runAt = new Date(), jobKey, queueName, priority, maxAttempts }: JobOptions = {},
+): Promise<void> {
+  await sql`
+    select graphile_worker.add_job(
+      ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey},
+      queue_name => ${queueName}, priority => ${priority}, max_attempts => ${maxAttempts}
+    )
+  `.execute(transaction);
+}

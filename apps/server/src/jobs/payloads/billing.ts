@@ -1,0 +1,3 @@
+export interface BillingJobPayloads {
+  refreshCustomer: { userId: string };
+}

@@ -1,0 +1,3 @@
+export interface BroadcastJobPayloads {
+  transcodeUpload: { uploadId: string };
+}

@@ -1,0 +1,3 @@
+export interface ImportJobPayloads {
+  runImport: { importId: string };
+}

@@ -1,0 +1,3 @@
+export interface NewsJobPayloads {
+  publishArticle: { articleId: string };
+}

@@ -1,0 +1,3 @@
+export interface PlaybackJobPayloads {
+  deleteExpiredPlaybackSessions: object;
+}

@@ -1,0 +1,3 @@
+export interface TicketJobPayloads {
+  expireTicketOrders: object;
+}

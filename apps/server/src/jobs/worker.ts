@@ -1,0 +1,89 @@
+import { EventEmitter } from 'node:events';
+
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type RunnerOptions,
+  runOnce,
+  type Task,
+  type TaskList,
+  type WorkerEvents,
+} from 'graphile-worker';
+
+import type { ServerContext } from '../server-context';
+import type { ServerModule, StopFunction } from '../server-module';
+import { startHeartbeat } from './worker-heartbeat';
+
+const POLL_INTERVAL_MS = 1000;
+
+/** Starts the job runner, the cron schedules and each module's continuous service. */
+export async function startWorker(
+  context: ServerContext,
+  modules: readonly ServerModule[],
+): Promise<StopFunction> {
+  let stopHeartbeat: StopFunction | undefined;
+  const events: WorkerEvents = new EventEmitter();
+  events.once('pool:create', ({ workerPool }) => {
+    stopHeartbeat = startHeartbeat(context, workerPool.id);
+  });
+  const schedules = modules.flatMap((serverModule) => Object.entries(serverModule.schedules ?? {}));
+  const runner = await run({
+    ...getRunnerOptions(context, modules),
+    events,
+    concurrency: context.config.WORKER_CONCURRENCY,
+    pollInterval: POLL_INTERVAL_MS,
+    parsedCronItems: parseCronItems(schedules.map(([task, match]) => ({ task, match }))),
+  });
+  const serviceStopFunctions = await Promise.all(
+    modules.map(async (serverModule) => serverModule.startService?.(context)),
+  );
+
+  return async () => {
+    await Promise.all([
+      runner.stop(),
+      ...serviceStopFunctions.map(async (stopService) => stopService?.()),
+    ]);
+    await stopHeartbeat?.();
+  };
+}
+
+export async function runDueJobs(
+  context: ServerContext,
+  modules: readonly ServerModule[],
+): Promise<void> {
+  await runOnce(getRunnerOptions(context, modules));
+}
+
+function getRunnerOptions(context: ServerContext, modules: readonly ServerModule[]): RunnerOptions {
+  return {
+    pgPool: context.pool,
+    taskList: createTaskList(context, modules),
+    useNodeTime: true,
+    noHandleSignals: true,
+    // createTaskList logs job errors; the runner's own messages repeat them without redaction.
+    logger: new Logger(() => (_level, message) => context.logger.debug(message)),
+  };
+}
+
+function createTaskList(context: ServerContext, modules: readonly ServerModule[]): TaskList {
+  const handlers = modules.flatMap((serverModule) => Object.entries(serverModule.jobs ?? {}));
+  return Object.fromEntries(
+    handlers.map(([name, handler]): [string, Task] => [
+      name,
+      async (payload, { job, abortSignal }) => {
+        try {
+          await handler(context, payload as never, {
+            attemptCount: job.attempts,
+            isLastAttempt: job.attempts >= job.max_attempts,
+            abortSignal,
+          });
+        } catch (error) {
+          context.logger.error({ err: error, source: name }, 'Job failed');
+          context.errorReporter.reportError(error, { source: name });
+          throw error;
+        }
+      },
+    ]),
+  );
+}

@@ -1,0 +1,74 @@
+import { hash, randomBytes } from 'node:crypto';
+
+import { addMs, DAY_MS, hasPassed } from '@combat/domain';
+
+import { publishUserChange } from '../../database/changes';
+import type { Database } from '../../database/connection';
+import type { Session, SessionReader } from '../../http/access-control';
+
+export const SESSION_LIFETIME_MS = 180 * DAY_MS;
+
+/** A session in use is extended this often, so that a regular fan's never ends on a fight night. */
+const SESSION_RENEWAL_INTERVAL_MS = 30 * DAY_MS;
+
+/** Returns the session token. Only its hash is stored. */
+export async function createSession(database: Database, userId: string): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  const now = new Date();
+  await database
+    .insertInto('sessions')
+    .values({
+      userId,
+      tokenHash: hashToken(token),
+      expiresAt: addMs(now, SESSION_LIFETIME_MS),
+      staffActiveAt: now,
+    })
+    .execute();
+  return token;
+}
+
+export function createSessionReader(database: Database): SessionReader {
+  return {
+    async findSession(token) {
+      const now = new Date();
+      const session = await database
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt'])
+        .where('tokenHash', '=', hashToken(token))
+        .where('expiresAt', '>', now)
+        .executeTakeFirst();
+      if (
+        session &&
+        hasPassed(addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS), now)
+      ) {
+        await database
+          .updateTable('sessions')
+          .set({ expiresAt: addMs(now, SESSION_LIFETIME_MS) })
+          .where('id', '=', session.id)
+          .execute();
+      }
+      return session;
+    },
+    async recordStaffActivity(sessionId) {
+      await database
+        .updateTable('sessions')
+        .set({ staffActiveAt: new Date() })
+        .where('id', '=', sessionId)
+        .execute();
+    },
+  };
+}
+
+export async function deleteSession(database: Database, session: Session): Promise<void> {
+  await database.deleteFrom('sessions').where('id', '=', session.id).execute();
+  await publishUserChange(database, session.userId, ['my-account']);
+}
+
+export async function deleteExpiredSessions(database: Database): Promise<void> {
+  await database.deleteFrom('sessions').where('expiresAt', '<=', new Date()).execute();
+}
+
+function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}

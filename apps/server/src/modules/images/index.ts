@@ -1,0 +1,6 @@
+import type { ServerModule } from '../../server-module';
+import { registerImageRoutes } from './routes';
+
+export { storeImage } from './store-image';
+
+export const imagesModule: ServerModule = { registerRoutes: registerImageRoutes };

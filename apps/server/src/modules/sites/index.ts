@@ -1,0 +1,2 @@
+export { createDirectorySite } from './directory-site';
+export { registerSites, type Site, type Sites } from './routes';

@@ -1,0 +1,67 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { createPool } from '@combat/server/database/connection';
+import { registerSites } from '@combat/server/modules/sites';
+import { exitWithError, loadEnvironmentFile, stopOnSignal } from '@combat/server/process';
+
+import {
+  createDatabaseIfAbsent,
+  dropDatabase,
+  getDatabaseName,
+  getDevDatabaseUrl,
+} from '../database-server';
+import { seedDemoData } from './demo';
+import { startDemoLiveSource } from './demo/live-source';
+import { assertNotProductionDatabase } from './dev-schema';
+import { createDevServer } from './dev-server';
+import { createProxySite, registerBundlerProxy } from './proxy-sites';
+
+async function main(): Promise<void> {
+  const { values: options } = parseArgs({
+    options: {
+      reset: { type: 'boolean' },
+      'metro-url': { type: 'string' },
+      'vite-url': { type: 'string' },
+    },
+  });
+  loadEnvironmentFile();
+  const databaseUrl = getDevDatabaseUrl();
+  const databaseName = getDatabaseName(databaseUrl);
+  const mediaDirectory = process.env.MEDIA_DIRECTORY || path.join('.data', 'media', databaseName);
+
+  await createDatabaseIfAbsent(databaseName);
+  if (options.reset) {
+    const pool = createPool(databaseUrl, 1, () => undefined);
+    await assertNotProductionDatabase(pool).finally(() => pool.end());
+    await dropDatabase(databaseName);
+    await createDatabaseIfAbsent(databaseName);
+    await rm(path.join('.data', 'media', databaseName), { recursive: true, force: true });
+  }
+
+  const server = await createDevServer({
+    environment: { PORT: '4000', ...process.env, DATABASE_URL: databaseUrl },
+    mediaDirectory,
+    onEmail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
+  });
+  const { 'metro-url': metroUrl, 'vite-url': viteUrl } = options;
+  if (metroUrl && viteUrl) {
+    await registerBundlerProxy(server.app, metroUrl);
+    await registerSites(server.app, server.context, {
+      webApp: createProxySite(metroUrl),
+      console: createProxySite(`${viteUrl}/admin/`),
+    });
+  }
+  await seedDemoData(server.context);
+  const stopLiveSource = await startDemoLiveSource(server.context);
+  stopOnSignal(async () => {
+    await stopLiveSource();
+    await server.close();
+  });
+  await server.listen();
+  await server.startWorker();
+  console.log(`The API is ready at ${server.context.config.PUBLIC_URL}`);
+}
+
+await main().catch(exitWithError);

@@ -1,0 +1,13 @@
+export { default as brand } from '../brand.json' with { type: 'json' };
+export * from './alerts';
+export * from './billing';
+export * from './events';
+export * from './fighters';
+export * from './images';
+export * from './picks';
+export * from './spoilers';
+export * from './staff-roles';
+export * from './text';
+export * from './tickets';
+export * from './time';
+export * from './videos';

@@ -1,0 +1,104 @@
+import path from 'node:path';
+
+import { createDirectorySite, registerSites } from '@combat/server/modules/sites';
+import { expect, type Page, test as base } from '@playwright/test';
+
+import { startDemoLiveSource } from '../../dev/server/demo/live-source';
+import type { DevServer } from '../../dev/server/dev-server';
+import { createProxySite, registerBundlerProxy } from '../../dev/server/proxy-sites';
+import { startTestServer, type TestServer } from './test-server';
+
+export { expect };
+
+interface Fixtures {
+  /** `test.use({ hasDemoData: false })` starts from an empty database. */
+  hasDemoData: boolean;
+  /** This test's own server and database, with a running worker. */
+  server: TestServer;
+  /** Moves the server's and the page's clocks forward, and runs the jobs and timers that fall due. */
+  advanceTime: (durationMs: number) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  hasDemoData: [true, { option: true }],
+
+  async server({ hasDemoData }, provide) {
+    const server = await startTestServer({
+      mediaDirectory: getRunPath('media'),
+      templateName: hasDemoData ? undefined : 'template0',
+      beforeListen: registerTestSites,
+    });
+    const stopLiveSource = await startDemoLiveSource(server.context);
+    await server.startWorker();
+    await provide(server);
+    await stopLiveSource();
+    await server.close();
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  async page({ page }, provide) {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(page);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  async advanceTime({ server, page }, provide) {
+    await page.clock.install();
+    await provide(async (durationMs) => {
+      await server.advanceTime(durationMs);
+      await page.clock.fastForward(durationMs);
+    });
+  },
+});
+
+function getRunPath(name: string) {
+  return path.join(String(process.env.TEST_RUN_DIRECTORY), name);
+}
+
+/** With METRO_URL and VITE_URL, tests use running bundlers and the set-up builds nothing. */
+async function registerTestSites({ app, context }: DevServer) {
+  const { METRO_URL, VITE_URL } = process.env;
+  if (METRO_URL) await registerBundlerProxy(app, METRO_URL);
+  await registerSites(
+    app,
+    context,
+    METRO_URL
+      ? { webApp: createProxySite(METRO_URL), console: createProxySite(`${VITE_URL}/admin/`) }
+      : {
+          webApp: createDirectorySite(getRunPath('web')),
+          console: createDirectorySite(getRunPath('console')),
+        },
+  );
+}
+
+/** Fills in the open sign-in form of the app or the console, with the code from the email. */
+export async function submitSignInForm(page: Page, server: TestServer, email: string) {
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
+  await expect(codeField).toBeVisible();
+  await codeField.fill(String(/\d{6}/.exec(String(server.email.listEmails(email)[0]?.text))));
+  await expect(codeField).toBeHidden();
+}
+
+/** Signs in to the app, and returns an API client for the same account. */
+export async function signInToApp(page: Page, server: TestServer, email = 'fan@example.com') {
+  await page.goto('/sign-in');
+  await submitSignInForm(page, server, email);
+  return server.createUser({ email });
+}
+
+/** Signs in to the console as a new staff member, and returns an API client for the account. */
+export async function signInToConsole(
+  page: Page,
+  server: TestServer,
+  staffRole: 'admin' | 'editor' | 'ticket_scanner' = 'admin',
+) {
+  const staffMember = await server.createUser({ staffRole, email: `${staffRole}@example.com` });
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto('/admin/');
+  await submitSignInForm(page, server, staffMember.email);
+  return staffMember;
+}

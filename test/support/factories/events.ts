@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMs, brand, DAY_MS, foldText, HOUR_MS } from '@combat/domain';
+import { publishChange } from '@combat/server/database/changes';
+import type { Bouts, Events, Fighters } from '@combat/server/database/generated-types';
+import type { Insertable } from 'kysely';
+
+import type { TestServer } from '../test-server';
+
+export async function createFighter(
+  server: TestServer,
+  values: Partial<Insertable<Fighters>> = {},
+) {
+  const name = values.name ?? `Fighter ${randomUUID().slice(0, 8)}`;
+  const fighter = await server.database
+    .insertInto('fighters')
+    .values({ name, searchText: foldText(name), ...values })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await publishChange(server.database, ['fighters']);
+  await server.context.changes.flush();
+  return fighter;
+}
+
+/**
+ * Creates an event that starts tomorrow, with three segments two hours apart and one bout in each.
+ * `segments` and `bouts` are in card order: the pay-per-view main card, prelims, early prelims.
+ */
+export async function createEventWithCard(
+  server: TestServer,
+  values: Partial<Insertable<Events>> = {},
+  boutValues: Partial<Insertable<Bouts>> = {},
+) {
+  const { database } = server;
+  const promotion = await database
+    .insertInto('promotions')
+    .values({ name: brand.name })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name: brand.name }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const suffix = randomUUID().slice(0, 8);
+  const event = await database
+    .insertInto('events')
+    .values({
+      name: `Event ${suffix}`,
+      promotionId: promotion.id,
+      startsAt: addMs(Date.now(), DAY_MS),
+      ppvProductId: `ppv_${suffix}`,
+      ...values,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const segments = await database
+    .insertInto('segments')
+    .values([
+      {
+        eventId: event.id,
+        kind: 'main',
+        channel: 'ppv',
+        broadcastAt: addMs(event.startsAt, 4 * HOUR_MS),
+      },
+      {
+        eventId: event.id,
+        kind: 'prelims',
+        channel: 'subscription',
+        broadcastAt: addMs(event.startsAt, 2 * HOUR_MS),
+      },
+      {
+        eventId: event.id,
+        kind: 'early_prelims',
+        channel: 'subscription',
+        broadcastAt: event.startsAt,
+      },
+    ])
+    .returningAll()
+    .execute();
+  const boutRows = await Promise.all(
+    segments.map(async (segment, index) => ({
+      eventId: event.id,
+      segmentId: segment.id,
+      cardOrder: index + 1,
+      redFighterId: (await createFighter(server)).id,
+      blueFighterId: (await createFighter(server)).id,
+      weightClass: 'Lightweight',
+      rounds: 3,
+      ...boutValues,
+    })),
+  );
+  const bouts = await database.insertInto('bouts').values(boutRows).returningAll().execute();
+  await publishChange(database, ['events']);
+  await server.context.changes.flush();
+  return { ...event, segments, bouts };
+}

@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { once } from 'es-toolkit';
+import { execaNode } from 'execa';
+
+import { bundleServer } from '../../scripts/bundlers';
+import { getFreePort } from './ports';
+
+const SECRET_KEY = randomBytes(32).toString('hex');
+
+/** Inside the checkout, so that the bundle finds node_modules. */
+const RUN_DIRECTORY = path.resolve('.data', 'server-processes', String(process.pid));
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Resolves to the exit code once the process has ended. */
+  stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<number | undefined>;
+}
+
+export interface ServerProcessOptions {
+  databaseUrl: string;
+  /** The default runs both. */
+  role?: 'api' | 'worker';
+  environment?: Record<string, string>;
+}
+
+const buildServerBundle = once(async () => {
+  process.once('exit', () => rmSync(RUN_DIRECTORY, { recursive: true, force: true }));
+  await bundleServer(path.join(RUN_DIRECTORY, 'server'));
+});
+
+/** Starts the production server's bundle. Processes of one run share SECRET_KEY and media files. */
+export async function startServerProcess({
+  databaseUrl,
+  role,
+  environment,
+}: ServerProcessOptions): Promise<ServerProcess> {
+  await buildServerBundle();
+  const port = environment?.PORT ?? String(await getFreePort());
+  const url = `http://127.0.0.1:${port}`;
+  const roleArguments = { api: ['--no-worker'], worker: ['--no-api'], both: [] }[role ?? 'both'];
+  const child = execaNode(path.join(RUN_DIRECTORY, 'server', 'main.js'), roleArguments, {
+    cwd: RUN_DIRECTORY,
+    nodeOptions: [],
+    ipc: false,
+    buffer: { stdout: false },
+    reject: false,
+    forceKillAfterDelay: 30_000,
+    // A developer's own provider keys must not reach a test.
+    extendEnv: false,
+    env: {
+      PATH: process.env.PATH,
+      DATABASE_URL: databaseUrl,
+      DATABASE_POOL_SIZE: '12',
+      PORT: port,
+      PUBLIC_URL: url,
+      SECRET_KEY,
+      SMTP_URL: `smtp://127.0.0.1:${await getFreePort()}`,
+      EMAIL_FROM: 'no-reply@example.com',
+      MEDIA_DIRECTORY: path.join(RUN_DIRECTORY, 'media'),
+      ...environment,
+    },
+  });
+  await new Promise<void>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('"Server started"')) resolve();
+      if (process.env.PRINT_SERVER_LOGS) console.log(line);
+    });
+    void child.then(({ stderr }) =>
+      reject(new Error(`The server exited during start-up: ${stderr}`)),
+    );
+  });
+  return {
+    url,
+    pid: Number(child.pid),
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await child).exitCode;
+    },
+  };
+}
