@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { ChangeListener } from './database/change-listener';
 import { createDatabase } from './database/connection';
+import { createPreparedDatabase } from './database/prepared-query';
 import { createHttpApp } from './http/http-app';
 import { ResponseCache } from './http/response-cache';
 import { createRouter, type Router } from './http/router';
@@ -28,6 +29,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   const context: ServerContext = {
     ...dependencies,
     database: createDatabase(dependencies.pool),
+    preparedDatabase: createPreparedDatabase(dependencies.pool),
     changes,
   };
 
@@ -38,7 +40,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   changes.on('reset', () => cache.clear());
 
   const app = await createHttpApp(context, cache);
-  const router = createRouter(app, context, cache, createSessionReader(context.database));
+  const router = createRouter(app, context, cache, createSessionReader(context.preparedDatabase));
   for (const serverModule of SERVER_MODULES) await serverModule.registerRoutes?.(router, context);
   await changes.start();
 

@@ -1,8 +1,10 @@
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { claimProductionDatabase } from './database/production-marker';
+import { createDirectorySite, registerSites } from './modules/sites';
 import { exitWithError, loadEnvironmentFile, stopOnSignal } from './process';
 import { createProductionDependencies } from './production-dependencies';
 
@@ -21,6 +23,10 @@ async function main(): Promise<void> {
   await claimProductionDatabase(pool);
 
   const server = await buildServer(dependencies);
+  await registerSites(server.app, server.context, {
+    webApp: createDirectorySite(path.join(config.SITES_DIRECTORY, 'web')),
+    console: createDirectorySite(path.join(config.SITES_DIRECTORY, 'console')),
+  });
   stopOnSignal(async () => {
     await server.close();
     await pool.end();

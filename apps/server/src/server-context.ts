@@ -26,5 +26,7 @@ export interface ServerDependencies {
 
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  /** For the statements of the peak path. See `createPreparedDatabase`. */
+  preparedDatabase: Database;
   changes: ChangeListener;
 }

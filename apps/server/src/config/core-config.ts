@@ -16,6 +16,8 @@ export const coreConfigSchema = databaseConfigSchema.extend({
   TRUSTED_PROXIES: z.string().optional(),
   /** One arena's Wi-Fi puts thousands of fans behind one address. */
   ADDRESS_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300_000),
+  /** The output of `npm run build` that holds `web/` and `console/`. */
+  SITES_DIRECTORY: z.string().default('dist/sites'),
   WORKER_CONCURRENCY: z.coerce.number().int().positive().default(8),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

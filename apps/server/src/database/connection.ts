@@ -4,6 +4,7 @@ import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
+  type PostgresPool,
   type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
@@ -48,7 +49,7 @@ export function createPool(
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(pool: PostgresPool): Database {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin()],

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import type { JobName, JobPayloads } from './job-payloads';
@@ -20,12 +20,21 @@ export async function enqueueJob<Name extends JobName>(
   transaction: Database,
   name: Name,
   payload: JobPayloads[Name],
-  { runAt = new Date(), jobKey, queueName, priority, maxAttempts }: JobOptions = {},
+  options?: JobOptions,
 ): Promise<void> {
-  await sql`
-    select graphile_worker.add_job(
+  await sql`select ${buildEnqueueExpression(name, payload, options)}`.execute(transaction);
+}
+
+/** For a write that enqueues its job within a single statement. */
+export function buildEnqueueExpression<Name extends JobName>(
+  name: Name,
+  payload: JobPayloads[Name],
+  { runAt = new Date(), jobKey, queueName, priority, maxAttempts }: JobOptions = {},
+): RawBuilder<unknown> {
+  return sql`
+    graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey},
       queue_name => ${queueName}, priority => ${priority}, max_attempts => ${maxAttempts}
     )
-  `.execute(transaction);
+  `;
 }

@@ -1,0 +1,63 @@
+import { Card, Stack, Typography } from '@mui/material';
+import { LineChart } from '@mui/x-charts/LineChart';
+import type { ReactNode } from 'react';
+
+const SERIES_COLORS = ['#3B82F6', '#E8B84A', '#FF5966'];
+const CHART_HEIGHT = 170;
+
+interface TimeSeriesChartProps<Field extends string> {
+  title: string;
+  /** The current figure, shown beside the title. */
+  headline?: string;
+  /** Oldest first. `time` is ISO 8601. */
+  points: readonly ({ time: string } & Record<NoInfer<Field>, number>)[] | undefined;
+  series: readonly { field: Field; label: string }[];
+}
+
+export function TimeSeriesChart<Field extends string>({
+  title,
+  headline,
+  points = [],
+  series,
+}: TimeSeriesChartProps<Field>): ReactNode {
+  return (
+    <Card component="section" aria-label={title} sx={{ p: 2, pb: 1, minWidth: 0 }}>
+      <Stack
+        direction="row"
+        sx={{
+          justifyContent: 'space-between',
+          alignItems: 'baseline',
+          flexWrap: 'wrap',
+          columnGap: 2,
+        }}
+      >
+        <Typography component="h2" variant="h6">
+          {title}
+        </Typography>
+        <Typography color="textSecondary">{headline}</Typography>
+      </Stack>
+      <LineChart
+        height={CHART_HEIGHT}
+        colors={SERIES_COLORS}
+        hideLegend={series.length === 1}
+        skipAnimation
+        margin={{ left: 0, bottom: 0 }}
+        xAxis={[
+          {
+            scaleType: 'time',
+            tickNumber: 3,
+            data: points.map((point) => new Date(point.time)),
+            valueFormatter: (time: Date) => time.toLocaleTimeString([], { timeStyle: 'short' }),
+          },
+        ]}
+        yAxis={[{ min: 0, tickMinStep: 1 }]}
+        series={series.map(({ field, label }) => ({
+          label,
+          curve: 'linear',
+          showMark: points.length === 1,
+          data: points.map((point) => point[field]),
+        }))}
+      />
+    </Card>
+  );
+}
