@@ -1,4 +1,14 @@
 export default /* sql */ `
+-- Every substring of one to three characters of each word. See database/text-search.ts.
+create function get_search_grams(search_text text) returns text[]
+language sql immutable strict parallel safe
+return array(
+  select substr(word, start_index, gram_length)
+  from string_to_table(search_text, ' ') as word,
+    generate_series(1, 3) as gram_length,
+    generate_series(1, length(word) - gram_length + 1) as start_index
+);
+
 create table divisions (
   id uuid primary key default gen_random_uuid(),
   name text not null unique,
@@ -23,6 +33,7 @@ create table fighters (
   aliases text[] not null default '{}',
   -- The folded name, nickname and aliases.
   search_text text not null,
+  sort_key text collate "C" not null generated always as (left(search_text, 40)) stored,
   weight_class text references divisions (name) on update cascade,
   height_cm integer check (height_cm > 0),
   reach_cm integer check (reach_cm > 0),
@@ -33,9 +44,25 @@ create table fighters (
   base_losses integer not null default 0 check (base_losses >= 0),
   base_draws integer not null default 0 check (base_draws >= 0),
   base_no_contests integer not null default 0 check (base_no_contests >= 0),
+  base_ko_wins integer not null default 0 check (base_ko_wins >= 0),
+  base_submission_wins integer not null default 0 check (base_submission_wins >= 0),
+  base_decision_wins integer not null default 0 check (base_decision_wins >= 0),
   record_as_of date,
   row_version integer not null default 1
 );
+create index on fighters (name, id);
+create index on fighters (sort_key, id);
+create index on fighters (weight_class, sort_key, id);
+-- Every search scans the whole pending list, so it has the minimum size.
+create index on fighters using gin (get_search_grams(search_text))
+  with (gin_pending_list_limit = 64);
+
+create table favourites (
+  user_id uuid not null references users on delete cascade,
+  fighter_id uuid not null references fighters on delete cascade,
+  primary key (user_id, fighter_id)
+);
+create index on favourites (fighter_id, user_id);
 
 create table ranking_lists (
   id uuid primary key default gen_random_uuid(),
@@ -44,6 +71,7 @@ create table ranking_lists (
   row_version integer not null default 1,
   unique (division_id, published_on)
 );
+create index on ranking_lists (published_on, id);
 
 -- Rank 0 is a champion. A list without one has a vacant title. Equal ranks are ties.
 create table ranking_entries (
@@ -53,5 +81,19 @@ create table ranking_entries (
   is_interim boolean not null default false,
   primary key (list_id, fighter_id)
 );
-create index on ranking_entries (fighter_id);
+create index on ranking_entries (fighter_id, list_id);
+
+-- Each division's latest list. One that is over a year older than the newest list of any
+-- division belongs to a discontinued division.
+create view current_ranking_lists as
+select
+  latest_list.id, latest_list.division_id, latest_list.published_on,
+  divisions.name as weight_class, divisions.sort_order, divisions.is_pound_for_pound
+from divisions
+cross join lateral (
+  select id, division_id, published_on from ranking_lists
+  where division_id = divisions.id
+  order by published_on desc limit 1
+) as latest_list
+where latest_list.published_on >= (select max(published_on) - 365 from ranking_lists);
 `;

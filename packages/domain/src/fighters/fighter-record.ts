@@ -1,0 +1,12 @@
+interface FighterRecord {
+  wins: number;
+  losses: number;
+  draws: number;
+  noContests: number;
+}
+
+/** "22-1-0", or "22-1-0 (1 NC)" with a no contest. */
+export function formatRecord({ wins, losses, draws, noContests }: FighterRecord): string {
+  const record = `${wins}-${losses}-${draws}`;
+  return noContests > 0 ? `${record} (${noContests} NC)` : record;
+}
