@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { EndpointInput } from '@combat/contract';
+import {
+  type AdminEvent,
+  getAdminEvent,
+  postBoutResult,
+  updateEvent,
+} from '@combat/contract/admin';
 import { addMs, brand, DAY_MS, foldText, HOUR_MS } from '@combat/domain';
 import { publishChange } from '@combat/server/database/changes';
 import type { Bouts, Events, Fighters } from '@combat/server/database/generated-types';
@@ -90,4 +97,51 @@ export async function createEventWithCard(
   await publishChange(database, ['events']);
   await server.context.changes.flush();
   return { ...event, segments, bouts };
+}
+
+/** Posts a result through the API as a new editor. The default is a KO/TKO at 1:00 of round 1. */
+export async function postResult(
+  server: TestServer,
+  boutId: string,
+  result: EndpointInput<typeof postBoutResult>['body'],
+) {
+  const editor = await server.createUser({ staffRole: 'editor' });
+  return editor.call(postBoutResult, {
+    params: { id: boutId },
+    body: { method: 'ko_tko', round: 1, time: '1:00', ...result },
+  });
+}
+
+/** Saves the fields that `getChanges` returns through the event editor's API, as a new admin. */
+export async function editEvent(
+  server: TestServer,
+  eventId: string,
+  getChanges: (event: AdminEvent) => Partial<EndpointInput<typeof updateEvent>['body']>,
+) {
+  const admin = await server.createUser({ staffRole: 'admin' });
+  const params = { id: eventId };
+  const event = await admin.call(getAdminEvent, { params });
+  return admin.call(updateEvent, { params, body: { ...event, ...getChanges(event) } });
+}
+
+export function editBout(
+  server: TestServer,
+  { id, eventId }: { id: string; eventId: string },
+  changes: Partial<AdminEvent['bouts'][number]>,
+) {
+  return editEvent(server, eventId, ({ bouts }) => ({
+    bouts: bouts.map((bout) => (bout.id === id ? { ...bout, ...changes } : bout)),
+  }));
+}
+
+export function editSegment(
+  server: TestServer,
+  { kind, eventId }: { kind: string; eventId: string },
+  changes: Partial<AdminEvent['segments'][number]>,
+) {
+  return editEvent(server, eventId, ({ segments }) => ({
+    segments: segments.map((segment) =>
+      segment.kind === kind ? { ...segment, ...changes } : segment,
+    ),
+  }));
 }

@@ -23,3 +23,9 @@ export const RESULT_METHODS = [
   'no_contest',
 ] as const;
 export type ResultMethod = (typeof RESULT_METHODS)[number];
+
+export const EVENT_PERIODS = ['upcoming', 'past'] as const;
+export type EventPeriod = (typeof EVENT_PERIODS)[number];
+
+export const CORNERS = ['red', 'blue'] as const;
+export type Corner = (typeof CORNERS)[number];

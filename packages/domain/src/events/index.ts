@@ -1,1 +1,4 @@
+export * from './card';
 export * from './event-types';
+export * from './labels';
+export * from './results';

@@ -33,6 +33,9 @@ create table events (
   row_version integer not null default 1
 );
 create index on events (starts_at, id);
+create index on events (starts_at) where status = 'live';
+create index on events (name, id);
+create index on events using gin (name gin_trgm_ops);
 create index on events (promotion_id);
 
 create table segments (
@@ -42,6 +45,8 @@ create table segments (
   broadcast_at timestamptz not null,
   channel segment_channel not null,
   broadcaster_name text,
+  -- When staff started the segment, which can be before or after broadcast_at.
+  started_at timestamptz,
   unique (event_id, kind),
   unique (event_id, id),
   constraint early_prelims_use_subscription_channel

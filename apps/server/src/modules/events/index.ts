@@ -1,3 +1,13 @@
 import type { ServerModule } from '../../server-module';
+import { registerEventRoutes } from './routes';
 
-export const eventsModule: ServerModule = {};
+export { getAdminEvent } from './admin-queries';
+export { toBoutResult } from './bout-results';
+export {
+  type EventSummaryRow,
+  listEventBouts,
+  loadFightEvent,
+  selectEventSummaries,
+} from './queries';
+
+export const eventsModule: ServerModule = { registerRoutes: registerEventRoutes };

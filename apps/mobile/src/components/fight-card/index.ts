@@ -1,0 +1,2 @@
+export { BoutRow } from './bout-row';
+export { FightCard } from './fight-card';

@@ -1,0 +1,47 @@
+import type * as api from '@combat/contract/admin';
+import { sql } from 'kysely';
+
+import { selectAdminList } from '../../database/admin-list';
+import type { Database } from '../../database/connection';
+import { escapeLikePattern } from '../../database/like-pattern';
+import { createNotFoundError } from '../../http/errors';
+import type { HandlerInput, HandlerOutput } from '../../http/router';
+
+export function listAdminEvents(
+  database: Database,
+  query: HandlerInput<typeof api.listAdminEvents>['query'],
+): Promise<HandlerOutput<typeof api.listAdminEvents>> {
+  let selection = database.selectFrom('events').selectAll();
+  if (query.q) selection = selection.where('name', 'ilike', `%${escapeLikePattern(query.q)}%`);
+  if (query.status) selection = selection.where('status', '=', query.status);
+  return selectAdminList(database, selection, query);
+}
+
+/** One statement, so that `rowVersion` and the card come from the same snapshot. */
+export function getAdminEvent(
+  database: Database,
+  eventId: string,
+): Promise<HandlerOutput<typeof api.getAdminEvent>> {
+  return database
+    .selectFrom('events')
+    .selectAll()
+    .select([
+      sql<api.AdminEvent['segments']>`(
+        select coalesce(json_agg(segment order by kind), '[]')
+        from (
+          select segments.*, null as stream_asset_id
+          from segments where event_id = events.id
+        ) as segment
+      )`.as('segments'),
+      sql<api.AdminEvent['bouts']>`(
+        select coalesce(json_agg(bout order by card_order, id), '[]')
+        from (
+          select bouts.*, segments.kind as segment_kind, bouts.status = 'cancelled' as is_cancelled
+          from bouts left join segments on segments.id = segment_id
+          where bouts.event_id = events.id
+        ) as bout
+      )`.as('bouts'),
+    ])
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('event'));
+}

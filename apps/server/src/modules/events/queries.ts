@@ -1,0 +1,126 @@
+import {
+  type boutSchema,
+  type EventSummary,
+  type eventSummarySchema,
+  type FighterSummary,
+  type fightEventSchema,
+  idSchema,
+  type Page,
+  type PageQuery,
+  type Segment,
+  timestampInputSchema,
+} from '@combat/contract';
+import { addMs, DAY_MS, type EventPeriod } from '@combat/domain';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Database } from '../../database/connection';
+import type { DB } from '../../database/generated-types';
+import { createPage, decodeCursor } from '../../database/pagination';
+import { createNotFoundError } from '../../http/errors';
+import { toBoutResult } from './bout-results';
+
+export type EventSummaryRow = z.input<typeof eventSummarySchema> & { rowVersion: number };
+
+/** An event that nobody started or finished is listed as upcoming for this long after its start. */
+const UPCOMING_GRACE_MS = DAY_MS;
+
+const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
+
+const segmentsColumn = sql<Segment[]>`(
+  select coalesce(json_agg(segment order by broadcast_at, kind), '[]')
+  from (
+    select segments.*, null as stream_id
+    from segments where event_id = events.id
+  ) as segment
+)`;
+
+const mainBoutColumn = sql<EventSummary['mainBout']>`(
+  select json_build_object(
+    'red_name', (select name from fighters where id = red_fighter_id),
+    'blue_name', (select name from fighters where id = blue_fighter_id),
+    'weight_class', weight_class,
+    'is_title_bout', is_title_bout
+  )
+  from bouts where event_id = events.id and bouts.status <> 'cancelled'
+  order by card_order limit 1
+)`;
+
+/** Every addition is a subquery, so it runs only for the rows that remain after a limit. */
+export function selectEventSummaries(
+  database: Database,
+): SelectQueryBuilder<DB, 'events', EventSummaryRow> {
+  return database
+    .selectFrom('events')
+    .selectAll()
+    .select([
+      sql<string>`(select name from promotions where id = promotion_id)`.as('promotion'),
+      sql<boolean>`status in ('scheduled', 'live') and exists (
+        select from ticket_tiers where event_id = events.id and on_sale_at <= ${new Date()}
+      )`.as('ticketsOnSale'),
+      mainBoutColumn.as('mainBout'),
+      segmentsColumn.as('segments'),
+    ]);
+}
+
+export async function listEvents(
+  database: Database,
+  { period, cursor, limit }: PageQuery & { period: EventPeriod },
+): Promise<Page<EventSummaryRow>> {
+  const cutoff = addMs(Date.now(), -UPCOMING_GRACE_MS);
+  const isUpcoming = sql`(status = 'live' or (status <> 'completed' and starts_at >= ${cutoff}))`;
+  // Redundant, but it lets the index scan skip the whole history.
+  const earliestStart = sql`least(
+    ${cutoff}, (select min(starts_at) from events where status = 'live')
+  )`;
+  const [filter, direction, comparison] =
+    period === 'upcoming'
+      ? ([sql<boolean>`${isUpcoming} and starts_at >= ${earliestStart}`, 'asc', '>'] as const)
+      : ([sql<boolean>`not ${isUpcoming}`, 'desc', '<'] as const);
+
+  let selection = selectEventSummaries(database).where(filter);
+  const lastKey = decodeCursor(cursor, cursorSchema);
+  if (lastKey)
+    selection = selection.where(sql`(starts_at, id)`, comparison, sql`(${sql.join(lastKey)})`);
+  const rows = await selection
+    .orderBy('startsAt', direction)
+    .orderBy('id', direction)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (event) => [event.startsAt, event.id]);
+}
+
+function selectFighterSummary<Summary>(idColumn: string): RawBuilder<Summary> {
+  return sql`(select to_json(fighter) from fighter_summaries as fighter where id = ${sql.ref(idColumn)})`;
+}
+
+export async function listEventBouts(
+  database: Database,
+  eventId: string,
+): Promise<z.input<typeof boutSchema>[]> {
+  const bouts = await database
+    .selectFrom('bouts')
+    .selectAll()
+    .select([
+      selectFighterSummary<FighterSummary>('redFighterId').as('redFighter'),
+      selectFighterSummary<FighterSummary | null>('blueFighterId').as('blueFighter'),
+    ])
+    .where('eventId', '=', eventId)
+    .orderBy('cardOrder')
+    .orderBy('id')
+    .execute();
+  return bouts.map((bout) => ({ ...bout, order: bout.cardOrder, result: toBoutResult(bout) }));
+}
+
+/** Returns the response of `getEvent`, or throws its 404. */
+export async function loadFightEvent(
+  database: Database,
+  eventId: string,
+): Promise<z.input<typeof fightEventSchema>> {
+  const [event, bouts] = await Promise.all([
+    selectEventSummaries(database).where('id', '=', eventId).executeTakeFirst(),
+    listEventBouts(database, eventId),
+  ]);
+  if (!event) throw createNotFoundError('event');
+  return { ...event, bouts };
+}

@@ -1,0 +1,2 @@
+export * from './event-editor';
+export * from './fight-night';
