@@ -1,0 +1,4 @@
+export * from './leaderboards';
+export * from './leagues';
+export * from './picks';
+export * from './prizes';
