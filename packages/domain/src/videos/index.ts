@@ -1,1 +1,3 @@
-export {};
+export * from './playback-rules';
+export * from './video-access';
+export * from './video-ranges';

@@ -1,3 +1,15 @@
 import type { ServerModule } from '../../server-module';
+import { registerVideoRoutes } from './routes';
+import { syncJobs } from './sync-jobs';
 
-export const videosModule: ServerModule = {};
+export { createVideo } from './standalone-videos';
+export { setEventStream, setSegmentStream, syncEventVideos } from './sync-event-videos';
+export { getStoredRange } from './video-columns';
+export { findVisibleVideo, type StoredVideo } from './video-details';
+
+export const videosModule: ServerModule = {
+  registerRoutes(router, context) {
+    registerVideoRoutes(router, context);
+  },
+  jobs: syncJobs,
+};

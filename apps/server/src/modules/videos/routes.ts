@@ -1,0 +1,13 @@
+import * as api from '@combat/contract';
+
+import type { Router } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import { listLibraryRows } from './library-rows';
+import { getVideoDetails } from './video-details';
+import { listVideos } from './video-queries';
+
+export function registerVideoRoutes(router: Router, { database }: ServerContext): void {
+  router.register(api.listVideos, ({ query }) => listVideos(database, query));
+  router.register(api.getVideo, ({ params }) => getVideoDetails(database, params.id));
+  router.register(api.listLibraryRows, ({ query }) => listLibraryRows(database, query));
+}
