@@ -38,6 +38,7 @@ const leaderboardEntrySchema = z.object({
   displayName: z.string(),
   points: z.int(),
 });
+export type LeaderboardEntry = z.output<typeof leaderboardEntrySchema>;
 
 export const listLeaderboardEntries = defineEndpoint({
   method: 'GET',

@@ -16,6 +16,7 @@ export interface PickWindowInput {
   broadcastAt: Date | null;
   status: BoutStatus;
   blueFighterId: string | null;
+  /** When staff started the bout or its segment, whichever came first. */
   startedAt: Date | null;
   /** When an earlier state of the card locked the bout. */
   lockedAt: Date | null;
@@ -27,7 +28,7 @@ export function getPickWindow(bout: PickWindowInput, now: Instant): PickWindow {
   if (bout.lockedAt) return { status: 'locked', locksAt: bout.lockedAt };
 
   const deadline = bout.broadcastAt ?? bout.startsAt;
-  if (bout.status !== 'scheduled' || bout.eventStatus === 'completed') {
+  if (bout.startedAt || bout.status !== 'scheduled' || bout.eventStatus === 'completed') {
     const earliestMs = Math.min(toEpochMs(deadline), toEpochMs(bout.startedAt ?? now));
     return { status: 'locked', locksAt: new Date(earliestMs) };
   }

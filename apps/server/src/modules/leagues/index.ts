@@ -1,3 +1,6 @@
 import type { ServerModule } from '../../server-module';
+import { registerLeagueRoutes } from './routes';
 
-export const leaguesModule: ServerModule = {};
+export { leaveAllLeagues } from './memberships';
+
+export const leaguesModule: ServerModule = { registerRoutes: registerLeagueRoutes };

@@ -66,7 +66,7 @@ export async function reopenPicks(transaction: Transaction, boutId: string): Pro
     throw new ApiError(
       409,
       'picks_not_reopenable',
-      'Picks reopen only on a scheduled bout with two fighters and a broadcast time in the future.',
+      'Picks reopen only while the bout and its segment have not started and the broadcast time is in the future.',
     );
   await transaction.deleteFrom('pickLocks').where('boutId', '=', boutId).execute();
   await publishChange(transaction, ['events', `event:${bout.eventId}`]);

@@ -27,7 +27,6 @@ export function selectPickableBouts(
         'bouts.id as boutId',
         'bouts.eventId',
         'bouts.status',
-        'bouts.startedAt',
         'bouts.redFighterId',
         'bouts.blueFighterId',
         'bouts.matchupVersion',
@@ -35,6 +34,9 @@ export function selectPickableBouts(
         'events.startsAt',
         'events.hasStartTime',
         segment.select('segments.broadcastAt').as('broadcastAt'),
+        sql<Date | null>`least(bouts.started_at, ${segment.select('segments.startedAt')})`.as(
+          'startedAt',
+        ),
         lock.select('pickLocks.id').as('lockId'),
         lock.select('pickLocks.lockedAt').as('lockedAt'),
         sql<PickableBout['result']>`
