@@ -35,10 +35,8 @@ export async function seedFighters(seed: DemoSeed): Promise<void> {
 /** External ids count from the best fighter: `demo-lightweight-0`, `demo-kickboxing-11`. */
 function createRosterRows({ artwork }: DemoSeed, group: DemoDivision): Promise<FighterRow[]> {
   const scene = group.name.startsWith('Women') ? 'femalePortrait' : 'malePortrait';
-  const firstVariationIndex = pickInteger(group.name, 0, 100);
   return Promise.all(
-    group.roster.map(async (entry, index) => {
-      const [name = entry, nickname = null] = entry.split(' | ');
+    group.roster.map(async ([portraitIndex, name, nickname], index) => {
       const heightCm = group.averageHeightCm + pickInteger(`${name} height`, -6, 6);
       return {
         externalId: `demo-${kebabCase(group.name.replace("'", ''))}-${index}`,
@@ -48,7 +46,7 @@ function createRosterRows({ artwork }: DemoSeed, group: DemoDivision): Promise<F
         heightCm,
         reachCm: heightCm + pickInteger(`${name} reach`, -2, 10),
         stance: STANCES[pickInteger(`${name} stance`, 0, STANCES.length - 1)],
-        photoUrl: await artwork.getImageUrl(scene, firstVariationIndex + index),
+        photoUrl: await artwork.getImageUrl(scene, portraitIndex),
       };
     }),
   );

@@ -2,10 +2,13 @@ import { hash } from 'node:crypto';
 
 import type { MediaStore } from '@combat/server/interfaces/media-store';
 import { storeImage } from '@combat/server/modules/images';
-import { memoize } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { type SceneName, SCENES } from './scenes';
+import { getCyclicItem } from './svg';
+
+export type { SceneName };
 
 export interface Artwork {
   /** Returns the URL of one variation of `scene`. The same `key` gives the same variation. */
@@ -13,15 +16,21 @@ export interface Artwork {
 }
 
 export function createArtwork(mediaStore: MediaStore): Artwork {
-  const storeSvg = memoize(async (svg: string) => {
+  async function storeSvg(svg: string): Promise<string> {
     const png = await sharp(Buffer.from(svg)).png({ compressionLevel: 0 }).toBuffer();
     return (await storeImage(mediaStore, png)).url;
+  }
+
+  // Seeds request one image at a time; rendering a whole scene at once uses every core.
+  const storeVariations = memoize((scene: SceneName) => {
+    const { variationCount, drawSvg } = SCENES[scene];
+    return Promise.all(range(variationCount).map((index) => storeSvg(drawSvg(index))));
   });
+
   return {
-    getImageUrl(scene, key) {
-      const { variationCount, drawSvg } = SCENES[scene];
+    async getImageUrl(scene, key) {
       const index = typeof key === 'number' ? key : hash('sha1', key, 'buffer').readUInt32BE();
-      return storeSvg(drawSvg(index % variationCount));
+      return getCyclicItem(await storeVariations(scene), index);
     },
   };
 }
