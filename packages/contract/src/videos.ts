@@ -137,7 +137,7 @@ export const getPlaybackStatus = defineEndpoint({
   access: 'optional',
   params: idParamsSchema,
   response: z.object({ status: createOpenEnum(PLAYBACK_STATUSES) }),
-  tags: ['my-billing'],
+  tags: ['my-billing', 'my-playback'],
 });
 
 const playbackProgressSchema = z.object({

@@ -1,1 +1,94 @@
-export {};
+import { DISCIPLINES, VIDEO_ACCESS_LEVELS, VIDEO_KINDS } from '@combat/domain';
+import { z } from 'zod';
+
+import {
+  createTextSchema,
+  defineEndpoint,
+  idParamsSchema,
+  idSchema,
+  imageUrlSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from '../core';
+import {
+  adminListQuerySchema,
+  adminRecordSchema,
+  createAdminListSchema,
+  defineAdminResource,
+} from './resource';
+
+const MAX_OFFSET_SEC = 86_400;
+
+const offsetSchema = z.int().min(-MAX_OFFSET_SEC).max(MAX_OFFSET_SEC).default(0);
+
+const videoInputSchema = z.object({
+  title: createTextSchema(500),
+  kind: z.enum(VIDEO_KINDS),
+  access: z.enum(VIDEO_ACCESS_LEVELS),
+  promotionId: idSchema,
+  discipline: z.enum(DISCIPLINES).default('mma'),
+  eventId: idSchema.nullable().default(null),
+  boutId: idSchema.nullable().default(null),
+  assetId: idSchema.nullable().default(null),
+  imageUrl: imageUrlSchema.nullable().default(null),
+  startsAt: timestampInputSchema,
+  /** Positive values move the boundary later, negative ones earlier. */
+  startOffsetSec: offsetSchema,
+  endOffsetSec: offsetSchema,
+  isHidden: z.boolean().default(false),
+});
+
+const videoRecordSchema = adminRecordSchema.extend({
+  ...videoInputSchema.shape,
+  title: z.string(),
+  startsAt: timestampSchema,
+  /** Set on a segment's stream. */
+  segmentId: idSchema.nullable(),
+  /** Set on a fight that is cut from a stream. */
+  streamId: idSchema.nullable(),
+  durationSec: z.int().nullable(),
+  isListed: z.boolean(),
+});
+export type VideoRecord = z.output<typeof videoRecordSchema>;
+
+export const videoResource = defineAdminResource({
+  name: 'videos',
+  access: 'editor',
+  input: videoInputSchema,
+  record: videoRecordSchema,
+  filters: z
+    .object({ kind: z.enum(VIDEO_KINDS), access: z.enum(VIDEO_ACCESS_LEVELS), eventId: idSchema })
+    .partial(),
+  adminOnlyFields: ['access'],
+  tags: ['videos'],
+});
+
+const mediaAssetSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  source: z.enum(['broadcast', 'upload']),
+  createdAt: timestampSchema,
+});
+
+export const listMediaAssets = defineEndpoint({
+  method: 'GET',
+  path: '/v1/admin/media-assets',
+  summary: 'List recordings and uploads',
+  access: 'editor',
+  query: adminListQuerySchema.extend({
+    sort: mediaAssetSchema.keyof().default('createdAt'),
+    source: mediaAssetSchema.shape.source.optional(),
+  }),
+  response: createAdminListSchema(mediaAssetSchema),
+});
+
+export const listViewerCounts = defineEndpoint({
+  method: 'GET',
+  path: '/v1/admin/events/:id/viewer-counts',
+  summary: 'List an event’s concurrent viewers by minute',
+  access: 'editor',
+  params: idParamsSchema,
+  response: z.object({
+    samples: z.array(z.object({ sampledAt: timestampSchema, viewerCount: z.int() })),
+  }),
+});

@@ -1,4 +1,7 @@
+import * as api from '@combat/contract/admin';
+
 import type { ServerModule } from '../../server-module';
+import { listMediaAssets } from './media-assets';
 
 export {
   attachCaptions,
@@ -29,4 +32,8 @@ export {
   type PlaylistType,
 } from './playlists';
 
-export const mediaModule: ServerModule = {};
+export const mediaModule: ServerModule = {
+  registerRoutes(router, { database }) {
+    router.register(api.listMediaAssets, ({ query }) => listMediaAssets(database, query));
+  },
+};

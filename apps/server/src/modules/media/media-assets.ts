@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AdminListQuery } from '@combat/contract/admin';
+import type { Selectable } from 'kysely';
+
+import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
-import type { MediaSource } from '../../database/generated-types';
+import type { MediaAssets, MediaSource } from '../../database/generated-types';
+import { escapeLikePattern } from '../../database/like-pattern';
 import type { MediaStore } from '../../interfaces/media-store';
 import { enqueueJob } from '../../jobs/enqueue-job';
 
@@ -134,4 +139,14 @@ export async function deleteMediaAsset(
 ): Promise<void> {
   await database.deleteFrom('mediaAssets').where('id', '=', assetId).execute();
   await mediaStore.deleteDirectory(getAssetDirectory(assetId));
+}
+
+export function listMediaAssets(
+  database: Database,
+  query: AdminListQuery & { source?: MediaSource },
+): Promise<{ items: Selectable<MediaAssets>[]; total: number }> {
+  let selection = database.selectFrom('mediaAssets').selectAll();
+  if (query.q) selection = selection.where('name', 'ilike', `%${escapeLikePattern(query.q)}%`);
+  if (query.source) selection = selection.where('source', '=', query.source);
+  return selectAdminList(database, selection, query);
 }

@@ -6,10 +6,9 @@ export { createVideo } from './standalone-videos';
 export { setEventStream, setSegmentStream, syncEventVideos } from './sync-event-videos';
 export { getStoredRange } from './video-columns';
 export { findVisibleVideo, type StoredVideo } from './video-details';
+export { videoCursorSchema } from './video-queries';
 
 export const videosModule: ServerModule = {
-  registerRoutes(router, context) {
-    registerVideoRoutes(router, context);
-  },
+  registerRoutes: registerVideoRoutes,
   jobs: syncJobs,
 };

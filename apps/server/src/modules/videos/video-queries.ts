@@ -10,7 +10,8 @@ import { matchSearchText } from '../../database/text-search';
 /** A common search term fills its page from this many of the newest videos. */
 const RECENT_VIDEO_COUNT = 4000;
 
-const cursorSchema = z.tuple([z.int().min(-1e13).max(1e14), idSchema]);
+/** Epoch milliseconds and a video id. */
+export const videoCursorSchema = z.tuple([z.int().min(-1e13).max(1e14), idSchema]);
 
 export type VideoRow = Omit<Video, 'startsAt' | 'endsAt'> & {
   startsAt: Date;
@@ -94,7 +95,7 @@ function selectCandidates(
       .where('startsAt', '>=', new Date(Date.UTC(query.year)))
       .where('startsAt', '<', new Date(Date.UTC(query.year + 1)));
   }
-  const cursor = decodeCursor(query.cursor, cursorSchema);
+  const cursor = decodeCursor(query.cursor, videoCursorSchema);
   if (cursor) {
     const operator = direction === 'asc' ? '>' : '<';
     const [startMs, id] = cursor;

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+
+import { ApiError, type createPlaybackSession, type PlaybackOptions } from '@combat/contract';
+import { addMs, canAccessVideo, formatCount, type ViewerAccess } from '@combat/domain';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+import type { Session } from '../../http/access-control';
+import { createNotFoundError } from '../../http/errors';
+import type { HandlerOutput } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import { selectEntitlement, selectPpvEventIds } from '../billing';
+import type { MediaTimeline } from '../media';
+import type { StoredVideo } from '../videos';
+import { isWithinDeviceLimit, revokeOldestDevices } from './device-limit';
+import type { MediaCatalog } from './media-catalog';
+import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
+
+/** Native players refuse a live playlist that is shorter than three target durations. */
+const MIN_LIVE_SEGMENT_COUNT = 3;
+
+interface PlaybackRequest extends PlaybackOptions {
+  videoId: string;
+  session: Session | undefined;
+}
+
+export async function openPlaybackSession(
+  { config, database, preparedDatabase }: ServerContext,
+  catalog: MediaCatalog,
+  request: PlaybackRequest,
+): Promise<HandlerOutput<typeof createPlaybackSession>> {
+  const { videoId, session } = request;
+  const video = await catalog.findVideo(videoId);
+  if (!video) throw createNotFoundError('video');
+  if (!session && video.access !== 'free')
+    throw new ApiError(401, 'unauthenticated', 'Sign in to watch this.');
+
+  const id = randomUUID();
+  const grant = { subject: id, sourceId: videoId };
+  const timeline = await catalog.findTimeline(grant);
+  const deviceLimit = config.PLAYBACK_DEVICE_LIMIT;
+
+  // Nearly every request succeeds, so one statement inserts the row and reads the viewer's access.
+  const insertion = await insertPlaybackSession(preparedDatabase, id, request, deviceLimit);
+  const isEntitled = canAccessVideo(video, insertion);
+  if (!isEntitled || !timeline || !hasPlayableMedia(timeline)) {
+    await deletePlaybackSession(database, id);
+    throw isEntitled
+      ? new ApiError(409, 'not_started', 'This stream hasn’t started yet.')
+      : createNotEntitledError(video);
+  }
+  if (session && !insertion.isInserted) {
+    if (!request.shouldTakeOver) throw createDeviceLimitError(deviceLimit);
+    await database.transaction().execute(async (transaction) => {
+      await revokeOldestDevices(transaction, session, deviceLimit);
+      await insertPlaybackSession(transaction, id, request, deviceLimit);
+    });
+  }
+
+  const isLive = !timeline.isComplete && video.kind === 'live';
+  return {
+    id,
+    ...createHlsUrl(config, grant, isLive && !request.isRewindable ? 'live' : 'full'),
+    liveOriginAt: isLive ? getLiveOrigin(timeline) : null,
+  };
+}
+
+export async function deletePlaybackSession(database: Database, id: string): Promise<void> {
+  await database.deleteFrom('playbackSessions').where('id', '=', id).execute();
+}
+
+export async function deleteExpiredPlaybackSessions(database: Database): Promise<void> {
+  const cutoff = addMs(Date.now(), -PLAYBACK_TOKEN_LIFETIME_MS);
+  await database.deleteFrom('playbackSessions').where('createdAt', '<', cutoff).execute();
+}
+
+function insertPlaybackSession(
+  database: Database,
+  id: string,
+  { videoId, session }: PlaybackRequest,
+  deviceLimit: number,
+): Promise<ViewerAccess & { isInserted: boolean }> {
+  const now = new Date();
+  const sessionId = session?.id ?? null;
+  const userId = sql.val(session?.userId ?? null);
+  return database
+    .with(
+      'inserted',
+      () => sql`(
+        insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at)
+        select ${id}, ${videoId}, ${sessionId}, ${now}, ${now}, ${now}
+        where ${isWithinDeviceLimit(sessionId, deviceLimit)}
+        returning id
+      )`,
+    )
+    .selectNoFrom([
+      selectEntitlement(userId, now).as('entitlement'),
+      selectPpvEventIds(userId, now).as('ppvEventIds'),
+      sql<boolean>`exists (select from inserted)`.as('isInserted'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+function hasPlayableMedia({ segments, isComplete }: MediaTimeline): boolean {
+  return segments.length >= (isComplete ? 1 : MIN_LIVE_SEGMENT_COUNT);
+}
+
+/** The time at which the stream would have begun if its feed had had no gaps. */
+function getLiveOrigin({ segments }: MediaTimeline): Date | null {
+  const [first, last] = [segments[0], segments.at(-1)];
+  return first && last ? addMs(last.startsAt, first.offsetMs - last.offsetMs) : null;
+}
+
+function createNotEntitledError({ access }: StoredVideo): ApiError {
+  const message =
+    access === 'ppv' ? 'Buy the pay-per-view to watch this.' : 'Subscribe to watch this.';
+  return new ApiError(403, 'not_entitled', message);
+}
+
+function createDeviceLimitError(deviceLimit: number): ApiError {
+  const message = `Your account is already playing on ${formatCount(deviceLimit, 'other device')}.`;
+  return new ApiError(409, 'device_limit', message);
+}

@@ -1,0 +1,35 @@
+import * as api from '@combat/contract';
+import * as adminApi from '@combat/contract/admin';
+
+import type { Router } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import type { MediaCatalog } from './media-catalog';
+import { listProgress, saveProgress } from './playback-progress';
+import { openPlaybackSession } from './playback-sessions';
+import { checkPlaybackSession } from './playback-status';
+import { listViewerCounts } from './viewer-counts';
+
+export function registerPlaybackRoutes(
+  router: Router,
+  context: ServerContext,
+  catalog: MediaCatalog,
+): void {
+  const { database, preparedDatabase } = context;
+
+  router.register(api.createPlaybackSession, ({ params, body, session }) =>
+    openPlaybackSession(context, catalog, { ...body, videoId: params.id, session }),
+  );
+  router.register(api.getPlaybackStatus, async ({ params, session }) => {
+    const { status, userId } = await checkPlaybackSession(preparedDatabase, params.id);
+    return { status: userId === (session?.userId ?? null) ? status : 'ended' };
+  });
+  router.register(api.listPlaybackProgress, ({ session, query }) =>
+    listProgress(database, session.userId, query),
+  );
+  router.register(api.savePlaybackProgress, ({ session: { userId }, params: { videoId }, body }) =>
+    saveProgress(preparedDatabase, { userId, videoId }, body.positionSec),
+  );
+  router.register(adminApi.listViewerCounts, async ({ params }) => ({
+    samples: await listViewerCounts(database, params.id),
+  }));
+}

@@ -1,0 +1,112 @@
+import { createHmac } from 'node:crypto';
+
+import { SECOND_MS } from '@combat/domain';
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import { deriveKey } from '../../config/derive-key';
+import { publishUserChange } from '../../database/changes';
+import type { ServerContext } from '../../server-context';
+import { getActivityCutoff, isWithinDeviceLimit } from './device-limit';
+import { deletePlaybackSession } from './playback-sessions';
+import { checkPlaybackSession } from './playback-status';
+import { RefreshingCache } from './refreshing-cache';
+
+export const REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
+export const MAX_NETWORK_COUNT = 5;
+const MAX_CACHED_SESSION_COUNT = 100_000;
+
+interface Validation {
+  isAllowed: boolean;
+  userId: string | null;
+}
+
+/** Resolves to whether a request from `address` may use the playback session. */
+export type SessionValidator = (
+  playbackSessionId: string,
+  request: { address: string; canUseCache: boolean },
+) => Promise<boolean>;
+
+export function createSessionValidator(context: ServerContext): SessionValidator {
+  const { changes, config, logger, preparedDatabase: database } = context;
+  const networkKey = deriveKey(config.SECRET_KEY, 'playback-network');
+  const logFailure = (error: unknown): void =>
+    logger.warn({ err: error }, 'Could not revalidate a playback session');
+  const validations = new RefreshingCache<Validation>({
+    maxSize: MAX_CACHED_SESSION_COUNT,
+    getMaxAgeMs: () => REVALIDATION_INTERVAL_MS,
+    getTag: ({ userId }) => userId,
+    onStaleValue: logFailure,
+  });
+  const endedSessionIds = new LRUCache<string, true>({ max: MAX_CACHED_SESSION_COUNT / 10 });
+  changes.on('change', ({ userId }) => userId !== undefined && validations.invalidateTag(userId));
+  changes.on('reset', () => validations.invalidateAll());
+
+  async function endSession(id: string, userId: string | null): Promise<Validation> {
+    endedSessionIds.set(id, true);
+    await deletePlaybackSession(database, id);
+    if (userId !== null) await publishUserChange(database, userId, ['my-playback']);
+    return { isAllowed: false, userId };
+  }
+
+  async function validateSession(id: string, networkHash: string): Promise<Validation> {
+    const { status, userId } = await checkPlaybackSession(database, id);
+    if (status === 'ended') return endSession(id, userId);
+    const activity = await recordActivity(context, id, networkHash, status === 'active');
+    if (activity && activity.networkCount > MAX_NETWORK_COUNT) return endSession(id, userId);
+    return { isAllowed: activity !== undefined, userId };
+  }
+
+  return async (id, { address, canUseCache }) => {
+    if (endedSessionIds.has(id)) return false;
+    const network = getNetwork(address);
+    const hashNetwork = (): string =>
+      createHmac('sha256', networkKey).update(`${id} ${network}`).digest('hex').slice(0, 16);
+    const { isAllowed } = await validations.getValue(
+      `${id} ${network}`,
+      // Without the database, a validly signed token passes unless it is known to be refused.
+      (previous = { isAllowed: true, userId: null }) =>
+        validateSession(id, hashNetwork()).catch((error: unknown) => {
+          logFailure(error);
+          return previous;
+        }),
+      () => canUseCache,
+    );
+    return isAllowed && !endedSessionIds.has(id);
+  };
+}
+
+/** The /24 of an IPv4 address or the /48 of an IPv6 one: carriers rotate addresses within these. */
+function getNetwork(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  const bytes = ipaddr.process(address).toByteArray();
+  return bytes.slice(0, bytes.length === 4 ? 3 : 6).join('.');
+}
+
+/** Undefined when the device was idle and other devices have reached the limit since. */
+function recordActivity(
+  { preparedDatabase, config }: ServerContext,
+  id: string,
+  networkHash: string,
+  isEntitled: boolean,
+): Promise<{ networkCount: number } | undefined> {
+  const now = new Date();
+  const cutoff = getActivityCutoff();
+  const canResume = isWithinDeviceLimit(sql.ref('sessionId'), config.PLAYBACK_DEVICE_LIMIT);
+  return preparedDatabase
+    .updateTable('playbackSessions')
+    .set({
+      playedAt: now,
+      entitledAt: isEntitled ? now : undefined,
+      networks: sql`(
+        select jsonb_object_agg(key, value)
+        from jsonb_each(networks || ${{ [networkHash]: now.getTime() }}::jsonb)
+        where value::bigint > ${cutoff.getTime()}
+      )`,
+    })
+    .where('id', '=', id)
+    .where(sql<boolean>`case when played_at > ${cutoff} then true else ${canResume} end`)
+    .returning(sql<number>`(select count(*) from jsonb_object_keys(networks))`.as('networkCount'))
+    .executeTakeFirst();
+}
