@@ -1,1 +1,2 @@
-export {};
+export * from './alert-types';
+export * from './reminders';

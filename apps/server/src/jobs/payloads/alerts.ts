@@ -5,4 +5,8 @@ export interface AlertJobPayloads {
   sendNewsAlert: { articleId: string };
   /** Enqueued for each winner when staff close a contest. */
   sendPrizeAlert: { userId: string; prizeId: string; prizeTitle: string };
+  /** Sends every alert that is due. */
+  deliverAlerts: object;
+  readPushReceipts: { batchId: number };
+  deleteExpiredAlerts: object;
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerLiveRoutes } from './routes';
 
-export const liveModule: ServerModule = {};
+export const liveModule: ServerModule = { registerRoutes: registerLiveRoutes };

@@ -1,0 +1,70 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
+
+import { colors, Column, Row, space, Text } from '../ui';
+
+const TRACK_COLORS = { false: colors.surfaceSelected, true: colors.accent };
+
+/** react-native-web reads `thumbColor` only while the switch is off. */
+const WEB_SWITCH_PROPS = Platform.OS === 'web' && {
+  activeThumbColor: colors.text,
+  style: { height: 24 },
+};
+
+interface SwitchRowProps {
+  title: string;
+  subtitle: string;
+  icon?: LucideIcon;
+  value: boolean;
+  disabled?: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+/** A setting with the platform's switch. A press on the text toggles it too. */
+export function SwitchRow({
+  title,
+  subtitle,
+  icon: Icon,
+  ...switchProps
+}: SwitchRowProps): ReactNode {
+  const { value, disabled, onValueChange } = switchProps;
+  return (
+    <Row gap="md">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onValueChange(!value)}
+        style={({ pressed }) => [styles.label, pressed && styles.pressed]}
+      >
+        {Icon && <Icon aria-hidden size={22} color={colors.textSecondary} />}
+        <Column grow>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        </Column>
+      </Pressable>
+      <Switch
+        aria-label={title}
+        trackColor={TRACK_COLORS}
+        thumbColor={colors.text}
+        {...WEB_SWITCH_PROPS}
+        {...switchProps}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm,
+  },
+  pressed: { opacity: 0.7 },
+});

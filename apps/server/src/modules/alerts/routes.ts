@@ -1,0 +1,29 @@
+import * as api from '@combat/contract';
+import * as adminApi from '@combat/contract/admin';
+
+import type { Router } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import { countRecipients, getTopicAudience } from './audience';
+import { listDeliveryTotals } from './delivery-totals';
+import { registerDevice } from './devices';
+import { getPreferences, updatePreferences } from './preferences';
+
+export function registerAlertRoutes(router: Router, { database }: ServerContext): void {
+  router.register(api.registerAlertDevice, ({ body, session }) =>
+    registerDevice(database, body, session),
+  );
+  router.register(api.getAlertPreferences, ({ session }) =>
+    getPreferences(database, session.userId),
+  );
+  router.register(api.updateAlertPreferences, async ({ body, session }) => {
+    await updatePreferences(database, session.userId, body);
+    return getPreferences(database, session.userId);
+  });
+
+  router.register(adminApi.getAlertRecipientCount, async ({ query }) => ({
+    recipientCount: await countRecipients(database, getTopicAudience(query.topic)),
+  }));
+  router.register(adminApi.getAlertDelivery, async ({ params }) => ({
+    points: await listDeliveryTotals(database, params.id),
+  }));
+}
