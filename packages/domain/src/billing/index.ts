@@ -1,1 +1,3 @@
 export * from './entitlement';
+export * from './plans';
+export * from './purchases';

@@ -1,3 +1,5 @@
 export interface BillingJobPayloads {
   refreshCustomer: { userId: string };
+  refreshOverdueCustomers: object;
+  deleteExpiredBillingRows: object;
 }

@@ -1,0 +1,38 @@
+import type { BillingWebhook } from '../../interfaces/billing-provider';
+import type { ServerContext } from '../../server-context';
+import { createBatchWriter } from './batch-writer';
+import { requestRefreshes } from './customer-refreshes';
+import { saveTransfer } from './ownership';
+import { saveReports } from './store-transactions';
+
+/** Returns a function that resolves once a webhook and its effects are committed. */
+export function createWebhookRecorder({
+  database,
+  preparedDatabase,
+  config,
+}: ServerContext): (webhook: BillingWebhook) => Promise<void> {
+  const sandboxEmails = config.BILLING_SANDBOX_ACCOUNTS;
+
+  // PostgreSQL commits transactions that NOTIFY one at a time, each with its own disk flush.
+  const saveWebhook = createBatchWriter<BillingWebhook>(
+    (webhook) => webhook.transaction?.id ?? webhook.id,
+    (webhooks) =>
+      saveReports(preparedDatabase, {
+        reports: webhooks.flatMap((webhook) => webhook.transaction ?? []),
+        webhooks,
+        sandboxEmails,
+      }),
+  );
+
+  return async (webhook) => {
+    const { transfer } = webhook;
+    if (transfer) {
+      await database.transaction().execute(async (transaction) => {
+        await saveTransfer(transaction, transfer, sandboxEmails);
+        // The event does not list what moved, and a deleted account's rows name no owner.
+        await requestRefreshes(transaction, [transfer.toUserId, ...transfer.fromUserIds]);
+      });
+    }
+    await saveWebhook(webhook);
+  };
+}
