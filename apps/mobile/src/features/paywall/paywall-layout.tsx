@@ -1,0 +1,93 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Poster } from '../../components/poster';
+import { Screen, ScreenScrollView } from '../../components/screen';
+import { useGoBack } from '../../hooks/use-go-back';
+import { colors, Column, Content, IconButton, Row, sizes, space, Text } from '../../ui';
+
+/** In a shorter window, or with larger text, a fixed footer would hide the plans. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 640;
+const HERO_HEIGHT = 236;
+
+interface PaywallLayoutProps {
+  title: string;
+  imageUrl: string | null;
+  overline?: string | null;
+  headline: string;
+  benefits: readonly string[];
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function PaywallLayout({
+  title,
+  imageUrl,
+  overline,
+  headline,
+  benefits,
+  footer,
+  children,
+}: PaywallLayoutProps): ReactNode {
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  return (
+    <Screen
+      title={title}
+      navigation="none"
+      width="narrow"
+      isHeaderFloating
+      actions={<IconButton icon={X} label="Close" hasBackdrop onPress={goBack} />}
+      footer={isFooterFixed && footer}
+    >
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <Poster
+          url={imageUrl}
+          variant="medium"
+          hasScrim
+          style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top }]}
+        >
+          {overline && (
+            <Text variant="label" color="gold">
+              {overline}
+            </Text>
+          )}
+          <Text role="heading" aria-level={1} variant="display">
+            {headline}
+          </Text>
+        </Poster>
+        <Content width="narrow" gap="md">
+          <Column role="list" gap="xs">
+            {benefits.map((benefit) => (
+              <Row key={benefit} role="listitem" gap="md" align="flex-start">
+                <View style={styles.checkMark}>
+                  <Check aria-hidden size={17} color={colors.success} />
+                </View>
+                <Text>{benefit}</Text>
+              </Row>
+            ))}
+          </Column>
+          {children}
+          {!isFooterFixed && footer}
+        </Content>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  hero: {
+    alignSelf: 'center',
+    gap: space.xs,
+    width: '100%',
+    maxWidth: sizes.narrowContent + 2 * space.lg,
+    paddingHorizontal: space.lg,
+  },
+  checkMark: { paddingTop: space.xxs },
+});

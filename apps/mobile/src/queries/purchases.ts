@@ -1,0 +1,111 @@
+import { ApiError, checkPurchase, refreshMyBilling, reportCheckout } from '@combat/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+
+import { type PurchaseOutcome, StoreError, type StoreProduct } from '../interfaces/billing-service';
+import { useAppContext } from '../stores/app-context';
+import type { AppStores } from '../stores/app-stores';
+import type { UnsentCheckout } from '../stores/billing-store';
+import { useApiClient } from './api';
+import { invalidateTags } from './query-client';
+import type { MutationResult } from './results';
+
+/** Asks the server, then opens the store's sheet. `eventId` is null for the subscription. */
+export function usePurchase(eventId: string | null): MutationResult<StoreProduct, PurchaseOutcome> {
+  const { services, stores } = useAppContext();
+  const api = useApiClient();
+  const refetchBilling = useRefetchBilling();
+  return useMutation({
+    async mutationFn(product: StoreProduct) {
+      await api.call(checkPurchase, { body: { eventId } });
+      const { saveCheckout, removeCheckout } = stores.billing.getState();
+      const saveStatus = (status: UnsentCheckout['status']): void =>
+        saveCheckout({ eventId, productId: product.id, status });
+      saveStatus('open');
+      try {
+        const outcome = await services.billing.purchaseProduct(getUserId(stores), product);
+        if (outcome === 'purchased') saveStatus('confirming');
+        else if (outcome === 'pending') saveStatus('awaiting_approval');
+        else removeCheckout(eventId);
+        return outcome;
+      } catch (error) {
+        saveStatus('interrupted');
+        throw error;
+      }
+    },
+    // A refusal usually means that the item was bought on another device.
+    onError: () => void refetchBilling(),
+  });
+}
+
+/** Tells the server about a checkout, and retries until it has. */
+export function useSendCheckout(): MutationResult<UnsentCheckout, void> {
+  const { services, stores } = useAppContext();
+  const api = useApiClient();
+  const refetchBilling = useRefetchBilling();
+
+  /** False only when the store answers, and has no such purchase. */
+  function isPossiblyPaid({ productId }: UnsentCheckout): Promise<boolean> {
+    return services.billing.getEntitlements(getUserId(stores)).then(
+      ({ productIds }) => productIds.includes(productId),
+      () => true,
+    );
+  }
+
+  return useMutation({
+    async mutationFn(checkout: UnsentCheckout) {
+      const { eventId, status } = checkout;
+      if (status === 'interrupted' && !(await isPossiblyPaid(checkout))) return;
+      // A sign-out between two attempts removes the checkout.
+      if (!stores.billing.getState().unsentCheckouts.includes(checkout)) return;
+      await api.call(reportCheckout, {
+        body: { eventId, status: status === 'awaiting_approval' ? status : 'confirming' },
+      });
+      await refetchBilling();
+    },
+    networkMode: 'online',
+    retry: (_failureCount, error) => !isRefusal(error),
+    onSettled: (_data, _error, { eventId }) => stores.billing.getState().removeCheckout(eventId),
+  });
+}
+
+/** Resolves once the server has queued its rebuild; `isRefreshPending` is true until that ends. */
+export function useRestorePurchases(): MutationResult<void, void> {
+  const { services, stores } = useAppContext();
+  const api = useApiClient();
+  return useMutation({
+    async mutationFn() {
+      await services.billing.restorePurchases(getUserId(stores));
+      await api.call(refreshMyBilling);
+    },
+    onSuccess: useRefetchBilling(),
+  });
+}
+
+export function useOpenSubscriptionManagement(): MutationResult<void, void> {
+  const { services, stores } = useAppContext();
+  return useMutation({
+    async mutationFn() {
+      const { managementUrl } = await services.billing.getEntitlements(getUserId(stores));
+      if (managementUrl === null) {
+        throw new StoreError('Manage this subscription in the store where you bought it.');
+      }
+      await Linking.openURL(managementUrl);
+    },
+  });
+}
+
+function useRefetchBilling(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, ['my-billing']);
+}
+
+function getUserId(stores: AppStores): string {
+  const { session } = stores.session.getState();
+  if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+  return session.userId;
+}
+
+function isRefusal(error: Error): boolean {
+  return error instanceof ApiError && error.status < 500 && error.status !== 429;
+}
