@@ -1,3 +1,23 @@
-import type { ConsolePage } from '../../console-page';
+import { RadioTower, Upload } from 'lucide-react';
 
-export const broadcastPages: ConsolePage[] = [];
+import type { ConsolePage } from '../../console-page';
+import { BroadcastList } from './broadcast-list';
+import { BroadcastPage } from './broadcast-page';
+import { UploadList } from './upload-list';
+
+export const broadcastPages: ConsolePage[] = [
+  {
+    name: 'broadcasts',
+    label: 'Broadcasts',
+    icon: RadioTower,
+    access: 'editor',
+    routes: { list: BroadcastList, show: BroadcastPage, recordRepresentation: 'name' },
+  },
+  {
+    name: 'uploads',
+    label: 'Uploads',
+    icon: Upload,
+    access: 'editor',
+    routes: { list: UploadList },
+  },
+];

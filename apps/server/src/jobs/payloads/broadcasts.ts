@@ -1,3 +1,6 @@
 export interface BroadcastJobPayloads {
+  disconnectEncoder: { broadcastId: string };
+  endAbandonedBroadcasts: object;
   transcodeUpload: { uploadId: string };
+  deleteExpiredUploads: object;
 }

@@ -1,0 +1,48 @@
+import { Alert, Box } from '@mui/material';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+
+/** Plays an HLS URL, muted at first. */
+export function PreviewPlayer({ url, autoPlay }: { url: string; autoPlay?: boolean }): ReactNode {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const [failedUrl, setFailedUrl] = useState<string>();
+
+  useEffect(() => {
+    if (!videoRef.current) return;
+    const showFailure = (): void => setFailedUrl(url);
+    const attachment = attachStream(videoRef.current, url, showFailure).catch(showFailure);
+    return () => void attachment.then((detachStream) => detachStream?.());
+  }, [url]);
+
+  return (
+    <>
+      <Box
+        component="video"
+        ref={videoRef}
+        aria-label="Preview"
+        autoPlay={autoPlay}
+        controls
+        muted
+        playsInline
+        sx={{ display: 'block', width: '100%', aspectRatio: '16 / 9', bgcolor: 'common.black' }}
+      />
+      {failedUrl === url && <Alert severity="error">The preview stopped playing.</Alert>}
+    </>
+  );
+}
+
+async function attachStream(
+  video: HTMLVideoElement,
+  url: string,
+  onFailure: () => void,
+): Promise<() => void> {
+  const { default: Hls } = await import('hls.js');
+  if (!Hls.isSupported()) {
+    video.src = url;
+    return () => video.removeAttribute('src');
+  }
+  const hls = new Hls();
+  hls.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && onFailure());
+  hls.loadSource(url);
+  hls.attachMedia(video);
+  return () => hls.destroy();
+}
