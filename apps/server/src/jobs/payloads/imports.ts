@@ -1,3 +1,6 @@
 export interface ImportJobPayloads {
-  runImport: { importId: string };
+  /** Previews or applies a file that staff uploaded. */
+  runImport: { importId: string; revision: number; isDryRun: boolean; skipsInvalidRows: boolean };
+  deleteExpiredImports: object;
+  loadBundledCities: object;
 }

@@ -1,3 +1,6 @@
 import type { ServerModule } from '../../server-module';
+import { registerVenueRoutes } from './routes';
 
-export const venuesModule: ServerModule = {};
+export * from './import-repository';
+
+export const venuesModule: ServerModule = { registerRoutes: registerVenueRoutes };
