@@ -29,7 +29,7 @@ const segmentSchema = z.object({
   startedAt: timestampSchema.nullable(),
   channel: createOpenEnum(SEGMENT_CHANNELS),
   broadcasterName: z.string().nullable(),
-  /** The id of the video that carries the segment. Null on the `tv` channel. */
+  /** The id of the video that carries the segment. A `tv` segment has none before its library release. */
   streamId: idSchema.nullable(),
 });
 export type Segment = z.output<typeof segmentSchema>;
@@ -97,8 +97,12 @@ export const eventSummarySchema = z.object({
 });
 export type EventSummary = z.output<typeof eventSummarySchema>;
 
-/** `bouts` is sorted by `order`. */
-export const fightEventSchema = eventSummarySchema.extend({ bouts: z.array(boutSchema) });
+export const fightEventSchema = eventSummarySchema.extend({
+  /** Increases with every write to the event or its card. */
+  version: z.int(),
+  /** Sorted by `order`. */
+  bouts: z.array(boutSchema),
+});
 export type FightEvent = z.output<typeof fightEventSchema>;
 
 export const listEvents = defineEndpoint({
@@ -108,7 +112,7 @@ export const listEvents = defineEndpoint({
   access: 'public',
   query: pageQuerySchema.extend({ period: z.enum(EVENT_PERIODS).default('upcoming') }),
   response: createPageSchema(eventSummarySchema),
-  tags: ['events', 'fighters', 'promotions', 'ticket-tiers'],
+  tags: ['events', 'fighters', 'promotions', 'ticket-tiers', 'videos'],
 });
 
 export const getEvent = defineEndpoint({
@@ -118,5 +122,13 @@ export const getEvent = defineEndpoint({
   access: 'public',
   params: idParamsSchema,
   response: fightEventSchema,
-  tags: ['event:{id}', 'fighters', 'promotions', 'rankings', 'ticket-tiers'],
+  tags: ['event:{id}', 'fighters', 'promotions', 'rankings', 'ticket-tiers', 'videos'],
 });
+
+/** The iCalendar feed of all events. */
+export const CALENDAR_FEED_PATH = '/v1/calendar.ics';
+
+/** The iCalendar file of one event. */
+export function getEventCalendarPath(eventId: string): string {
+  return `/v1/events/${eventId}/calendar.ics`;
+}

@@ -47,8 +47,8 @@ export function groupCardBySegment<
 }
 
 interface Matchup {
-  redFighterId: string;
-  blueFighterId?: string | null;
+  redFighterId: string | null;
+  blueFighterId: string | null;
 }
 
 /** False when the corners are swapped, and when a missing opponent is announced. */

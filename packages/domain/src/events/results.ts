@@ -12,7 +12,9 @@ export interface ResultFacts {
   time: string | null;
 }
 
-export function isWinningMethod(method: ResultMethod | 'unknown'): boolean {
+export function isWinningMethod(
+  method: ResultMethod,
+): method is Exclude<ResultMethod, 'draw' | 'no_contest'> {
   return method !== 'draw' && method !== 'no_contest';
 }
 

@@ -30,6 +30,8 @@ create table events (
   image_url text,
   ppv_product_id text unique,
   library_release_at timestamptz,
+  -- Unlike row_version, this also counts fight-night steps, which do not conflict with an edit.
+  change_count integer not null default 0,
   row_version integer not null default 1
 );
 create index on events (starts_at, id);

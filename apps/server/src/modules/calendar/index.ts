@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerCalendarRoutes } from './routes';
 
-export const calendarModule: ServerModule = {};
+export const calendarModule: ServerModule = { registerRoutes: registerCalendarRoutes };

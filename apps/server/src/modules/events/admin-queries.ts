@@ -29,14 +29,17 @@ export function getAdminEvent(
       sql<api.AdminEvent['segments']>`(
         select coalesce(json_agg(segment order by kind), '[]')
         from (
-          select segments.*, null as stream_asset_id
-          from segments where event_id = events.id
+          select segments.*, videos.asset_id as stream_asset_id
+          from segments left join videos on videos.segment_id = segments.id
+          where segments.event_id = events.id
         ) as segment
       )`.as('segments'),
       sql<api.AdminEvent['bouts']>`(
         select coalesce(json_agg(bout order by card_order, id), '[]')
         from (
-          select bouts.*, segments.kind as segment_kind, bouts.status = 'cancelled' as is_cancelled
+          select
+            bouts.*, segments.kind as segment_kind, bouts.status = 'cancelled' as is_cancelled,
+            exists (select from pick_locks where bout_id = bouts.id) as has_pick_lock
           from bouts left join segments on segments.id = segment_id
           where bouts.event_id = events.id
         ) as bout

@@ -2,7 +2,6 @@ import {
   type boutSchema,
   type EventSummary,
   type eventSummarySchema,
-  type FighterSummary,
   type fightEventSchema,
   idSchema,
   type Page,
@@ -11,16 +10,17 @@ import {
   timestampInputSchema,
 } from '@combat/contract';
 import { addMs, DAY_MS, type EventPeriod } from '@combat/domain';
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
-import type { DB } from '../../database/generated-types';
+import type { DB, Events } from '../../database/generated-types';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
+import { selectFighterSummary } from '../fighters';
 import { toBoutResult } from './bout-results';
 
-export type EventSummaryRow = z.input<typeof eventSummarySchema> & { rowVersion: number };
+export type EventSummaryRow = z.input<typeof eventSummarySchema> & Selectable<Events>;
 
 /** An event that nobody started or finished is listed as upcoming for this long after its start. */
 const UPCOMING_GRACE_MS = DAY_MS;
@@ -30,7 +30,9 @@ const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 const segmentsColumn = sql<Segment[]>`(
   select coalesce(json_agg(segment order by broadcast_at, kind), '[]')
   from (
-    select segments.*, null as stream_id
+    select segments.*, (
+      select id from videos where segment_id = segments.id and is_listed
+    ) as stream_id
     from segments where event_id = events.id
   ) as segment
 )`;
@@ -90,10 +92,6 @@ export async function listEvents(
   return createPage(rows, limit, (event) => [event.startsAt, event.id]);
 }
 
-function selectFighterSummary<Summary>(idColumn: string): RawBuilder<Summary> {
-  return sql`(select to_json(fighter) from fighter_summaries as fighter where id = ${sql.ref(idColumn)})`;
-}
-
 export async function listEventBouts(
   database: Database,
   eventId: string,
@@ -101,9 +99,9 @@ export async function listEventBouts(
   const bouts = await database
     .selectFrom('bouts')
     .selectAll()
-    .select([
-      selectFighterSummary<FighterSummary>('redFighterId').as('redFighter'),
-      selectFighterSummary<FighterSummary | null>('blueFighterId').as('blueFighter'),
+    .select(({ ref }) => [
+      selectFighterSummary(ref('bouts.redFighterId')).as('redFighter'),
+      selectFighterSummary(ref('bouts.blueFighterId')).as('blueFighter'),
     ])
     .where('eventId', '=', eventId)
     .orderBy('cardOrder')
@@ -117,10 +115,10 @@ export async function loadFightEvent(
   database: Database,
   eventId: string,
 ): Promise<z.input<typeof fightEventSchema>> {
-  const [event, bouts] = await Promise.all([
-    selectEventSummaries(database).where('id', '=', eventId).executeTakeFirst(),
-    listEventBouts(database, eventId),
-  ]);
-  if (!event) throw createNotFoundError('event');
-  return { ...event, bouts };
+  const event = await selectEventSummaries(database)
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('event'));
+  // The bouts are read second, so they are never older than `version`.
+  const bouts = await listEventBouts(database, eventId);
+  return { ...event, bouts, version: event.rowVersion + event.changeCount };
 }

@@ -161,6 +161,7 @@ const adminEventSchema = adminEventSummarySchema.extend({
       isTitleBout: z.boolean(),
       isCancelled: z.boolean(),
       status: z.enum(BOUT_STATUSES),
+      hasPickLock: z.boolean(),
     }),
   ),
 });

@@ -1,2 +1,3 @@
 export * from './event-editor';
 export * from './fight-night';
+export * from './fighter-merge';

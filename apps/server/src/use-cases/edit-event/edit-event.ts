@@ -1,0 +1,88 @@
+import type { EventInput } from '@combat/contract/admin';
+
+import { publishChange } from '../../database/changes';
+import type { Transaction } from '../../database/connection';
+import type { Session } from '../../http/access-control';
+import { createEditConflictError } from '../../http/errors';
+import * as events from '../../modules/events';
+import { setSegmentStream } from '../../modules/videos';
+import { checkAdminOnlyFields } from './admin-only-fields';
+import { changeEvent } from './change-event';
+
+/** Returns the new event's id. */
+export async function createEvent(
+  transaction: Transaction,
+  session: Session,
+  input: EventInput,
+): Promise<string> {
+  checkAdminOnlyFields(session, input);
+  const eventId = await events.insertEvent(transaction, input);
+  await changeEvent(transaction, eventId, (event) => saveEvent(transaction, event, input));
+  return eventId;
+}
+
+export function updateEvent(
+  transaction: Transaction,
+  session: Session,
+  eventId: string,
+  { rowVersion, ...input }: EventInput & { rowVersion: number },
+): Promise<void> {
+  return changeEvent(transaction, eventId, async (event) => {
+    if (event.rowVersion !== rowVersion) throw createEditConflictError();
+    checkAdminOnlyFields(session, input, event);
+    events.requireState(
+      !(await hasPicks(transaction, events.getRemovedBouts(event, input))),
+      'Fans have picked a bout that you removed. Cancel it instead, so that they see why.',
+    );
+    await saveEvent(transaction, event, input);
+    // Purchases belong to a product, so a new product changes who owns the event.
+    if (input.ppvProductId !== event.ppvProductId) await publishChange(transaction, ['my-billing']);
+  });
+}
+
+/** Ticket orders and contests prevent the deletion through their foreign keys. */
+export async function deleteEvent(transaction: Transaction, eventId: string): Promise<void> {
+  const event = await events.lockEvent(transaction, eventId);
+  events.requireState(
+    !(await hasPicks(transaction, event.bouts)) && !(await hasPurchases(transaction, eventId)),
+    'Fans have picked or bought this event, so it stays on the schedule.',
+  );
+  await events.deleteCancelledEvent(transaction, event);
+  await publishChange(transaction, ['events', `event:${eventId}`, 'fighters', 'videos']);
+}
+
+async function saveEvent(
+  transaction: Transaction,
+  event: events.LockedEvent,
+  input: EventInput,
+): Promise<void> {
+  const segments = await events.replaceEvent(transaction, event, input);
+  for (const [index, segment] of segments.entries()) {
+    await setSegmentStream(transaction, segment.id, input.segments[index]?.streamAssetId ?? null);
+  }
+}
+
+/** Void picks count too: their owners must still see why they are void. */
+async function hasPicks(transaction: Transaction, bouts: { id: string }[]): Promise<boolean> {
+  const boutIds = bouts.map(({ id }) => id);
+  if (boutIds.length === 0) return false;
+  const pick = await transaction
+    .selectFrom('picks')
+    .select('id')
+    .where('boutId', 'in', boutIds)
+    .limit(1)
+    .executeTakeFirst();
+  return pick !== undefined;
+}
+
+async function hasPurchases(transaction: Transaction, eventId: string): Promise<boolean> {
+  const purchase = await transaction
+    .selectFrom('ppvProducts')
+    .innerJoin('storeTransactions', 'storeTransactions.productId', 'ppvProducts.productId')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .where('expiresAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return purchase !== undefined;
+}
