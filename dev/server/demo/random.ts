@@ -1,0 +1,11 @@
+import { hash } from 'node:crypto';
+
+/** Returns an integer below `limit` that depends only on `key`, so that the demo is reproducible. */
+export function getStableInteger(key: string, limit: number): number {
+  return hash('sha1', key, 'buffer').readUInt32BE() % limit;
+}
+
+/** Wraps around the end of `items`, which must not be empty. */
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length] as Item;
+}

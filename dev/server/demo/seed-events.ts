@@ -1,5 +1,0 @@
-import type { DemoSeed } from './demo-seed';
-
-export async function seedEvents(_seed: DemoSeed): Promise<string[]> {
-  return [];
-}
