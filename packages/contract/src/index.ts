@@ -3,6 +3,7 @@ export * from './alerts';
 export * from './billing';
 export * from './core';
 export * from './events';
+export * from './fighter-bouts';
 export * from './fighters';
 export * from './live';
 export * from './news';

@@ -4,11 +4,13 @@ import {
   Create,
   DeleteButton,
   Edit,
+  type RaRecord,
   type ResourceProps,
   SaveButton,
   SimpleForm,
   type SortPayload,
   Toolbar,
+  useRecordContext,
 } from 'react-admin';
 
 import type { ConsolePage } from '../console-page';
@@ -25,6 +27,8 @@ interface ResourcePageOptions extends Pick<ConsolePage, 'label' | 'icon'> {
   inputs: ReactNode;
   filters?: ReactElement[];
   defaultValues?: object;
+  /** Hides Save and Delete for a record that can no longer change. */
+  isReadOnly?: (record: RaRecord) => boolean;
 }
 
 /** The list, create and edit pages of a plain resource. */
@@ -38,18 +42,13 @@ export function createResourcePage({
   inputs,
   filters,
   defaultValues,
+  isReadOnly,
 }: ResourcePageOptions): ConsolePage {
-  const toolbar = (
-    <Toolbar sx={{ justifyContent: 'space-between' }}>
-      <SaveButton />
-      <DeleteButton mutationMode="pessimistic" />
-    </Toolbar>
-  );
   const form = (
     <SimpleForm
       warnWhenUnsavedChanges
       defaultValues={defaultValues}
-      toolbar={toolbar}
+      toolbar={<FormToolbar isReadOnly={isReadOnly} />}
       sx={{ maxWidth: 860 }}
     >
       {inputs}
@@ -71,4 +70,15 @@ export function createResourcePage({
       edit: <Edit mutationMode="pessimistic">{form}</Edit>,
     },
   };
+}
+
+function FormToolbar({ isReadOnly }: Pick<ResourcePageOptions, 'isReadOnly'>): ReactNode {
+  const record = useRecordContext();
+  if (record && isReadOnly?.(record)) return null;
+  return (
+    <Toolbar sx={{ justifyContent: 'space-between' }}>
+      <SaveButton />
+      <DeleteButton mutationMode="pessimistic" />
+    </Toolbar>
+  );
 }

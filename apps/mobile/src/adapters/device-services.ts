@@ -4,7 +4,16 @@ import type { DeviceServices } from '../interfaces/app-services';
 import { getApiUrl } from './api-url';
 import { networkMonitor } from './network-monitor';
 import { secureStorage } from './secure-storage';
+import { notificationScheduler, notificationTaps, pushTokenProvider } from './notifications';
 
 export function createDeviceServices(): DeviceServices {
-  return { apiUrl: getApiUrl(), storage: AsyncStorage, secureStorage, networkMonitor };
+  return {
+    apiUrl: getApiUrl(),
+    storage: AsyncStorage,
+    secureStorage,
+    networkMonitor,
+    notificationScheduler,
+    notificationTaps,
+    pushTokenProvider,
+  };
 }

@@ -32,6 +32,7 @@ interface QueryListProps<Item> {
   width?: ContentWidth;
   /** A wide window gets as many columns of this width as fit. */
   minColumnWidth?: number;
+  minColumnCount?: number;
   rowGap?: SpaceName;
   columnGap?: SpaceName;
   skeletonHeights?: readonly number[];
@@ -48,6 +49,7 @@ export function QueryList<Item>({
   header,
   width,
   minColumnWidth = Infinity,
+  minColumnCount = 1,
   rowGap,
   columnGap = 'lg',
   skeletonHeights,
@@ -76,7 +78,7 @@ export function QueryList<Item>({
         <FlashList
           data={items}
           keyExtractor={getKey}
-          numColumns={getColumnCount(minColumnWidth)}
+          numColumns={Math.max(minColumnCount, getColumnCount(minColumnWidth))}
           renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
           ListHeaderComponent={header}
           ListHeaderComponentStyle={cellStyle}

@@ -1,6 +1,6 @@
 import { ApiError, type CacheTag } from '@combat/contract';
 import { SECOND_MS } from '@combat/domain';
-import { QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 30 * SECOND_MS;
 
@@ -35,7 +35,21 @@ export function createQueryClient(): QueryClient {
 
 /** Refetches the mounted queries that have one of `tags`, and marks the others stale. */
 export function invalidateTags(queryClient: QueryClient, tags: readonly CacheTag[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) => query.meta?.tags.some((tag) => tags.includes(tag)) ?? false,
-  });
+  return invalidateQueries(
+    queryClient,
+    (query) => query.meta?.tags.some((tag) => tags.includes(tag)) ?? false,
+  );
+}
+
+export async function invalidateQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  // Invalidation does not restart a first load, whose response may predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }

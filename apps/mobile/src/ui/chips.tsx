@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Row, useContentLayout } from './layout';
+import { type ContentWidth, Row, useContentLayout } from './layout';
 import { Text } from './text';
 import { colors, radii, sizes, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -38,10 +38,25 @@ export interface ChoiceProps<Value> {
 }
 
 /** A row of chips that scrolls to the edges of the window. Do not put it in `Content`. */
-export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
-  const { gutter, contentWidth } = useContentLayout();
+export function ChipRow<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  width,
+}: ChoiceProps<Value> & { width?: ContentWidth }): ReactNode {
+  const { gutter, contentWidth } = useContentLayout(width);
   // A mouse cannot scroll sideways, so a wide window wraps the chips.
-  const shouldWrap = contentWidth > sizes.narrowContent;
+  const shouldWrap = contentWidth >= sizes.narrowContent;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function centreChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      x: layout.x - gutter - (contentWidth - layout.width) / 2,
+      animated: false,
+    });
+  }
+
   const chips = (
     <Row
       role="radiogroup"
@@ -51,10 +66,11 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<
     >
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={option.value === value ? centreChip : undefined}
         />
       ))}
     </Row>
@@ -62,6 +78,7 @@ export function ChipRow<Value>({ label, options, value, onChange }: ChoiceProps<
   if (shouldWrap) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

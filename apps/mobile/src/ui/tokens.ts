@@ -68,6 +68,7 @@ export const typography = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+  article: { fontSize: 17, lineHeight: 27 },
   body: { fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },

@@ -10,15 +10,18 @@ interface Representation {
   body: Buffer;
 }
 
-/** A JSON response that is serialized once and compressed at most once. */
+/** A response that is serialized once and compressed at most once. */
 export class CachedResponse {
   readonly etag: string;
   private readonly validationHeaders: string[];
   private readonly identity: Representation;
   private gzip: Representation | undefined;
 
-  constructor(json: string) {
-    this.etag = `W/"${hash('sha1', json, 'base64url')}"`;
+  constructor(
+    text: string,
+    private readonly contentType: string,
+  ) {
+    this.etag = `W/"${hash('sha1', text, 'base64url')}"`;
     this.validationHeaders = [
       'etag',
       this.etag,
@@ -27,7 +30,7 @@ export class CachedResponse {
       'vary',
       'accept-encoding',
     ];
-    this.identity = this.createRepresentation(Buffer.from(json));
+    this.identity = this.createRepresentation(Buffer.from(text));
   }
 
   get byteLength(): number {
@@ -53,7 +56,7 @@ export class CachedResponse {
 
   private createRepresentation(body: Buffer, encodingHeaders: string[] = []): Representation {
     const contentHeaders = {
-      'content-type': 'application/json; charset=utf-8',
+      'content-type': this.contentType,
       'content-length': String(body.length),
       'x-content-type-options': 'nosniff',
     };

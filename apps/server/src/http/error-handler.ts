@@ -64,6 +64,7 @@ function convertDatabaseError({
     case '23502':
       return createFieldError(field, 'Required');
     case '23514':
+    case '23P01':
       return new ApiError(
         400,
         'invalid_request',

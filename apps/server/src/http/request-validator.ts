@@ -13,25 +13,21 @@ const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 export const compileRequestValidator: FastifySchemaCompiler<z.ZodType> = (route) => {
   const validateSchema = validatorCompiler(route);
   return (data: unknown) => {
-    const error = findUnstorableValue(data, []);
-    return error ? { error } : (validateSchema(data) as { value?: unknown; error?: Error });
+    assertStorable(data);
+    return validateSchema(data);
   };
 };
 
-function findUnstorableValue(value: unknown, path: string[]): Error | undefined {
+export function assertStorable(value: unknown, path: string[] = []): void {
   if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
-    return createFieldError(
+    throw createFieldError(
       path.join('.') || 'body',
       'Contains a NUL character or an unpaired surrogate',
     );
   }
-  if (typeof value !== 'object' || value === null) return undefined;
+  if (typeof value !== 'object' || value === null) return;
   if (path.length >= MAX_NESTING_DEPTH) {
-    return createFieldError(path[0] ?? 'body', `Nested deeper than ${MAX_NESTING_DEPTH} levels`);
+    throw createFieldError(path[0] ?? 'body', `Nested deeper than ${MAX_NESTING_DEPTH} levels`);
   }
-  for (const [key, child] of Object.entries(value)) {
-    const error = findUnstorableValue(child, [...path, key]);
-    if (error) return error;
-  }
-  return undefined;
+  for (const [key, child] of Object.entries(value)) assertStorable(child, [...path, key]);
 }

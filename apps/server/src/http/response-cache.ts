@@ -12,6 +12,7 @@ const STALE_RETRY_MS = 5000;
 export interface CachePolicy {
   tags: readonly CacheTag[];
   ttlMs: number;
+  contentType: string;
 }
 
 interface CacheEntry {
@@ -39,13 +40,13 @@ export class ResponseCache {
     return entry && Date.now() < entry.expiresAtMs ? entry.response : undefined;
   }
 
-  load(url: string, policy: CachePolicy, loadJson: () => Promise<string>): Promise<CachedResponse> {
+  load(url: string, policy: CachePolicy, loadText: () => Promise<string>): Promise<CachedResponse> {
     const runningLoad = this.pendingLoads.get(url);
     if (runningLoad) return runningLoad.response;
 
     // An eviction removes the pending load: its result may predate the write, so it is not stored.
     const isCurrent = (): boolean => this.pendingLoads.get(url)?.response === response;
-    const response: Promise<CachedResponse> = this.loadEntry(url, policy, loadJson)
+    const response: Promise<CachedResponse> = this.loadEntry(url, policy, loadText)
       .then((entry) => {
         if (isCurrent()) this.entries.set(url, entry);
         return entry.response;
@@ -74,12 +75,12 @@ export class ResponseCache {
   /** Falls back to the expired entry on a server fault, such as a database outage. */
   private async loadEntry(
     url: string,
-    { tags, ttlMs }: CachePolicy,
-    loadJson: () => Promise<string>,
+    { tags, ttlMs, contentType }: CachePolicy,
+    loadText: () => Promise<string>,
   ): Promise<CacheEntry> {
     const expiresAtMs = Date.now() + ttlMs;
     try {
-      return { tags, expiresAtMs, response: new CachedResponse(await loadJson()) };
+      return { tags, expiresAtMs, response: new CachedResponse(await loadText(), contentType) };
     } catch (error) {
       const expiredEntry = this.entries.get(url);
       if (!expiredEntry || error instanceof ApiError) throw error;

@@ -14,9 +14,10 @@ import {
   type SessionReader,
 } from './access-control';
 import { writeAuditEntry } from './audit-log';
-import type { ResponseCache } from './response-cache';
+import type { CachePolicy, ResponseCache } from './response-cache';
 
 const DEFAULT_CACHE_TTL_MS = MINUTE_MS;
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 type SessionInput<E extends Endpoint> = E['access'] extends 'public'
   ? unknown
@@ -47,6 +48,13 @@ export interface Router {
     endpoint: E,
     handler: (input: HandlerInput<E>) => Promise<HandlerOutput<E>> | HandlerOutput<E>,
   ): void;
+  /** Answers a public GET that is not JSON from the response cache. */
+  sendCached(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    policy: CachePolicy,
+    loadText: () => Promise<string>,
+  ): Promise<void>;
   /** Runs `write` and stores its audit entry in one transaction. `register` does this by itself. */
   runStaffWrite<Result>(
     request: FastifyRequest,
@@ -82,17 +90,20 @@ export function createRouter(
     return output;
   };
 
+  const sendCached: Router['sendCached'] = async (request, reply, policy, loadText) => {
+    const response = await cache.load(request.url, policy, loadText);
+    response.send(request.raw, reply.hijack().raw);
+  };
+
   function createCachedHandler(endpoint: Endpoint, handler: UntypedHandler): RouteHandler {
-    return async (request, reply) => {
-      const policy = {
-        tags: resolveTags(endpoint, request.params),
-        ttlMs: endpoint.ttlMs ?? DEFAULT_CACHE_TTL_MS,
-      };
-      const response = await cache.load(request.url, policy, async () =>
-        serializeResponse(endpoint, await handler(getHandlerInput(request))),
+    const { ttlMs = DEFAULT_CACHE_TTL_MS } = endpoint;
+    return (request, reply) =>
+      sendCached(
+        request,
+        reply,
+        { tags: resolveTags(endpoint, request.params), ttlMs, contentType: JSON_CONTENT_TYPE },
+        async () => serializeResponse(endpoint, await handler(getHandlerInput(request))),
       );
-      response.send(request.raw, reply.hijack().raw);
-    };
   }
 
   function createUncachedHandler(endpoint: Endpoint, handler: UntypedHandler): RouteHandler {
@@ -108,7 +119,7 @@ export function createRouter(
         : await handler(input);
       reply.header('cache-control', 'no-store');
       return endpoint.response
-        ? reply.type('application/json; charset=utf-8').send(serializeResponse(endpoint, output))
+        ? reply.type(JSON_CONTENT_TYPE).send(serializeResponse(endpoint, output))
         : reply.code(204).send();
     };
   }
@@ -132,7 +143,13 @@ export function createRouter(
     });
   }
 
-  return { app, routes, runStaffWrite, register: registerEndpoint as Router['register'] };
+  return {
+    app,
+    routes,
+    runStaffWrite,
+    sendCached,
+    register: registerEndpoint as Router['register'],
+  };
 }
 
 export function serializeResponse(endpoint: Endpoint, output: unknown): string {

@@ -56,7 +56,7 @@ export function getResourceEndpoints(resource: AdminResource): Record<ResourceOp
   const { name, access, input, record, filters } = resource;
   const collection = { path: `/v1/admin/${name}`, access };
   const member = { path: `/v1/admin/${name}/:id`, access, params: idParamsSchema };
-  const adminOnlyFields = Object.entries(input.partial().shape).filter(([field]) =>
+  const adminOnlyFields = Object.entries(z.object(input.shape).partial().shape).filter(([field]) =>
     resource.adminOnlyFields?.includes(field),
   );
   const body = input.safeExtend(Object.fromEntries(adminOnlyFields));

@@ -27,6 +27,7 @@ export type CacheTag =
   | 'my-favourites'
   | 'my-leagues'
   | 'my-picks'
+  | 'my-playback'
   | 'my-progress'
   | 'my-spoilers'
   | 'my-tickets';

@@ -17,6 +17,7 @@ export const timestampSchema = z
 /** A timestamp in a request. Clients pass ISO 8601 with an offset; handlers get a `Date`. */
 export const timestampInputSchema = z.iso
   .datetime({ offset: true })
+  .regex(/^(19|2[01])/, 'Expected a year from 1900 to 2199')
   .transform((value) => new Date(value));
 
 /** A path on the API's origin, as returned by an image upload. */

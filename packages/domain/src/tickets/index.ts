@@ -1,1 +1,2 @@
-export {};
+export * from './ticket-orders';
+export * from './ticket-prices';

@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { galleryPage, presenterPage } from './photo-pages';
 
-export const photoPages: ConsolePage[] = [];
+export const photoPages: ConsolePage[] = [galleryPage, presenterPage];

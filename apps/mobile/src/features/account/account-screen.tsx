@@ -8,6 +8,7 @@ import { useUserId } from '../../stores/app-context';
 import { Button, Column, Content, Section } from '../../ui';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { DisplayNameForm } from './display-name-form';
+import { SubscriptionStatus } from '../../components/subscription-status';
 
 export function AccountScreen(): ReactNode {
   const isSignedIn = useUserId() !== null;
@@ -34,6 +35,7 @@ function AccountDetails(): ReactNode {
             <Section title="Profile" subtitle={user.authSubject}>
               <DisplayNameForm displayName={user.displayName} />
             </Section>
+            <SubscriptionStatus />
           </Content>
         )}
       </QueryView>

@@ -6,6 +6,10 @@ import { ErrorReporterSync } from '../../providers/error-reporter-sync';
 import { colors } from '../../ui';
 import { OfflineFrame } from './offline-frame';
 import { Toast } from './toast';
+import { FavouritesSync } from '../../providers/favourites-sync';
+import { BillingSync } from '../../providers/billing-sync';
+import { LiveUpdates } from '../../providers/live-updates';
+import { NotificationSync } from '../../providers/notification-sync';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -30,10 +34,15 @@ export function RootLayout(): ReactNode {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
+          <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
         </Stack>
       </OfflineFrame>
       <Toast />
       <ErrorReporterSync />
+      <NotificationSync />
+      <LiveUpdates />
+      <BillingSync />
+      <FavouritesSync />
     </ThemeProvider>
   );
 }

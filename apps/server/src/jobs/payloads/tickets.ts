@@ -1,3 +1,7 @@
 export interface TicketJobPayloads {
-  expireTicketOrders: object;
+  /** Runs when the reservation ends, and again when the provider could not cancel the payment. */
+  cancelTicketOrder: { orderId: string };
+  refundTicketOrder: { orderId: string };
+  refundEventOrders: { eventId: string };
+  sendTicketEmail: { orderId: string; status: 'paid' | 'refunded' };
 }

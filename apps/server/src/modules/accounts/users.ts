@@ -8,6 +8,7 @@ import type { Users } from '../../database/generated-types';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import { getEntitlement } from '../billing';
+import { publishPlayerNameChange } from '../picks';
 
 export async function getUser(
   database: Database,
@@ -43,6 +44,7 @@ export async function setDisplayName(
     .returning('id')
     .executeTakeFirstOrThrow(() => createNotFoundError('account'));
   await publishUserChange(database, userId, ['my-account']);
+  await publishPlayerNameChange(database, userId);
 }
 
 export async function setStaffRole(

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerPhotoRoutes } from './routes';
 
-export const photosModule: ServerModule = {};
+export const photosModule: ServerModule = { registerRoutes: registerPhotoRoutes };

@@ -4,6 +4,7 @@ import { brand, getImageVariantUrl } from '@combat/domain';
 import type { Database } from '../../database/connection';
 import { html } from '../../http/html';
 import type { ServerContext } from '../../server-context';
+import { findPublishedArticle } from '../news';
 
 interface LinkPreview {
   title: string;
@@ -47,5 +48,5 @@ async function findLinkPreview(
       .where('id', '=', id)
       .executeTakeFirst();
   }
-  return undefined;
+  return collection === 'articles' ? findPublishedArticle(database, id) : undefined;
 }

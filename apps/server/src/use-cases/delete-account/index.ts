@@ -3,10 +3,17 @@ import { deleteMe } from '@combat/contract';
 import type { Database } from '../../database/connection';
 import { deleteUser } from '../../modules/accounts';
 import type { ServerModule } from '../../server-module';
+import { publishChange } from '../../database/changes';
+import { leaveAllLeagues } from '../../modules/leagues';
+import { deletePlayerScores } from '../../modules/picks';
 
 export async function deleteAccount(database: Database, userId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
+    // Scoring locks user rows while it holds its own lock, so that lock is taken first here too.
+    await deletePlayerScores(transaction, userId);
+    await leaveAllLeagues(transaction, userId);
     await deleteUser(transaction, userId);
+    await publishChange(transaction, ['prizes']);
   });
 }
 

@@ -1,0 +1,66 @@
+import { getImageVariantUrl } from '@combat/domain';
+import { Box } from '@mui/material';
+import type { ReactNode } from 'react';
+import { ArrayInput, SimpleFormIterator, TextInput, useInput } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
+
+import { useNotifyingMutation } from '../../api/queries';
+import { FileButton } from '../../components/file-button';
+import { IMAGE_TYPES, uploadImage } from '../../components/image-upload-input';
+
+interface PhotoListInputProps {
+  source: string;
+  /** Items are `{url, caption}` with captions, and plain URLs without. */
+  hasCaptions?: boolean;
+}
+
+/** Uploads several images at once into a list that staff can reorder. */
+export function PhotoListInput({ source, hasCaptions }: PhotoListInputProps): ReactNode {
+  const form = useFormContext<Record<string, unknown[] | undefined>>();
+  const upload = useNotifyingMutation(async (files: File[]) => {
+    const failures: string[] = [];
+    for (const file of files) {
+      try {
+        const { url } = await uploadImage(file);
+        form.setValue(
+          source,
+          [...(form.getValues(source) ?? []), hasCaptions ? { url, caption: null } : url],
+          { shouldDirty: true },
+        );
+      } catch (error) {
+        failures.push(`${file.name} was not added. ${(error as Error).message}`);
+      }
+    }
+    if (failures.length > 0) throw new Error(failures.join('\n'));
+  });
+
+  return (
+    <>
+      <FileButton
+        multiple
+        label="Upload photos"
+        accept={IMAGE_TYPES}
+        loading={upload.isPending}
+        onFiles={upload.mutate}
+      />
+      <ArrayInput source={source} label={false} helperText="The first photo is the cover.">
+        <SimpleFormIterator inline disableAdd disableClear>
+          <PhotoThumbnail source={hasCaptions ? 'url' : ''} />
+          {hasCaptions ? <TextInput source="caption" /> : null}
+        </SimpleFormIterator>
+      </ArrayInput>
+    </>
+  );
+}
+
+function PhotoThumbnail({ source }: { source: string }): ReactNode {
+  const imageUrl = useInput({ source }).field.value as string;
+  return (
+    <Box
+      component="img"
+      alt=""
+      src={getImageVariantUrl(imageUrl, 'thumbnail')}
+      sx={{ width: 110, height: 72, my: 1, objectFit: 'cover', borderRadius: 1 }}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { type CheckInResult, checkInTicketOrder, listCheckInEvents } from '@combat/contract/admin';
+import { Alert, AlertTitle, Button, MenuItem, Stack, TextField } from '@mui/material';
+import { Camera } from 'lucide-react';
+import { type ReactNode, type SyntheticEvent, useState } from 'react';
+import { Title, useStore } from 'react-admin';
+
+import { useApiMutation, useApiQuery } from '../../api/queries';
+import { CameraScanner } from './camera-scanner';
+
+const OUTCOME_TEXTS: Record<
+  CheckInResult['outcome'],
+  (result: CheckInResult) => [title: string, detail: string]
+> = {
+  admitted: ({ quantity, tier }) => [`Admit ${quantity}`, `${tier}`],
+  already_used: ({ checkedInAt }) => [
+    'Already used',
+    `Checked in on ${new Date(String(checkedInAt)).toLocaleString()}.`,
+  ],
+  refunded: () => ['Refunded', 'This order was refunded and admits no one.'],
+  unpaid: () => ['Not paid', 'This order was never paid.'],
+  other_event: ({ eventName }) => ['Wrong event', `This ticket is for ${eventName}.`],
+  event_cancelled: ({ eventName }) => ['Event cancelled', `This ticket is for ${eventName}.`],
+  unknown_code: () => ['Unknown code', 'Check the code and try again.'],
+};
+
+/** A handheld scanner types the code and presses Enter, so the field keeps the focus. */
+export function CheckInPage(): ReactNode {
+  const events = useApiQuery(listCheckInEvents, {}).data?.items;
+  const checkIn = useApiMutation(checkInTicketOrder);
+  const [savedEventId, setSavedEventId] = useStore<string>('check-in.eventId');
+  const [code, setCode] = useState('');
+  const [isCameraOn, setIsCameraOn] = useState(false);
+
+  const eventId = (events?.find((event) => event.id === savedEventId) ?? events?.[0])?.id;
+
+  function submitCode(text: string): void {
+    if (eventId && text.trim()) checkIn.mutate({ body: { eventId, code: text } });
+    setCode('');
+  }
+
+  function submitForm(event: SyntheticEvent): void {
+    event.preventDefault();
+    submitCode(code);
+  }
+
+  if (!events) return null;
+  return (
+    <Stack component="form" onSubmit={submitForm} spacing={2} sx={{ maxWidth: 520, p: 2 }}>
+      <Title title="Check-in" />
+      {events.length === 0 && <Alert severity="info">No upcoming event has tickets.</Alert>}
+      <TextField
+        select
+        label="Event"
+        value={eventId ?? ''}
+        onChange={(event) => setSavedEventId(event.target.value)}
+      >
+        {events.map((event) => (
+          <MenuItem key={event.id} value={event.id}>
+            {event.name}
+          </MenuItem>
+        ))}
+      </TextField>
+      <TextField
+        label="Order code"
+        size="medium"
+        autoFocus
+        autoComplete="off"
+        value={code}
+        onChange={(event) => setCode(event.target.value)}
+      />
+      <Stack direction="row" spacing={2}>
+        <Button type="submit" variant="contained" size="large" fullWidth>
+          Check in
+        </Button>
+        <Button
+          variant="outlined"
+          fullWidth
+          startIcon={<Camera size={18} />}
+          onClick={() => setIsCameraOn(!isCameraOn)}
+        >
+          {isCameraOn ? 'Stop camera' : 'Use camera'}
+        </Button>
+      </Stack>
+      {checkIn.data && <OutcomeAlert result={checkIn.data} />}
+      {isCameraOn && <CameraScanner onScan={submitCode} />}
+    </Stack>
+  );
+}
+
+function OutcomeAlert({ result }: { result: CheckInResult }): ReactNode {
+  const [title, detail] = OUTCOME_TEXTS[result.outcome](result);
+  return (
+    <Alert
+      severity={result.outcome === 'admitted' ? 'success' : 'error'}
+      sx={{ alignItems: 'center' }}
+    >
+      <AlertTitle variant="h3">{title}</AlertTitle>
+      {detail}
+    </Alert>
+  );
+}

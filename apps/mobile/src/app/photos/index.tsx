@@ -1,0 +1,1 @@
+export { GalleriesScreen as default } from '../../features/photos/galleries-screen';

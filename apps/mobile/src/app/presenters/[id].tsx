@@ -1,0 +1,1 @@
+export { PresenterScreen as default } from '../../features/photos/presenter-screen';

@@ -1,0 +1,1 @@
+export { PresentersScreen as default } from '../../features/photos/presenters-screen';

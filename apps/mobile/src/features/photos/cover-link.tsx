@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Poster } from '../../components/poster';
+import { radii, space, Text, Touchable } from '../../ui';
+
+interface CoverLinkProps {
+  href: string;
+  imageUrl: string | null;
+  aspectRatio: number;
+  title: string;
+  subtitle: string | null;
+}
+
+/** A gallery or a presenter in a grid. */
+export function CoverLink({
+  href,
+  imageUrl,
+  aspectRatio,
+  title,
+  subtitle,
+}: CoverLinkProps): ReactNode {
+  return (
+    <Touchable href={href}>
+      <Poster
+        url={imageUrl}
+        variant="thumbnail"
+        style={{ aspectRatio, marginBottom: space.sm, borderRadius: radii.md }}
+      />
+      <Text variant="name" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {subtitle}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,113 @@
+import { ApiError } from '@combat/contract';
+import type { ticketOrderFilterSchema } from '@combat/contract/admin';
+import { getMinorUnitsPerUnit, normalizeOrderCode } from '@combat/domain';
+import { omitBy } from 'es-toolkit';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { z } from 'zod';
+
+import type { Database, Transaction } from '../../database/connection';
+import type { DB } from '../../database/generated-types';
+import { escapeLikePattern } from '../../database/like-pattern';
+import { createNotFoundError } from '../../http/errors';
+import { enqueueJob } from '../../jobs/enqueue-job';
+import { type Order, selectOrders } from './order-queries';
+import { refundOrder } from './order-transitions';
+
+type OrderFilter = z.output<typeof ticketOrderFilterSchema>;
+type AdminOrder = Order & { email: string | null };
+
+const EXPORT_COLUMNS: Record<string, (order: AdminOrder) => unknown> = {
+  'Order code': (order) => order.code,
+  Ordered: (order) => order.createdAt,
+  Event: (order) => order.event.name,
+  Tier: (order) => order.tier,
+  Quantity: (order) => order.quantity,
+  Total: (order) => order.totalMinor / getMinorUnitsPerUnit(order.currency),
+  Currency: (order) => order.currency,
+  Status: (order) => order.status,
+  Email: (order) => order.email,
+  'Checked in': (order) => order.checkedInAt,
+  'Payment id': (order) => order.paymentId,
+};
+
+export function selectAdminOrders(
+  database: Database,
+  { q, eventId, userId, status }: OrderFilter,
+): SelectQueryBuilder<DB, 'ticketOrders' | 'ticketTiers' | 'events', AdminOrder> {
+  const columnValues = { 'ticketOrders.eventId': eventId, 'ticketOrders.status': status, userId };
+  const selection = selectOrders(database)
+    .select((expression) =>
+      expression
+        .selectFrom('users')
+        .select('email')
+        .whereRef('users.id', '=', 'userId')
+        .as('email'),
+    )
+    .where((expression) => expression.and(omitBy(columnValues, (value) => value === undefined)));
+  if (!q) return selection;
+  return selection.where(sql<boolean>`
+    ticket_orders.id in (
+      select id from ticket_orders where code = ${normalizeOrderCode(q)}
+      union all
+      select ticket_orders.id from users join ticket_orders on user_id = users.id
+      where email like ${`${escapeLikePattern(q.toLowerCase())}%`}
+    )
+  `);
+}
+
+export async function exportOrders(
+  database: Database,
+  filter: OrderFilter,
+): Promise<{ header: string[]; rows: unknown[][] }> {
+  const orders = await selectAdminOrders(database, filter)
+    .orderBy('ticketOrders.createdAt')
+    .execute();
+  return {
+    header: Object.keys(EXPORT_COLUMNS),
+    rows: orders.map((order) => Object.values(EXPORT_COLUMNS).map((getCell) => getCell(order))),
+  };
+}
+
+export async function refundSingleOrder(
+  transaction: Transaction,
+  orderId: string,
+): Promise<{ refundCount: number }> {
+  if (!(await refundOrder(transaction, orderId)))
+    throw new ApiError(409, 'not_refundable', 'id: Only a paid order can be refunded.');
+  return { refundCount: 1 };
+}
+
+/** An arena's worth of orders is too much for one request, so a job refunds them. */
+export async function startEventRefund(
+  transaction: Transaction,
+  eventId: string,
+): Promise<{ refundCount: number }> {
+  const event = await transaction
+    .selectFrom('events')
+    .select('status')
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('event'));
+  if (event.status !== 'cancelled')
+    throw new ApiError(
+      409,
+      'event_not_cancelled',
+      'Cancel the event before you refund all of its orders.',
+    );
+  await enqueueJob(transaction, 'refundEventOrders', { eventId });
+  return { refundCount: (await listPaidOrders(transaction, eventId)).length };
+}
+
+export async function refundEventOrders(database: Database, eventId: string): Promise<void> {
+  for (const { id } of await listPaidOrders(database, eventId)) {
+    await database.transaction().execute((transaction) => refundOrder(transaction, id));
+  }
+}
+
+function listPaidOrders(database: Database, eventId: string): Promise<{ id: string }[]> {
+  return database
+    .selectFrom('ticketOrders')
+    .select('id')
+    .where('eventId', '=', eventId)
+    .where('status', '=', 'paid')
+    .execute();
+}
