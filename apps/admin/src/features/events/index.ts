@@ -1,3 +1,1 @@
-import type { ConsolePage } from '../../console-page';
-
-export const eventPages: ConsolePage[] = [];
+export { eventPages } from './event-pages';

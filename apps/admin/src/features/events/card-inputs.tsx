@@ -1,0 +1,61 @@
+import { Button, Typography } from '@mui/material';
+import { ArrowDown, ArrowUp, Plus } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+
+import { BoutInputs } from './bout-inputs';
+import type { EventDraft } from './event-draft';
+import { FormSection } from './form-section';
+import { ItemAction } from './item-group';
+
+export function CardInputs(): ReactNode {
+  const { control, getValues } = useFormContext<EventDraft>();
+  const { fields, append, move, remove } = useFieldArray({
+    control,
+    name: 'bouts',
+    keyName: 'key',
+  });
+
+  function addBout(): void {
+    const { bouts, segments } = getValues();
+    append({
+      id: null,
+      segmentKind: bouts.at(-1)?.segmentKind ?? segments.at(-1)?.kind ?? null,
+      redFighterId: null,
+      blueFighterId: null,
+      weightClass: null,
+      rounds: bouts.length === 0 ? 5 : 3,
+      isTitleBout: false,
+      isCancelled: false,
+      status: 'scheduled',
+      hasPickLock: false,
+    });
+  }
+
+  return (
+    <FormSection title="Fight card">
+      <Typography variant="body2" color="textSecondary">
+        Bout 1 is the main event, which is fought last.
+      </Typography>
+      {fields.map((bout, index) => (
+        <BoutInputs key={bout.key} bout={bout} index={index} onRemove={() => remove(index)}>
+          <ItemAction
+            label="Move up"
+            icon={ArrowUp}
+            disabled={index === 0}
+            onClick={() => move(index, index - 1)}
+          />
+          <ItemAction
+            label="Move down"
+            icon={ArrowDown}
+            disabled={index === fields.length - 1}
+            onClick={() => move(index, index + 1)}
+          />
+        </BoutInputs>
+      ))}
+      <Button startIcon={<Plus size={16} />} onClick={addBout} sx={{ alignSelf: 'start' }}>
+        Add bout
+      </Button>
+    </FormSection>
+  );
+}

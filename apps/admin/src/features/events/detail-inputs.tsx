@@ -1,0 +1,68 @@
+import { DISCIPLINE_LABELS, DISCIPLINES, getDateOnlyInstant } from '@combat/domain';
+import { uniq } from 'es-toolkit';
+import { type ReactNode, useMemo } from 'react';
+import { AutocompleteInput, BooleanInput, SelectInput, TextInput } from 'react-admin';
+import { useWatch } from 'react-hook-form';
+
+import { ImageUploadInput } from '../../components/image-upload-input';
+import { RecordPicker } from '../../components/record-picker';
+import { ZonedTimeInput } from '../../components/zoned-time-input';
+import { createChoices } from './choices';
+import type { EventDraft } from './event-draft';
+import { FormSection, InputRow } from './form-section';
+
+const DISCIPLINE_CHOICES = createChoices(DISCIPLINES, DISCIPLINE_LABELS);
+
+export function DetailInputs(): ReactNode {
+  return (
+    <FormSection title="Details">
+      <TextInput source="name" isRequired />
+      <InputRow>
+        <RecordPicker source="promotionId" reference="promotions" label="Promotion" />
+        <SelectInput source="discipline" choices={DISCIPLINE_CHOICES} isRequired />
+      </InputRow>
+      <InputRow>
+        <TextInput source="venue" />
+        <TextInput source="city" />
+      </InputRow>
+      <StartInputs />
+      <ImageUploadInput source="imageUrl" label="poster" />
+    </FormSection>
+  );
+}
+
+function StartInputs(): ReactNode {
+  const timeZone = useWatch<EventDraft, 'timeZone'>({ name: 'timeZone' });
+  const hasStartTime = useWatch<EventDraft, 'hasStartTime'>({ name: 'hasStartTime' });
+  // The browser's list omits UTC and alternative names, which a saved event can have.
+  const timeZoneChoices = useMemo(
+    () => uniq([timeZone, 'UTC', ...Intl.supportedValuesOf('timeZone')]).map((id) => ({ id })),
+    [timeZone],
+  );
+  return (
+    <InputRow>
+      <AutocompleteInput
+        source="timeZone"
+        choices={timeZoneChoices}
+        optionText="id"
+        translateChoice={false}
+        disableClearable
+        helperText="The venue’s zone. Fans see their own."
+      />
+      {hasStartTime ? (
+        <ZonedTimeInput source="startsAt" label="Start" timeZone={timeZone} isRequired />
+      ) : (
+        <TextInput
+          source="startsAt"
+          label="Date"
+          type="date"
+          isRequired
+          slotProps={{ inputLabel: { shrink: true } }}
+          format={(startsAt: string | null) => startsAt?.split('T')[0] ?? ''}
+          parse={(date: string) => getDateOnlyInstant(date).toJSON()}
+        />
+      )}
+      <BooleanInput source="hasStartTime" label="Time confirmed" sx={{ mt: 1 }} />
+    </InputRow>
+  );
+}

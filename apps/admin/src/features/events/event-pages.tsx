@@ -1,0 +1,40 @@
+import { listAdminEvents, promotionResource } from '@combat/contract/admin';
+import { CalendarDays, Flag } from 'lucide-react';
+import { Create, DataTable, Edit, required, TextInput } from 'react-admin';
+
+import { createResourcePage } from '../../components/resource-page';
+import type { ConsolePage } from '../../console-page';
+import { EventForm } from './event-form';
+import { EventList } from './event-list';
+
+export const eventPages: ConsolePage[] = [
+  {
+    name: 'events',
+    label: 'Events',
+    icon: CalendarDays,
+    access: listAdminEvents.access,
+    routes: {
+      recordRepresentation: 'name',
+      list: EventList,
+      create: (
+        <Create component="div">
+          <EventForm />
+        </Create>
+      ),
+      edit: (
+        <Edit component="div" mutationMode="pessimistic" emptyWhileLoading>
+          <EventForm />
+        </Edit>
+      ),
+    },
+  },
+  createResourcePage({
+    resource: promotionResource,
+    label: 'Promotions',
+    icon: Flag,
+    recordRepresentation: 'name',
+    sort: { field: 'name', order: 'ASC' },
+    columns: <DataTable.Col source="name" />,
+    inputs: <TextInput source="name" validate={required()} />,
+  }),
+];

@@ -1,0 +1,72 @@
+import type { Bout } from '@combat/contract';
+import { removeBoutResult, startBout, undoBoutStart } from '@combat/contract/admin';
+import { formatBoutClass, formatBoutResult } from '@combat/domain';
+import { Box, Button, Stack, Typography } from '@mui/material';
+import { type ReactNode, useState } from 'react';
+
+import { ResultForm } from './result-form';
+import { StepButton } from './step-button';
+
+interface BoutControlsProps {
+  bout: Bout;
+  /** False while another bout is in progress, and after the event. */
+  canStart: boolean;
+  /** Gives the start button the keyboard focus. */
+  isNext: boolean;
+}
+
+export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): ReactNode {
+  const [isEditing, setIsEditing] = useState(false);
+  const { redFighter, blueFighter, status } = bout;
+  const title = `${redFighter.name} vs ${blueFighter?.name ?? 'TBA'}`;
+  const input = { params: { id: bout.id } };
+  const isPending = status === 'scheduled' && blueFighter !== null;
+  return (
+    <Box role="group" aria-label={title} sx={{ py: 1, borderTop: 1, borderColor: 'divider' }}>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
+        <Box sx={{ flex: '1 1 220px' }}>
+          <Typography sx={{ fontWeight: 600 }}>{title}</Typography>
+          <Typography variant="body2" color={status === 'live' ? 'primary' : 'textSecondary'}>
+            {describeBout(bout)}
+          </Typography>
+        </Box>
+        {(isPending || status === 'completed') && !isEditing && (
+          <Button color="secondary" onClick={() => setIsEditing(true)}>
+            {isPending ? 'Enter result' : 'Correct result'}
+          </Button>
+        )}
+        {isPending && canStart && (
+          <StepButton
+            // React applies autoFocus only on mount.
+            key={String(isNext)}
+            endpoint={startBout}
+            input={input}
+            variant={isNext ? 'contained' : 'text'}
+            autoFocus={isNext}
+          >
+            Start bout
+          </StepButton>
+        )}
+        {status === 'live' && (
+          <StepButton endpoint={undoBoutStart} input={input} color="secondary">
+            Undo bout start
+          </StepButton>
+        )}
+        {status === 'completed' && (
+          <StepButton endpoint={removeBoutResult} input={input} color="secondary">
+            Undo result
+          </StepButton>
+        )}
+      </Stack>
+      {(isEditing || status === 'live') && (
+        <ResultForm bout={bout} onClose={isEditing ? () => setIsEditing(false) : undefined} />
+      )}
+    </Box>
+  );
+}
+
+function describeBout(bout: Bout): string | null {
+  if (bout.result) return formatBoutResult(bout.result, [bout.redFighter, bout.blueFighter]);
+  if (bout.status === 'live') return 'Fighting now';
+  return bout.status === 'cancelled' ? 'Cancelled' : formatBoutClass(bout);
+}

@@ -1,0 +1,79 @@
+import { ApiError, type Bout } from '@combat/contract';
+import { postBoutResult } from '@combat/contract/admin';
+import { isWinningMethod, RESULT_METHOD_LABELS, RESULT_METHODS } from '@combat/domain';
+import { Button, Stack, TextField, type TextFieldProps, Typography } from '@mui/material';
+import { type ReactNode, type SyntheticEvent, useState } from 'react';
+
+import { useApiMutation } from '../../api/queries';
+import { type ResultValues, toResultInput, toResultValues } from './result-values';
+
+interface ResultFormProps {
+  bout: Bout;
+  /** Called after the result is saved. It also adds a Cancel button. */
+  onClose?: () => void;
+}
+
+/** The selects are native, so that typing an option's first letter chooses it. */
+export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
+  const [values, setValues] = useState(() => toResultValues(bout));
+  const posting = useApiMutation(postBoutResult);
+  const fieldErrors = posting.error instanceof ApiError ? posting.error.fields : undefined;
+
+  function getFieldProps(name: keyof ResultValues, minWidth: number): TextFieldProps {
+    return {
+      value: values[name],
+      onChange: ({ target }) => setValues({ ...values, [name]: target.value }),
+      error: fieldErrors?.[name] !== undefined,
+      helperText: fieldErrors?.[name],
+      slotProps: { select: { native: true }, inputLabel: { shrink: true } },
+      sx: { flex: `${minWidth} 1 ${minWidth}px` },
+    };
+  }
+
+  function submitResult(submission: SyntheticEvent): void {
+    submission.preventDefault();
+    posting.mutate(
+      { params: { id: bout.id }, body: toResultInput(values, bout) },
+      { onSuccess: onClose },
+    );
+  }
+
+  return (
+    <Stack component="form" aria-label="Result" onSubmit={submitResult} sx={{ gap: 1, pt: 1 }}>
+      <Stack direction="row" sx={{ flexWrap: 'wrap', columnGap: 1 }}>
+        <TextField select autoFocus required label="Winner" {...getFieldProps('outcome', 170)}>
+          <option value="" />
+          <option value="red">Red: {bout.redFighter.name}</option>
+          <option value="blue">Blue: {bout.blueFighter?.name}</option>
+          <option value="draw">{RESULT_METHOD_LABELS.draw}</option>
+          <option value="no_contest">{RESULT_METHOD_LABELS.no_contest}</option>
+        </TextField>
+        <TextField
+          select
+          label="Method"
+          disabled={values.outcome === 'draw' || values.outcome === 'no_contest'}
+          {...getFieldProps('method', 130)}
+        >
+          <option value="" />
+          {RESULT_METHODS.filter(isWinningMethod).map((method) => (
+            <option key={method} value={method}>
+              {RESULT_METHOD_LABELS[method]}
+            </option>
+          ))}
+        </TextField>
+        <TextField label="Round" type="number" {...getFieldProps('round', 70)} />
+        <TextField label="Time" {...getFieldProps('time', 70)} />
+        <TextField label="Detail" {...getFieldProps('methodDetail', 130)} />
+      </Stack>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1 }}>
+        <Button type="submit" variant="contained" loading={posting.isPending}>
+          Post result
+        </Button>
+        {onClose && <Button onClick={onClose}>Cancel</Button>}
+        <Typography variant="caption" color="textSecondary">
+          Keys: R, Tab, S, Tab, 2, Tab, 341, Enter is red by submission at 3:41 of round 2.
+        </Typography>
+      </Stack>
+    </Stack>
+  );
+}
