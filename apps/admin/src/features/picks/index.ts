@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { contestPage, seasonPage } from './pages';
 
-export const pickPages: ConsolePage[] = [];
+export const pickPages: ConsolePage[] = [seasonPage, contestPage];

@@ -42,8 +42,7 @@ create table seasons (
   constraint seasons_do_not_overlap exclude using gist (daterange(starts_on, ends_on, '[]') with &&)
 );
 
--- A leaderboard_id is the id of an event or a season. It has no foreign key, because scoring reads
--- a deleted event's scores to subtract them from the season.
+-- A leaderboard_id is the id of an event or of a season.
 -- points has no index and half of each page is free, so that scoring makes heap-only updates.
 create table scores (
   leaderboard_id uuid not null,

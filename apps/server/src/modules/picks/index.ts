@@ -5,7 +5,7 @@ import { registerPickRoutes } from './routes';
 export { countActivePicks, filterEventsWithPicks, replacePickedFighter } from './card-changes';
 export { EVENT_SCORING_STEPS } from './jobs';
 export { recordPickLocks, reopenPicks } from './pick-locks';
-export { PLAYER_NAME } from './player-name';
+export { PLAYER_NAME, publishPlayerNameChange } from './player-name';
 export { deletePlayerScores } from './scores';
 export { scoreEvent, scoreSeason } from './scoring';
 export { listSeasonEventIds } from './seasons';

@@ -110,16 +110,3 @@ export async function deletePlayerScores(transaction: Transaction, userId: strin
     .execute();
   for (const { leaderboardId } of topScores) await rankLeaderboard(transaction, leaderboardId);
 }
-
-/** Deletes the scores of an event or season that no longer exists. They must all be zero. */
-export async function deleteOrphanedScores(
-  transaction: Transaction,
-  leaderboardId: string,
-): Promise<void> {
-  await sql`
-    delete from scores
-    where leaderboard_id = ${leaderboardId}
-      and not exists (select from events where id = ${leaderboardId})
-      and not exists (select from seasons where id = ${leaderboardId})
-  `.execute(transaction);
-}

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import { filterEventsWithPicks } from './card-changes';
 import { listPickableBouts, type PickableBout } from './pickable-bouts';
-import { acquireScoringLock, addScores, deleteOrphanedScores, type ScoreDeltas } from './scores';
+import { acquireScoringLock, addScores, type ScoreDeltas } from './scores';
 import { listSeasonEventIds, selectSeasonId } from './seasons';
 
 type DecidedBout = PickableBout & { result: { winnerId: string } };
@@ -44,10 +44,9 @@ export async function scoreEvent(transaction: Transaction, eventId: string): Pro
 
   if (decidedBouts.length > 0)
     await transaction.insertInto('scoredEvents').values(current).execute();
-  else await deleteOrphanedScores(transaction, eventId);
 }
 
-/** Scores the events that are in the season, and those that were before its dates changed. */
+/** Scores the events that are in the season, and those that were until it was changed or deleted. */
 export async function scoreSeason(transaction: Transaction, seasonId: string): Promise<void> {
   await acquireScoringLock(transaction);
   const scoredEvents = await transaction
@@ -60,7 +59,10 @@ export async function scoreSeason(transaction: Transaction, seasonId: string): P
     await filterEventsWithPicks(transaction, await listSeasonEventIds(transaction, seasonId)),
   );
   for (const eventId of eventIds) await scoreEvent(transaction, eventId);
-  await deleteOrphanedScores(transaction, seasonId);
+  await sql`
+    delete from scores
+    where leaderboard_id = ${seasonId} and not exists (select from seasons where id = ${seasonId})
+  `.execute(transaction);
 }
 
 /** Equal keys mean equal points. Picks change only after reopening, which replaces the lock. */

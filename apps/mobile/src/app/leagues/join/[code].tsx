@@ -1,0 +1,1 @@
+export { LeagueInviteScreen as default } from '../../../features/leagues/league-invite-screen';

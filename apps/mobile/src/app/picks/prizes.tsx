@@ -1,0 +1,1 @@
+export { PrizesScreen as default } from '../../features/picks/prizes-screen';

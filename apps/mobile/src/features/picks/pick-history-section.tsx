@@ -1,0 +1,67 @@
+import type { PickHistoryEvent } from '@combat/contract';
+import {
+  getFamilyName,
+  isVoidPickOutcome,
+  joinDetails,
+  RESULT_METHOD_LABELS,
+} from '@combat/domain';
+import { sumBy } from 'es-toolkit/math';
+import { Fragment, type ReactNode } from 'react';
+
+import {
+  formatEarnedPoints,
+  formatPick,
+  formatPoints,
+  PICK_OUTCOME_LABELS,
+} from '../../formatting/pick-labels';
+import { useDateFormatter } from '../../hooks/use-date-formatter';
+import { Card, Column, Divider, Row, Section, Text } from '../../ui';
+
+export function PickHistorySection({ event }: { event: PickHistoryEvent }): ReactNode {
+  const { formatDate } = useDateFormatter();
+  const eventPoints = sumBy(event.picks, (pick) => pick.points ?? 0);
+  return (
+    <Section
+      title={event.name}
+      subtitle={formatDate(event.startsAt)}
+      accessory={<Text variant="heading">{formatPoints(eventPoints)}</Text>}
+    >
+      <Card gap="sm">
+        {event.picks.map((pick, index) => (
+          <Fragment key={pick.id}>
+            {index > 0 && <Divider />}
+            <PickExplanation pick={pick} />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function PickExplanation({ pick }: { pick: PickHistoryEvent['picks'][number] }): ReactNode {
+  const { outcome, points, opponentName, resultMethod } = pick;
+  const isResultShown = resultMethod !== null && outcome !== 'winner_and_method' && points !== null;
+  return (
+    <Row gap="sm">
+      <Column grow>
+        <Text variant="bodyStrong">
+          {formatPick(pick)}
+          {opponentName !== null && (
+            <Text color="textSecondary"> over {getFamilyName(opponentName)}</Text>
+          )}
+        </Text>
+        <Text variant="caption" color={isVoidPickOutcome(outcome) ? 'gold' : 'textSecondary'}>
+          {joinDetails(
+            PICK_OUTCOME_LABELS[outcome],
+            isResultShown && `Result: ${RESULT_METHOD_LABELS[resultMethod]}`,
+          )}
+        </Text>
+      </Column>
+      {points !== null && (
+        <Text variant="bodyStrong" color={points > 0 ? 'success' : 'textSecondary'}>
+          {formatEarnedPoints(points)}
+        </Text>
+      )}
+    </Row>
+  );
+}
