@@ -67,7 +67,7 @@ export async function saveReports(
         ${selectOwnerId(sandboxEmails)},
         (select id from users where id = reports.reported_user_id for key share),
         ${COPIED_COLUMNS}
-      from reports order by id
+      from reports order by reports.id
       on conflict (id) do update set ${MERGE_ASSIGNMENTS}
       returning user_id, product_id, expires_at, is_refunded
     ),
