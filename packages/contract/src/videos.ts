@@ -114,6 +114,8 @@ const playbackSessionSchema = z.object({
   hlsUrl: z.string(),
   /** `hlsUrl` must be opened before this time. Playback continues after it. */
   expiresAt: timestampSchema,
+  /** For a live stream, the playing time so far. */
+  durationSec: z.number(),
   /** Null unless live. Near the live edge, position = the frame's wall-clock time − this time. */
   liveOriginAt: timestampSchema.nullable(),
 });

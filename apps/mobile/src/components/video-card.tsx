@@ -8,6 +8,7 @@ import { formatClockDuration, formatTimeLeft } from '../formatting/durations';
 import { useDateFormatter } from '../hooks/use-date-formatter';
 import { useNow } from '../hooks/use-now';
 import { getVideoHref, useIsVideoLocked } from '../hooks/use-open-video';
+import { usePlayerPreload } from '../hooks/use-player-preload';
 import { useIsOnline } from '../queries/online-status';
 import { Badge, colors, Column, radii, space, Text, Touchable, type TouchableProps } from '../ui';
 import { Poster } from './poster';
@@ -58,6 +59,7 @@ export function getVideoSubtitle({ title, eventName, promotion }: Video): string
 export function VideoLink({ video, ...props }: TouchableProps & { video: Video }): ReactNode {
   const isLocked = useIsVideoLocked(video);
   const isOnline = useIsOnline();
+  usePlayerPreload();
   return <Touchable {...props} href={getVideoHref(video, isLocked)} disabled={!isOnline} />;
 }
 

@@ -2,6 +2,7 @@ import { canAccessVideo, type VideoAccessRule } from '@combat/domain';
 import { type Href, useRouter } from 'expo-router';
 
 import { useViewerAccess } from '../queries/billing';
+import { usePlayerPreload } from './use-player-preload';
 
 type VideoReference = VideoAccessRule & { id: string };
 
@@ -22,5 +23,6 @@ export function getVideoHref(video: VideoReference, isLocked: boolean): Href {
 export function useOpenVideo(): (video: VideoReference) => void {
   const router = useRouter();
   const viewer = useViewerAccess();
+  usePlayerPreload();
   return (video) => router.push(getVideoHref(video, !canAccessVideo(video, viewer)));
 }

@@ -7,52 +7,48 @@ import {
   type Video,
 } from '@combat/contract';
 import { isResumable } from '@combat/domain';
-import { useMutation } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
-import { useAppStore, useUserId } from '../stores/app-context';
+import { useAppContext, useAppStore, useUserId } from '../stores/app-context';
 import { useApiClient, useApiQuery } from './api';
+import type { QueryResult } from './results';
 
 const MAX_CONTINUE_WATCHING_COUNT = 12;
 
-interface ResumePositions {
-  /** Seconds by video id, most recently watched first, for videos that were left unfinished. */
-  positions: ReadonlyMap<string, number>;
-  /** True until the account's positions from its other devices have arrived or failed. */
-  isLoading: boolean;
+function useAccountProgress(enabled: boolean): QueryResult<{ items: PlaybackProgress[] }> {
+  return useApiQuery(listPlaybackProgress, { query: { limit: MAX_PAGE_SIZE } }, { enabled });
 }
 
-/** Joins this device's positions with the account's. For each video the newer one wins. */
-export function useResumePositions(): ResumePositions {
-  const deviceEntries = useAppStore('progress', (state) => state.entries);
-  const { data, isLoading } = useApiQuery(
-    listPlaybackProgress,
-    { query: { limit: MAX_PAGE_SIZE } },
-    { isPersisted: true },
-  );
-  const positions = useMemo(
-    () => getResumePositions([...deviceEntries, ...(data?.items ?? [])]),
-    [deviceEntries, data],
-  );
-  return { positions, isLoading };
-}
-
-function getResumePositions(entries: PlaybackProgress[]): Map<string, number> {
-  const newestEntries = new Map<string, PlaybackProgress>();
-  for (const entry of entries.sort((left, right) =>
+/** Seconds by video id for the videos that were left unfinished, most recently watched first. */
+function getResumePositions(
+  deviceEntries: PlaybackProgress[],
+  accountEntries: PlaybackProgress[] = [],
+): Map<string, number> {
+  const entries = [...deviceEntries, ...accountEntries].sort((left, right) =>
     right.updatedAt.localeCompare(left.updatedAt),
-  )) {
-    if (!newestEntries.has(entry.videoId)) newestEntries.set(entry.videoId, entry);
-  }
+  );
   return new Map(
-    [...newestEntries.values()]
+    entries
+      .filter((entry) => entries.find(({ videoId }) => videoId === entry.videoId) === entry)
       .filter((entry) => isResumable(entry.positionSec, entry.durationSec))
       .map((entry) => [entry.videoId, entry.positionSec]),
   );
 }
 
+/** The returned function asks the server, since the fan may have just left another device. */
+export function useResumePositionLoader(videoId: string): () => Promise<number> {
+  const { stores } = useAppContext();
+  const isSignedIn = useUserId() !== null;
+  const { refetch } = useAccountProgress(false);
+  return async () => {
+    const accountEntries = isSignedIn ? (await refetch()).data?.items : [];
+    return getResumePositions(stores.progress.getState().entries, accountEntries).get(videoId) ?? 0;
+  };
+}
+
 export function useContinueWatching(): (Video & { positionSec: number })[] {
-  const entries = [...useResumePositions().positions].slice(0, MAX_CONTINUE_WATCHING_COUNT);
+  const deviceEntries = useAppStore('progress', (state) => state.entries);
+  const positions = getResumePositions(deviceEntries, useAccountProgress(true).data?.items);
+  const entries = [...positions].slice(0, MAX_CONTINUE_WATCHING_COUNT);
   const ids = entries.map(([videoId]) => videoId).sort();
   const { data } = useApiQuery(
     listVideos,
@@ -65,18 +61,19 @@ export function useContinueWatching(): (Video & { positionSec: number })[] {
   });
 }
 
-/** A failed request needs no message: the device keeps the position, and the next save replaces it. */
 export function useSaveProgress(): (progress: Omit<PlaybackProgress, 'updatedAt'>) => void {
   const api = useApiClient();
-  const isSignedIn = useUserId() !== null;
-  const setProgress = useAppStore('progress', (state) => state.setProgress);
-  const { mutate } = useMutation({
-    mutationFn: ({ videoId, positionSec }: PlaybackProgress) =>
-      api.call(savePlaybackProgress, { params: { videoId }, body: { positionSec } }),
-  });
-  return (position) => {
-    const progress = { ...position, updatedAt: new Date().toISOString() };
-    setProgress(progress);
-    if (isSignedIn) mutate(progress);
+  const { stores } = useAppContext();
+  const userId = useUserId();
+  return ({ videoId, positionSec, durationSec }) => {
+    // A sign-out closes the player, whose last position belongs to the previous user.
+    if ((stores.session.getState().session?.userId ?? null) !== userId) return;
+    const updatedAt = new Date().toISOString();
+    stores.progress.getState().setProgress({ videoId, positionSec, durationSec, updatedAt });
+    if (userId === null) return;
+    // A failure needs no message: the device keeps the position, and the next save replaces it.
+    api
+      .call(savePlaybackProgress, { params: { videoId }, body: { positionSec } })
+      .catch(() => undefined);
   };
 }

@@ -10,15 +10,17 @@ import {
   type VideoListQuery,
 } from '@combat/contract';
 import type { Discipline } from '@combat/domain';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useApiPagedQuery, useApiQuery } from './api';
+import { invalidateTags } from './query-client';
 import type { PagedQueryResult, QueryResult } from './results';
 
 const LIBRARY_ROWS_PER_PAGE = 6;
 
 export type VideoFilter = Pick<
   VideoListQuery,
-  'query' | 'kind' | 'access' | 'discipline' | 'promotionId' | 'year'
+  'query' | 'ids' | 'kind' | 'access' | 'discipline' | 'promotionId' | 'year'
 >;
 
 function selectItems(page: Page<Video>): Video[] {
@@ -58,4 +60,9 @@ export function useLibraryRows(discipline: Discipline | undefined): PagedQueryRe
     { query: { discipline, limit: LIBRARY_ROWS_PER_PAGE } },
     { isPersisted: discipline === undefined },
   );
+}
+
+export function useRefreshVideos(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => invalidateTags(queryClient, ['videos', 'my-progress']);
 }

@@ -63,6 +63,15 @@ export const videoResource = defineAdminResource({
   tags: ['videos'],
 });
 
+export const getVideoPreview = defineEndpoint({
+  method: 'GET',
+  path: '/v1/admin/videos/:id/preview',
+  summary: 'Get a signed HLS URL that plays a video, also a hidden one',
+  access: 'editor',
+  params: idParamsSchema,
+  response: z.object({ hlsUrl: z.string() }),
+});
+
 const mediaAssetSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -89,6 +98,6 @@ export const listViewerCounts = defineEndpoint({
   access: 'editor',
   params: idParamsSchema,
   response: z.object({
-    samples: z.array(z.object({ sampledAt: timestampSchema, viewerCount: z.int() })),
+    points: z.array(z.object({ time: timestampSchema, viewerCount: z.int() })),
   }),
 });

@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { videoPage } from './video-page';
 
-export const videoPages: ConsolePage[] = [];
+export const videoPages: ConsolePage[] = [videoPage];

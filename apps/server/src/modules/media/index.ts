@@ -19,11 +19,16 @@ export {
   appendMediaSegments,
   findLastMediaSegment,
   getMediaSegmentEndMs,
-  getRecordedRange,
-  measureRangeSec,
+  measureRecordings,
   type NewMediaSegment,
+  type Recording,
 } from './media-segments';
-export { findMediaSegment, loadMediaTimeline, type MediaTimeline } from './media-timeline';
+export {
+  findMediaSegment,
+  getTimelineDurationMs,
+  loadMediaTimeline,
+  type MediaTimeline,
+} from './media-timeline';
 export {
   formatCaptionsPlaylist,
   formatMediaPlaylist,

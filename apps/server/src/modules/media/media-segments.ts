@@ -23,6 +23,17 @@ export interface MediaSegment {
   fileName: string;
 }
 
+export interface AssetRange {
+  assetId: string | null;
+  range: TimeRange;
+}
+
+/** From the start of a range's first media segment to the end of its last. */
+export interface Recording extends TimeRange {
+  /** The playing time, which omits the gaps of the feed. */
+  durationSec: number;
+}
+
 const COLUMNS = sql`sequence, discontinuity_sequence, starts_at, offset_ms, duration_ms, file_name`;
 
 export function getMediaSegmentEndMs({ startsAt, durationMs }: MediaSegment): number {
@@ -81,56 +92,55 @@ function indexMediaSegment(segment: NewMediaSegment, previous?: MediaSegment): M
 /** Lists the media segments that lie wholly inside `range`, in order. */
 export async function listMediaSegments(
   database: Database,
-  assetId: string,
-  range: TimeRange,
+  { assetId, range }: AssetRange,
 ): Promise<MediaSegment[]> {
+  const condition = isInRange(assetId, range.startMs / SECOND_MS, range.endMs / SECOND_MS);
   const { rows } = await sql<MediaSegment>`
-    ${selectRange(assetId, range)} order by starts_at
+    select ${COLUMNS} from media_segments where ${condition} order by starts_at
   `.execute(database);
   return rows;
 }
 
-/** The playing time of `range`, which is shorter than the range where the feed had gaps. */
-export async function measureRangeSec(
+/** Describes what was recorded in each range; undefined for a range without a media segment. */
+export async function measureRecordings(
   database: Database,
-  assetId: string,
-  range: TimeRange,
-): Promise<number> {
-  const [first, last] = await listOuterMediaSegments(database, assetId, range);
-  return first && last ? (last.offsetMs + last.durationMs - first.offsetMs) / SECOND_MS : 0;
-}
-
-/** Narrows `range` to its first and last media segment. Undefined when it contains none. */
-export async function getRecordedRange(
-  database: Database,
-  assetId: string,
-  range: TimeRange,
-): Promise<TimeRange | undefined> {
-  const [first, last] = await listOuterMediaSegments(database, assetId, range);
-  return first && last && { startMs: first.startsAt.getTime(), endMs: getMediaSegmentEndMs(last) };
-}
-
-async function listOuterMediaSegments(
-  database: Database,
-  assetId: string,
-  range: TimeRange,
-): Promise<MediaSegment[]> {
-  const selection = selectRange(assetId, range);
-  const { rows } = await sql<MediaSegment>`
-    (${selection} order by starts_at limit 1)
-    union all
-    (${selection} order by starts_at desc limit 1)
-    order by sequence
+  ranges: readonly AssetRange[],
+): Promise<(Recording | undefined)[]> {
+  const condition = isInRange(sql`ranges.id`, sql`start_sec`, sql`end_sec`);
+  const { rows } = await sql<{ startsAt: Date | null; endsAt: Date; durationMs: number }>`
+    select
+      first.starts_at,
+      last.starts_at + last.duration_ms * interval '1 millisecond' as ends_at,
+      last.offset_ms + last.duration_ms - first.offset_ms as duration_ms
+    from unnest(
+      ${ranges.map(({ assetId }) => assetId)}::uuid[],
+      ${ranges.map(({ range }) => range.startMs / SECOND_MS)}::float8[],
+      ${ranges.map(({ range }) => range.endMs / SECOND_MS)}::float8[]
+    ) with ordinality as ranges (id, start_sec, end_sec)
+    left join lateral (
+      select * from media_segments where ${condition} order by starts_at limit 1
+    ) as first on true
+    left join lateral (
+      select * from media_segments where ${condition} order by starts_at desc limit 1
+    ) as last on true
+    order by ordinality
   `.execute(database);
-  return rows;
+  return rows.map(({ startsAt, endsAt, durationMs }) =>
+    startsAt
+      ? {
+          startMs: startsAt.getTime(),
+          endMs: endsAt.getTime(),
+          durationSec: durationMs / SECOND_MS,
+        }
+      : undefined,
+  );
 }
 
 /** A media segment that crosses a boundary is in neither range, so no range reveals another. */
-function selectRange(assetId: string, { startMs, endMs }: TimeRange): RawBuilder<unknown> {
-  const [start, end] = [startMs, endMs].map((timeMs) => sql`to_timestamp(${timeMs / SECOND_MS})`);
+function isInRange(assetId: unknown, startSec: unknown, endSec: unknown): RawBuilder<boolean> {
   return sql`
-    select ${COLUMNS} from media_segments
-    where asset_id = ${assetId} and starts_at >= ${start} and starts_at < ${end}
-      and starts_at + duration_ms * interval '1 millisecond' <= ${end}
+    asset_id = ${assetId}
+    and starts_at >= to_timestamp(${startSec}) and starts_at < to_timestamp(${endSec})
+    and starts_at + duration_ms * interval '1 millisecond' <= to_timestamp(${endSec})
   `;
 }

@@ -56,10 +56,8 @@ export async function loadMediaTimeline(
   const isSameRange = previous?.assetId === assetId && isEqual(previous.range, range);
   const knownSegments = isSameRange ? previous.segments : [];
   const lastKnownSegment = knownSegments.at(-1);
-  const newSegments = await listMediaSegments(database, assetId, {
-    startMs: lastKnownSegment ? getMediaSegmentEndMs(lastKnownSegment) : range.startMs,
-    endMs: range.endMs,
-  });
+  const startMs = lastKnownSegment ? getMediaSegmentEndMs(lastKnownSegment) : range.startMs;
+  const newSegments = await listMediaSegments(database, { assetId, range: { ...range, startMs } });
   const feedTimeMs = Math.max(lastSegmentStartsAt?.getTime() ?? 0, Date.now() - FEED_TIMEOUT_MS);
   return {
     assetId,
@@ -77,4 +75,9 @@ export function findMediaSegment(
   sequence: number,
 ): MediaSegment | undefined {
   return segments[sequence - (segments[0]?.sequence ?? 0)];
+}
+
+export function getTimelineDurationMs({ segments }: MediaTimeline): number {
+  const [first, last] = [segments[0], segments.at(-1)];
+  return first && last ? last.offsetMs + last.durationMs - first.offsetMs : 0;
 }

@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@combat/domain';
-import { sumBy } from 'es-toolkit';
 
 import type { MediaSegment } from './media-segments';
-import type { MediaTimeline } from './media-timeline';
+import { getTimelineDurationMs, type MediaTimeline } from './media-timeline';
 
 /** `live` is a sliding window that is cheap to reload every second; `full` lists the whole range. */
 export const PLAYLIST_TYPES = ['live', 'full'] as const;
@@ -58,11 +57,8 @@ export function formatMediaPlaylist(
 }
 
 /** Lists the track's one WebVTT file, whose X-TIMESTAMP-MAP aligns it with any range. */
-export function formatCaptionsPlaylist(
-  { segments }: Pick<MediaTimeline, 'segments'>,
-  language: string,
-): string {
-  const durationSec = sumBy(segments, (segment) => segment.durationMs) / SECOND_MS;
+export function formatCaptionsPlaylist(timeline: MediaTimeline, language: string): string {
+  const durationSec = getTimelineDurationMs(timeline) / SECOND_MS;
   return joinLines([
     ...HEADER_LINES,
     `#EXT-X-TARGETDURATION:${Math.ceil(durationSec)}`,

@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { ServerContext } from '../../server-context';
 import { loadMediaTimeline, type MediaTimeline } from '../media';
-import { findVisibleVideo, getStoredRange, type StoredVideo } from '../videos';
+import { findStoredVideo, getStoredRange, isVisibleToFans, type StoredVideo } from '../videos';
 import { type MediaGrant, PREVIEW_SUBJECT } from './media-tokens';
 import { RefreshingCache } from './refreshing-cache';
 
@@ -34,8 +34,7 @@ export function createMediaCatalog({ database, changes, logger }: ServerContext)
     logger.warn({ err: error }, 'Serving a cached media index after a failed reload');
   const videos = new RefreshingCache<StoredVideo | undefined>({
     maxSize: MAX_CACHED_VIDEO_COUNT,
-    // A scheduled video appears without a write.
-    getMaxAgeMs: (video) => (video ? MAX_AGE_MS : SECOND_MS),
+    getMaxAgeMs: () => MAX_AGE_MS,
     onStaleValue,
   });
   const timelines = new RefreshingCache<MediaTimeline | undefined>({
@@ -52,14 +51,15 @@ export function createMediaCatalog({ database, changes, logger }: ServerContext)
   changes.on('change', ({ tags }) => tags.includes('videos') && invalidateCaches());
   changes.on('reset', invalidateCaches);
 
-  function findVideo(videoId: string): Promise<StoredVideo | undefined> {
-    return videos.getValue(videoId, () => findVisibleVideo(database, videoId));
+  async function findVideo(videoId: string, isPreview = false): Promise<StoredVideo | undefined> {
+    const video = await videos.getValue(videoId, () => findStoredVideo(database, videoId));
+    return video && (isPreview || isVisibleToFans(video)) ? video : undefined;
   }
 
   const findTimeline: MediaCatalog['findTimeline'] = async ({ subject, sourceId }, sequence) => {
     const isPreview = subject === PREVIEW_SUBJECT;
-    const video = isPreview ? undefined : await findVideo(sourceId);
-    const assetId = isPreview ? sourceId : video?.assetId;
+    const video = await findVideo(sourceId, isPreview);
+    const assetId = isPreview && !video ? sourceId : video?.assetId;
     if (!assetId) return undefined;
     const range = video ? getStoredRange(video) : WHOLE_ASSET;
     return timelines.getValue(

@@ -22,7 +22,7 @@ type TokenPurpose = 'entry' | 'media';
 export interface MediaGrant {
   /** A playback session's id, or `PREVIEW_SUBJECT`. */
   subject: string;
-  /** A video's id; in a preview, a media asset's. */
+  /** A video's id; a preview also takes a media asset's. */
   sourceId: string;
   expiresAtMs: number;
 }
@@ -62,9 +62,13 @@ export function createHlsUrl(
   return { hlsUrl, expiresAt };
 }
 
-/** Opens the whole asset without an entitlement. Give it to staff only. */
-export function createPreviewUrl(config: TokenConfig, assetId: string, type: PlaylistType): string {
-  return createHlsUrl(config, { subject: PREVIEW_SUBJECT, sourceId: assetId }, type).hlsUrl;
+/** Opens a video, or a whole media asset, without an entitlement. Give it to staff only. */
+export function createPreviewUrl(
+  config: TokenConfig,
+  sourceId: string,
+  type: PlaylistType,
+): string {
+  return createHlsUrl(config, { subject: PREVIEW_SUBJECT, sourceId }, type).hlsUrl;
 }
 
 /** The token is in the path, because native players neither refresh one nor pass on a query. */

@@ -1,10 +1,13 @@
-import type { listPlaybackProgress, PageQuery } from '@combat/contract';
-import { sql } from 'kysely';
+import {
+  idSchema,
+  type listPlaybackProgress,
+  type PageQuery,
+  timestampInputSchema,
+} from '@combat/contract';
 
 import type { Database } from '../../database/connection';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { selectPage } from '../../database/pagination';
 import type { HandlerOutput } from '../../http/router';
-import { videoCursorSchema } from '../videos';
 
 export async function saveProgress(
   database: Database,
@@ -19,27 +22,19 @@ export async function saveProgress(
     .execute();
 }
 
-export async function listProgress(
+export function listProgress(
   database: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<HandlerOutput<typeof listPlaybackProgress>> {
-  let selection = database
+  const selection = database
     .selectFrom('playbackProgress')
     .innerJoin('videos', 'videos.id', 'videoId')
     .select(['videoId', 'positionSec', 'durationSec', 'updatedAt'])
     .where('userId', '=', userId)
-    .where('isListed', '=', true)
-    .orderBy('updatedAt', 'desc')
-    .orderBy('videoId', 'desc')
-    .limit(limit + 1);
-  const sortKey = decodeCursor(cursor, videoCursorSchema);
-  if (sortKey) {
-    const [updatedAtMs, videoId] = sortKey;
-    selection = selection.where(
-      sql<boolean>`(updated_at, video_id) < (${new Date(updatedAtMs)}, ${videoId})`,
-    );
-  }
-  const rows = await selection.execute();
-  return createPage(rows, limit, (row) => [row.updatedAt.getTime(), row.videoId]);
+    .where('isListed', '=', true);
+  return selectPage(selection, query, 'desc', {
+    updatedAt: timestampInputSchema,
+    videoId: idSchema,
+  });
 }

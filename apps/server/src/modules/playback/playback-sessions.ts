@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiError, type createPlaybackSession, type PlaybackOptions } from '@combat/contract';
-import { addMs, canAccessVideo, formatCount, type ViewerAccess } from '@combat/domain';
+import { addMs, canAccessVideo, formatCount, SECOND_MS, type ViewerAccess } from '@combat/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
@@ -10,7 +10,7 @@ import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { selectEntitlement, selectPpvEventIds } from '../billing';
-import type { MediaTimeline } from '../media';
+import { getMediaSegmentEndMs, getTimelineDurationMs, type MediaTimeline } from '../media';
 import type { StoredVideo } from '../videos';
 import { isWithinDeviceLimit, revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
@@ -58,10 +58,14 @@ export async function openPlaybackSession(
   }
 
   const isLive = !timeline.isComplete && video.kind === 'live';
+  const durationMs = getTimelineDurationMs(timeline);
+  const lastSegment = timeline.segments.at(-1);
   return {
     id,
     ...createHlsUrl(config, grant, isLive && !request.isRewindable ? 'live' : 'full'),
-    liveOriginAt: isLive ? getLiveOrigin(timeline) : null,
+    durationSec: durationMs / SECOND_MS,
+    liveOriginAt:
+      isLive && lastSegment ? new Date(getMediaSegmentEndMs(lastSegment) - durationMs) : null,
   };
 }
 
@@ -103,12 +107,6 @@ function insertPlaybackSession(
 
 function hasPlayableMedia({ segments, isComplete }: MediaTimeline): boolean {
   return segments.length >= (isComplete ? 1 : MIN_LIVE_SEGMENT_COUNT);
-}
-
-/** The time at which the stream would have begun if its feed had had no gaps. */
-function getLiveOrigin({ segments }: MediaTimeline): Date | null {
-  const [first, last] = [segments[0], segments.at(-1)];
-  return first && last ? addMs(last.startsAt, first.offsetMs - last.offsetMs) : null;
 }
 
 function createNotEntitledError({ access }: StoredVideo): ApiError {

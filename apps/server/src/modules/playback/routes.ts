@@ -4,6 +4,7 @@ import * as adminApi from '@combat/contract/admin';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import type { MediaCatalog } from './media-catalog';
+import { createPreviewUrl } from './media-tokens';
 import { listProgress, saveProgress } from './playback-progress';
 import { openPlaybackSession } from './playback-sessions';
 import { checkPlaybackSession } from './playback-status';
@@ -29,7 +30,10 @@ export function registerPlaybackRoutes(
   router.register(api.savePlaybackProgress, ({ session: { userId }, params: { videoId }, body }) =>
     saveProgress(preparedDatabase, { userId, videoId }, body.positionSec),
   );
+  router.register(adminApi.getVideoPreview, ({ params }) => ({
+    hlsUrl: createPreviewUrl(context.config, params.id, 'full'),
+  }));
   router.register(adminApi.listViewerCounts, async ({ params }) => ({
-    samples: await listViewerCounts(database, params.id),
+    points: await listViewerCounts(database, params.id),
   }));
 }

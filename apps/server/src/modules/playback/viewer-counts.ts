@@ -24,10 +24,10 @@ export async function sampleViewerCounts(database: Database): Promise<void> {
 export async function listViewerCounts(
   database: Database,
   eventId: string,
-): Promise<{ sampledAt: Date; viewerCount: number }[]> {
+): Promise<{ time: Date; viewerCount: number }[]> {
   const samples = await database
     .selectFrom('viewerCounts')
-    .select(['sampledAt', 'viewerCount'])
+    .select(['sampledAt as time', 'viewerCount'])
     .where('eventId', '=', eventId)
     .orderBy('sampledAt', 'desc')
     .limit(MAX_SAMPLE_COUNT)

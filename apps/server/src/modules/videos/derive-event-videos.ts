@@ -9,11 +9,13 @@ import {
   type VideoKind,
 } from '@combat/domain';
 
-import type { CardBout, CardEvent, CardSegment } from './event-card';
+import type { CardBout, CardSegment, EventCard } from './event-card';
 
 /** A video whose fields follow from the event's card. */
 export interface DerivedVideo {
+  keys: { id: string; segmentId: string } | { boutId: string; streamId: string };
   title: string;
+  fighterNames: string[];
   kind: VideoKind;
   /** Null while a broadcaster holds the rights. */
   access: VideoAccessLevel | null;
@@ -22,17 +24,25 @@ export interface DerivedVideo {
   range: TimeRange;
 }
 
-export function deriveStream(
-  event: CardEvent,
-  segment: CardSegment & { assetEndedAt: Date | null },
-  eventSegments: readonly CardSegment[],
+/** One stream for each segment, and one fight for each of its finished bouts. */
+export function deriveEventVideos(card: EventCard, nowMs: number): DerivedVideo[] {
+  return card.segments.flatMap((segment) => {
+    const bouts = card.bouts.filter((bout) => bout.segmentId === segment.id);
+    const stream = deriveStream({ ...card, bouts }, segment, nowMs);
+    return [stream, ...bouts.flatMap((bout) => deriveFight(bout, stream, segment.streamId) ?? [])];
+  });
+}
+
+function deriveStream(
+  { event, segments, bouts }: EventCard,
+  segment: CardSegment,
   nowMs: number,
 ): DerivedVideo {
-  const range = getSegmentRange(segment, eventSegments);
+  const range = getSegmentRange(segment, segments);
   const isEventOver = event.status === 'completed' || event.status === 'cancelled';
   const isEndedByNextSegment =
     range.endMs <= nowMs &&
-    eventSegments.some((other) => getSegmentRange(other, eventSegments).startMs === range.endMs);
+    segments.some((other) => getSegmentRange(other, segments).startMs === range.endMs);
   if (isEventOver && !isEndedByNextSegment) {
     // The first derivation after the event's end stores that time, and later ones keep it.
     const eventEndMs = Math.min(nowMs, segment.rangeEndsAt?.getTime() ?? nowMs);
@@ -41,6 +51,8 @@ export function deriveStream(
   const hasFeedEnded = (segment.assetEndedAt?.getTime() ?? -Infinity) > range.startMs;
   const { overline, headline } = getEventTitles({ name: event.name, mainBout: null });
   return {
+    keys: { id: segment.streamId, segmentId: segment.id },
+    fighterNames: bouts.map((bout) => bout.fighterNames),
     title: `${overline ?? headline}: ${SEGMENT_KIND_LABELS[segment.kind]}`,
     kind: isEventOver || hasFeedEnded || range.endMs <= nowMs ? 'replay' : 'live',
     access: getSegmentAccessLevel(segment.channel, event.libraryReleaseAt, nowMs),
@@ -51,10 +63,17 @@ export function deriveStream(
 }
 
 /** A fight has its stream's access level, so its range never extends beyond the stream's. */
-export function deriveFight(bout: CardBout, stream: DerivedVideo): DerivedVideo | undefined {
-  if (!bout.startedAt || !bout.endedAt || stream.assetId === null) return undefined;
+function deriveFight(
+  bout: CardBout,
+  stream: DerivedVideo,
+  streamId: string,
+): DerivedVideo | undefined {
+  if (stream.assetId === null || bout.hasStandaloneVideo) return undefined;
+  if (!bout.startedAt || !bout.endedAt) return undefined;
   return {
     ...stream,
+    keys: { boutId: bout.id, streamId },
+    fighterNames: [bout.fighterNames],
     title: `${bout.redName} vs ${bout.blueName}`,
     kind: 'fight',
     range: adjustRange(

@@ -3,13 +3,15 @@ import { type Selectable, sql } from 'kysely';
 import type { Transaction } from '../../database/connection';
 import type { Events, Segments } from '../../database/generated-types';
 
-export interface CardEvent extends Selectable<Events> {
+interface CardEvent extends Selectable<Events> {
   promotion: string;
 }
 
 /** A segment with the stored columns of its stream. */
 export interface CardSegment extends Selectable<Segments> {
+  streamId: string;
   assetId: string | null;
+  assetEndedAt: Date | null;
   rangeEndsAt: Date | null;
   durationSec: number | null;
 }
@@ -53,8 +55,10 @@ export async function lockEventCard(
   const segments = await transaction
     .selectFrom('segments')
     .leftJoin('videos', 'videos.segmentId', 'segments.id')
+    .leftJoin('mediaAssets', 'mediaAssets.id', 'assetId')
     .selectAll('segments')
-    .select(['assetId', 'rangeEndsAt', 'durationSec'])
+    .select(['assetId', 'mediaAssets.endedAt as assetEndedAt', 'rangeEndsAt', 'durationSec'])
+    .select(sql<string>`coalesce(videos.id, gen_random_uuid())`.as('streamId'))
     .where('segments.eventId', '=', eventId)
     .execute();
   const bouts = await transaction
@@ -72,5 +76,12 @@ export async function lockEventCard(
     .where('bouts.status', '<>', 'cancelled')
     .orderBy('cardOrder')
     .execute();
-  return { event, segments, bouts };
+  return { event, segments: shareRunningFeed(segments), bouts };
+}
+
+/** A segment that was added after the broadcast was set up has no stored range yet, and joins its feed. */
+function shareRunningFeed(segments: CardSegment[]): CardSegment[] {
+  const assetId =
+    segments.find((segment) => segment.assetId && !segment.assetEndedAt)?.assetId ?? null;
+  return segments.map((segment) => (segment.rangeEndsAt ? segment : { ...segment, assetId }));
 }

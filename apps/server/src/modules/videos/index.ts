@@ -5,8 +5,7 @@ import { syncJobs } from './sync-jobs';
 export { createVideo } from './standalone-videos';
 export { setEventStream, setSegmentStream, syncEventVideos } from './sync-event-videos';
 export { getStoredRange } from './video-columns';
-export { findVisibleVideo, type StoredVideo } from './video-details';
-export { videoCursorSchema } from './video-queries';
+export { findStoredVideo, isVisibleToFans, type StoredVideo } from './video-details';
 
 export const videosModule: ServerModule = {
   registerRoutes: registerVideoRoutes,

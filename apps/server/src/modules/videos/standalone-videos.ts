@@ -5,7 +5,7 @@ import { publishChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
 import type { Videos } from '../../database/generated-types';
 import { createFieldError } from '../../http/errors';
-import { getRecordedRange } from '../media';
+import { measureRecordings } from '../media';
 import { getMediaColumns, getVideoSearchText } from './video-columns';
 
 type NewVideo = Pick<Insertable<Videos>, 'title' | 'kind'> & Partial<Insertable<Videos>>;
@@ -48,18 +48,16 @@ export async function syncStandaloneVideo(
     startMs: video.source === 'broadcast' ? video.startsAt.getTime() : -Infinity,
     endMs: Infinity,
   };
-  const recordedRange =
-    assetId && assetEndedAt ? await getRecordedRange(transaction, assetId, bounds) : undefined;
-  const kind = video.kind === 'live' && recordedRange ? 'replay' : video.kind;
-  const mediaColumns = await getMediaColumns(transaction, {
-    kind,
-    assetId: recordedRange ? assetId : null,
-    range: recordedRange ? adjustRange(recordedRange, video, recordedRange) : bounds,
-  });
+  const [whole] = assetEndedAt
+    ? await measureRecordings(transaction, [{ assetId, range: bounds }])
+    : [];
+  const range = whole ? adjustRange(whole, video, whole) : bounds;
+  const [trimmed] = whole ? await measureRecordings(transaction, [{ assetId, range }]) : [];
+  const kind = video.kind === 'live' && whole ? 'replay' : video.kind;
   await transaction
     .updateTable('videos')
     .set({
-      ...mediaColumns,
+      ...getMediaColumns({ kind, range }, trimmed),
       kind,
       searchText: getVideoSearchText([title, eventName, promotion, redNames, blueNames]),
     })

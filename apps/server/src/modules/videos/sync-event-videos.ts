@@ -1,14 +1,15 @@
-import { sql } from 'kysely';
+import { partition } from 'es-toolkit';
+import { type Insertable, sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
+import type { Videos } from '../../database/generated-types';
 import { enqueueJob } from '../../jobs/enqueue-job';
+import { measureRecordings } from '../media';
 import { assertFeedIsExclusive } from './asset-sharing';
-import { type DerivedVideo, deriveFight, deriveStream } from './derive-event-videos';
+import { deriveEventVideos } from './derive-event-videos';
 import { type EventCard, lockEventCard } from './event-card';
 import { getMediaColumns, getVideoSearchText } from './video-columns';
-
-type VideoIdentity = { segmentId: string } | { boutId: string; streamId: string };
 
 /** Makes `assetId` the feed of a segment's stream; null detaches the feed. */
 export async function setSegmentStream(
@@ -48,29 +49,26 @@ async function setFeed(
   const card = await lockEventCard(transaction, eventId);
   if (!card) return;
   if (assetId !== null) await assertFeedIsExclusive(transaction, assetId, eventId);
+  const asset = await transaction
+    .selectFrom('mediaAssets')
+    .select('endedAt')
+    .where('id', '=', assetId)
+    .executeTakeFirst();
   const segments = card.segments.map((segment) =>
-    isSelected(segment) ? { ...segment, assetId } : segment,
+    isSelected(segment) ? { ...segment, assetId, assetEndedAt: asset?.endedAt ?? null } : segment,
   );
   await storeEventVideos(transaction, { ...card, segments });
 }
 
-async function storeEventVideos(
-  transaction: Transaction,
-  { event, segments, bouts }: EventCard,
-): Promise<void> {
+async function storeEventVideos(transaction: Transaction, card: EventCard): Promise<void> {
+  const { event } = card;
   const nowMs = Date.now();
-  const changeTimesMs = [event.libraryReleaseAt?.getTime() ?? nowMs];
-  const videoIds: string[] = [];
-
-  async function upsertVideo(
-    identity: VideoIdentity,
-    video: DerivedVideo,
-    fighterNames: string[],
-  ): Promise<string> {
-    const { range, access, ...fields } = video;
-    const mediaColumns = await getMediaColumns(transaction, video);
-    const columns = {
-      ...identity,
+  const videos = deriveEventVideos(card, nowMs);
+  const recordings = await measureRecordings(transaction, videos);
+  const rows = videos.map(({ keys, fighterNames, range, access, ...fields }, index) => {
+    const mediaColumns = getMediaColumns({ kind: fields.kind, range }, recordings[index]);
+    return {
+      ...keys,
       ...fields,
       ...mediaColumns,
       access: access ?? 'subscription',
@@ -79,53 +77,42 @@ async function storeEventVideos(
       promotionId: event.promotionId,
       discipline: event.discipline,
       startsAt: new Date(range.startMs),
-      searchText: getVideoSearchText([video.title, event.name, event.promotion, ...fighterNames]),
+      searchText: getVideoSearchText([fields.title, event.name, event.promotion, ...fighterNames]),
     };
-    const { id } = await transaction
-      .insertInto('videos')
-      .values(columns)
-      .onConflict((conflict) =>
-        conflict.column('segmentId' in identity ? 'segmentId' : 'boutId').doUpdateSet(columns),
-      )
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    changeTimesMs.push(range.startMs, range.endMs);
-    videoIds.push(id);
-    return id;
-  }
-
-  for (const segment of segments) {
-    const segmentBouts = bouts.filter((bout) => bout.segmentId === segment.id);
-    const assetEndedAt = await getAssetEndTime(transaction, segment.assetId);
-    const stream = deriveStream(event, { ...segment, assetEndedAt }, segments, nowMs);
-    const fighterNames = segmentBouts.map((bout) => bout.fighterNames);
-    const streamId = await upsertVideo({ segmentId: segment.id }, stream, fighterNames);
-    for (const bout of segmentBouts) {
-      const fight = bout.hasStandaloneVideo ? undefined : deriveFight(bout, stream);
-      if (fight) await upsertVideo({ boutId: bout.id, streamId }, fight, [bout.fighterNames]);
-    }
-  }
+  });
+  const [streams, fights] = partition(rows, (row) => row.kind !== 'fight');
+  await upsertVideos(transaction, 'segmentId', streams);
+  const fightIds = await upsertVideos(transaction, 'boutId', fights);
   await sql`
     delete from videos
-    where event_id = ${event.id} and stream_id is not null and id <> all(${videoIds})
+    where event_id = ${event.id} and stream_id is not null and id <> all(${fightIds})
   `.execute(transaction);
 
-  const nextChangeMs = Math.min(...changeTimesMs.filter((timeMs) => timeMs > nowMs));
-  if (Number.isFinite(nextChangeMs)) {
-    const jobOptions = { runAt: new Date(nextChangeMs), jobKey: `event-videos:${event.id}` };
-    await enqueueJob(transaction, 'syncEventVideos', { eventId: event.id }, jobOptions);
+  const changeTimesMs = videos
+    .flatMap(({ range }) => [range.startMs, range.endMs, event.libraryReleaseAt?.getTime() ?? 0])
+    .filter((timeMs) => timeMs > nowMs);
+  if (changeTimesMs.length > 0) {
+    const options = { runAt: new Date(Math.min(...changeTimesMs)), jobKey: `videos:${event.id}` };
+    await enqueueJob(transaction, 'syncEventVideos', { eventId: event.id }, options);
   }
   await publishChange(transaction, ['videos', 'events', `event:${event.id}`]);
 }
 
-async function getAssetEndTime(
+/** All `rows` must have the same columns. Returns their ids. */
+async function upsertVideos(
   transaction: Transaction,
-  assetId: string | null,
-): Promise<Date | null> {
-  const asset = await transaction
-    .selectFrom('mediaAssets')
-    .select('endedAt')
-    .where('id', '=', assetId)
-    .executeTakeFirst();
-  return asset?.endedAt ?? null;
+  uniqueColumn: 'segmentId' | 'boutId',
+  rows: Insertable<Videos>[],
+): Promise<string[]> {
+  if (!rows[0]) return [];
+  const newValues = Object.fromEntries(
+    Object.keys(rows[0]).map((column) => [column, sql.ref(`excluded.${column}`)]),
+  );
+  const videos = await transaction
+    .insertInto('videos')
+    .values(rows)
+    .onConflict((conflict) => conflict.column(uniqueColumn).doUpdateSet(newValues))
+    .returning('id')
+    .execute();
+  return videos.map((video) => video.id);
 }

@@ -1,8 +1,7 @@
 import { foldText, type TimeRange, type VideoKind } from '@combat/domain';
 import { uniq } from 'es-toolkit';
 
-import type { Database } from '../../database/connection';
-import { measureRangeSec } from '../media';
+import type { Recording } from '../media';
 
 interface StoredRange {
   rangeStartsAt: Date | null;
@@ -22,21 +21,17 @@ export function getStoredRange({ rangeStartsAt, rangeEndsAt }: StoredRange): Tim
 }
 
 /** A live stream is announced before it has media. Any other video is available once it has some. */
-export async function getMediaColumns(
-  database: Database,
-  { kind, assetId, range }: { kind: VideoKind; assetId: string | null; range: TimeRange },
-): Promise<MediaColumns> {
+export function getMediaColumns(
+  { kind, range }: { kind: VideoKind; range: TimeRange },
+  recording: Recording | undefined,
+): MediaColumns {
   const toDate = (timeMs: number): Date | null =>
     Number.isFinite(timeMs) ? new Date(timeMs) : null;
-  const durationSec =
-    kind === 'live' || assetId === null
-      ? null
-      : Math.ceil(await measureRangeSec(database, assetId, range));
   return {
     rangeStartsAt: toDate(range.startMs),
     rangeEndsAt: toDate(range.endMs),
-    durationSec,
-    isAvailable: kind === 'live' || Boolean(durationSec),
+    durationSec: recording && kind !== 'live' ? Math.ceil(recording.durationSec) : null,
+    isAvailable: recording !== undefined || kind === 'live',
   };
 }
 

@@ -1,38 +1,36 @@
 import type { VideoChapter } from '@combat/contract';
-import { formatMatchup, hasPassed } from '@combat/domain';
+import { formatMatchup, hasPassed, SECOND_MS } from '@combat/domain';
 import { type Selectable, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { Videos } from '../../database/generated-types';
 import { createNotFoundError } from '../../http/errors';
-import { measureRangeSec } from '../media';
+import { measureRecordings } from '../media';
 import { getStoredRange } from './video-columns';
 import { describeVideos, selectListedVideos, type VideoRow } from './video-queries';
 
 export type StoredVideo = Selectable<Videos>;
 
-/** Undefined for a video that fans cannot see: hidden, without media or not yet published. */
-export async function findVisibleVideo(
+export function findStoredVideo(
   database: Database,
   videoId: string,
 ): Promise<StoredVideo | undefined> {
-  const video = await selectListedVideos(database)
-    .selectAll()
-    .where('id', '=', videoId)
-    .executeTakeFirst();
-  return video && (video.kind === 'live' || hasPassed(video.startsAt, Date.now()))
-    ? video
-    : undefined;
+  return database.selectFrom('videos').selectAll().where('id', '=', videoId).executeTakeFirst();
+}
+
+/** An upcoming stream is announced; any other video is a secret until its publication time. */
+export function isVisibleToFans({ isListed, kind, startsAt }: StoredVideo): boolean {
+  return isListed && (kind === 'live' || hasPassed(startsAt, Date.now()));
 }
 
 export async function getVideoDetails(
   database: Database,
   videoId: string,
 ): Promise<VideoRow & { chapters: VideoChapter[]; nextVideo: VideoRow | null }> {
-  const storedVideo = await findVisibleVideo(database, videoId);
+  const storedVideo = await findStoredVideo(database, videoId);
   const selection = selectListedVideos(database).selectAll().where('id', '=', videoId);
   const [video] = await describeVideos(database, selection);
-  if (!storedVideo || !video) throw createNotFoundError('video');
+  if (!storedVideo || !video || !isVisibleToFans(storedVideo)) throw createNotFoundError('video');
   const [chapters, nextVideo] = await Promise.all([
     listChapters(database, storedVideo),
     findNextStream(database, storedVideo),
@@ -60,35 +58,38 @@ async function listChapters(database: Database, video: StoredVideo): Promise<Vid
   const { assetId, eventId, kind } = video;
   if (assetId === null || (kind !== 'live' && kind !== 'replay')) return [];
   const { startMs, endMs } = getStoredRange(video);
+  const chapterStart = sql<Date>`coalesce(range_starts_at, started_at)`;
+  const chapterEnd = sql<Date | null>`coalesce(range_ends_at, ended_at)`;
   const bouts = await database
     .selectFrom('bouts')
     .innerJoin('fighters as red', 'red.id', 'redFighterId')
     .innerJoin('fighters as blue', 'blue.id', 'blueFighterId')
     .leftJoin('videos', (join) => join.onRef('boutId', '=', 'bouts.id').on('assetId', '=', assetId))
     .select(['bouts.id', 'red.name as redName', 'blue.name as blueName'])
-    .select([
-      sql<Date>`coalesce(range_starts_at, started_at)`.as('chapterStartsAt'),
-      sql<Date | null>`coalesce(range_ends_at, ended_at)`.as('chapterEndsAt'),
-    ])
+    .select([chapterStart.as('chapterStartsAt'), chapterEnd.as('chapterEndsAt')])
     .where('bouts.eventId', '=', eventId)
     .where('bouts.status', '<>', 'cancelled')
-    .where(sql<boolean>`coalesce(range_starts_at, started_at) is not null`)
+    .where(sql<boolean>`${chapterStart} < to_timestamp(${endMs / SECOND_MS})`)
+    .where(sql<boolean>`(${chapterEnd} > to_timestamp(${startMs / SECOND_MS})) is not false`)
     .orderBy('chapterStartsAt')
     .execute();
 
-  const measurePositionSec = (time: Date): Promise<number> =>
-    measureRangeSec(database, assetId, { startMs, endMs: Math.min(time.getTime(), endMs) });
-  const chapters: VideoChapter[] = [];
-  for (const { id, redName, blueName, chapterStartsAt, chapterEndsAt } of bouts) {
-    const isInRange =
-      chapterStartsAt.getTime() < endMs && (chapterEndsAt?.getTime() ?? Infinity) > startMs;
-    if (!isInRange) continue;
-    chapters.push({
-      boutId: id,
-      title: formatMatchup(redName, blueName),
-      startSec: await measurePositionSec(chapterStartsAt),
-      endSec: chapterEndsAt && (await measurePositionSec(chapterEndsAt)),
-    });
-  }
-  return chapters;
+  const measureUntil = (times: (Date | null)[]): ReturnType<typeof measureRecordings> =>
+    measureRecordings(
+      database,
+      times.map((time) => ({
+        assetId,
+        range: { startMs, endMs: Math.min(time?.getTime() ?? Infinity, endMs) },
+      })),
+    );
+  const [beforeStarts, beforeEnds] = await Promise.all([
+    measureUntil(bouts.map((bout) => bout.chapterStartsAt)),
+    measureUntil(bouts.map((bout) => bout.chapterEndsAt)),
+  ]);
+  return bouts.map((bout, index) => ({
+    boutId: bout.id,
+    title: formatMatchup(bout.redName, bout.blueName),
+    startSec: beforeStarts[index]?.durationSec ?? 0,
+    endSec: bout.chapterEndsAt && (beforeEnds[index]?.durationSec ?? 0),
+  }));
 }

@@ -1,4 +1,10 @@
-import { idSchema, type Page, type Video, type VideoListQuery } from '@combat/contract';
+import {
+  idSchema,
+  type Page,
+  timestampInputSchema,
+  type Video,
+  type VideoListQuery,
+} from '@combat/contract';
 import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 
@@ -10,8 +16,7 @@ import { matchSearchText } from '../../database/text-search';
 /** A common search term fills its page from this many of the newest videos. */
 const RECENT_VIDEO_COUNT = 4000;
 
-/** Epoch milliseconds and a video id. */
-export const videoCursorSchema = z.tuple([z.int().min(-1e13).max(1e14), idSchema]);
+const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 export type VideoRow = Omit<Video, 'startsAt' | 'endsAt'> & {
   startsAt: Date;
@@ -75,7 +80,7 @@ export async function listVideos(
   }
 
   const rows = await (query.query ? searchVideos(query.query) : readPage(candidates));
-  return createPage(rows, query.limit, (video) => [video.startsAt.getTime(), video.id]);
+  return createPage(rows, query.limit, (video) => [video.startsAt, video.id]);
 }
 
 function selectCandidates(
@@ -95,11 +100,10 @@ function selectCandidates(
       .where('startsAt', '>=', new Date(Date.UTC(query.year)))
       .where('startsAt', '<', new Date(Date.UTC(query.year + 1)));
   }
-  const cursor = decodeCursor(query.cursor, videoCursorSchema);
+  const cursor = decodeCursor(query.cursor, cursorSchema);
   if (cursor) {
     const operator = direction === 'asc' ? '>' : '<';
-    const [startMs, id] = cursor;
-    selection = selection.where(sql`(starts_at, id)`, operator, sql`(${new Date(startMs)}, ${id})`);
+    selection = selection.where(sql`(starts_at, id)`, operator, sql`(${sql.join(cursor)})`);
   }
   return selection.orderBy('startsAt', direction).orderBy('id', direction);
 }

@@ -1,0 +1,144 @@
+import { getEvent } from '@combat/contract';
+import { getVideoPreview, type VideoRecord } from '@combat/contract/admin';
+import { DISCIPLINE_LABELS, DISCIPLINES, formatMatchup } from '@combat/domain';
+import { Alert, Box, Stack } from '@mui/material';
+import type { ReactNode } from 'react';
+import {
+  BooleanInput,
+  FormDataConsumer,
+  NumberInput,
+  required,
+  SelectInput,
+  TextInput,
+  useRecordContext,
+} from 'react-admin';
+
+import { useApiQuery } from '../../api/queries';
+import { ImageUploadInput } from '../../components/image-upload-input';
+import { PreviewPlayer } from '../../components/preview-player';
+import { RecordPicker } from '../../components/record-picker';
+import { useStaffRole } from '../../components/use-staff-role';
+import { ZonedTimeInput } from '../../components/zoned-time-input';
+import { createChoices } from '../events/choices';
+import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
+
+const DISCIPLINE_CHOICES = createChoices(DISCIPLINES, DISCIPLINE_LABELS);
+const NEWEST_FIRST = { field: 'createdAt', order: 'DESC' } as const;
+
+export function VideoInputs(): ReactNode {
+  const video = useRecordContext<VideoRecord>();
+  return (
+    <>
+      {video?.durationSec ? <VideoPreview key={video.rowVersion} videoId={video.id} /> : null}
+      {video?.segmentId || video?.streamId ? (
+        <Alert severity="info" sx={{ mb: 2, width: '100%' }}>
+          The title, time and access level of this video follow its event’s card.
+        </Alert>
+      ) : (
+        <StandaloneInputs />
+      )}
+      {!video?.segmentId && (
+        <InputRow>
+          <OffsetInput source="startOffsetSec" label="Move the start (seconds)" />
+          <OffsetInput source="endOffsetSec" label="Move the end (seconds)" />
+        </InputRow>
+      )}
+      <ImageUploadInput source="imageUrl" label="thumbnail" />
+      <BooleanInput source="isHidden" label="Hidden from fans" />
+    </>
+  );
+}
+
+function StandaloneInputs(): ReactNode {
+  const isAdmin = useStaffRole() === 'admin';
+  return (
+    <>
+      <TextInput source="title" validate={required()} />
+      <InputRow>
+        <SelectInput source="kind" label="Type" choices={KIND_CHOICES} validate={required()} />
+        {isAdmin && (
+          <SelectInput
+            source="access"
+            choices={ACCESS_CHOICES}
+            defaultValue="subscription"
+            validate={required()}
+          />
+        )}
+        <ZonedTimeInput source="startsAt" label="Published or live at" validate={required()} />
+      </InputRow>
+      <RecordPicker
+        source="assetId"
+        label="Media"
+        reference="media-assets"
+        optionText="name"
+        sort={NEWEST_FIRST}
+        helperText="An upload, or a broadcast for a live stream"
+      />
+      <InputRow>
+        <RecordPicker
+          source="promotionId"
+          label="Promotion"
+          reference="promotions"
+          validate={required()}
+        />
+        <SelectInput
+          source="discipline"
+          label="Sport"
+          choices={DISCIPLINE_CHOICES}
+          validate={required()}
+        />
+      </InputRow>
+      <InputRow>
+        <RecordPicker source="eventId" label="Event" reference="events" />
+        <FormDataConsumer<VideoRecord>>
+          {({ formData: { eventId } }) => eventId && <BoutInput eventId={eventId} />}
+        </FormDataConsumer>
+      </InputRow>
+    </>
+  );
+}
+
+function BoutInput({ eventId }: { eventId: string }): ReactNode {
+  const { data: event, isPending } = useApiQuery(getEvent, { params: { id: eventId } });
+  const choices = (event?.bouts ?? []).map(({ id, redFighter, blueFighter }) => ({
+    id,
+    name: formatMatchup(redFighter.name, blueFighter?.name),
+  }));
+  return (
+    <SelectInput
+      source="boutId"
+      label="Bout"
+      choices={choices}
+      isPending={isPending}
+      helperText="Links the video from both fighters’ profiles"
+    />
+  );
+}
+
+function OffsetInput(props: { source: string; label: string }): ReactNode {
+  return (
+    <NumberInput
+      {...props}
+      defaultValue={0}
+      validate={required()}
+      helperText="A negative number is earlier"
+    />
+  );
+}
+
+function VideoPreview({ videoId }: { videoId: string }): ReactNode {
+  const { data, isFetchedAfterMount } = useApiQuery(getVideoPreview, { params: { id: videoId } });
+  return (
+    <Box sx={{ mb: 2, width: '100%', maxWidth: 560, aspectRatio: '16 / 9' }}>
+      {data && isFetchedAfterMount && <PreviewPlayer url={data.hlsUrl} />}
+    </Box>
+  );
+}
+
+function InputRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2, width: '100%' }}>
+      {children}
+    </Stack>
+  );
+}
