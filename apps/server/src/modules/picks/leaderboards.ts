@@ -3,26 +3,22 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import { PLAYER_NAME } from './player-name';
 
-export async function listLeaderboardEntries(
+export function listLeaderboardEntries(
   database: Database,
   leaderboardId: string,
-  { cursor, limit }: api.PageQuery,
+  query: api.PageQuery,
 ): Promise<HandlerOutput<typeof api.listLeaderboardEntries>> {
-  const entries = await database
+  const entries = database
     .selectFrom('topScores')
     .innerJoin('users', 'users.id', 'topScores.userId')
     .select(['position', 'rank', 'points', PLAYER_NAME])
-    .where('leaderboardId', '=', leaderboardId)
-    .where('position', '>', decodeCursor(cursor, z.int32()) ?? 0)
-    .orderBy('position')
-    .limit(limit + 1)
-    .execute();
-  return createPage(entries, limit, (entry) => entry.position);
+    .where('leaderboardId', '=', leaderboardId);
+  return selectPage(entries, query, 'asc', { position: z.int32() });
 }
 
 /** Reads the rank from the histogram, whose size does not depend on the number of players. */

@@ -3,22 +3,20 @@ import {
   idSchema,
   type listMyPickHistory,
   type PageQuery,
+  timestampInputSchema,
 } from '@combat/contract';
 import { getPickWindow, scorePick } from '@combat/domain';
 import { countBy, sumBy } from 'es-toolkit';
 import { type Expression, sql } from 'kysely';
-import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import { selectPickableBouts } from './pickable-bouts';
 
 type PickHistory = HandlerOutput<typeof listMyPickHistory>;
 type ScoredPick = PickHistory['items'][number]['picks'][number];
-
-const historyCursorSchema = z.tuple([z.iso.datetime().pipe(z.coerce.date()), idSchema]);
 
 /** Derives points from the bouts as they are now, so they never wait for the scoring job. */
 async function listScoredPicks(
@@ -98,37 +96,25 @@ export async function getPoints(
 export async function listPickHistory(
   database: Database,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<PickHistory> {
-  const cursorKey = decodeCursor(cursor, historyCursorSchema);
-  const events = await database
+  const pickedEvents = database
     .selectFrom('picks')
     .innerJoin('bouts', 'bouts.id', 'picks.boutId')
     .innerJoin('events', 'events.id', 'bouts.eventId')
-    .select(['events.id as eventId', 'events.name', 'events.startsAt'])
+    .select(['events.id', 'events.name', 'events.startsAt'])
     .distinct()
-    .where('picks.userId', '=', userId)
-    .$if(cursorKey !== undefined, (selection) =>
-      selection.where(sql<boolean>`(events.starts_at, events.id) < (${sql.join(cursorKey ?? [])})`),
-    )
-    .orderBy('events.startsAt', 'desc')
-    .orderBy('events.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = createPage(events, limit, (event) => [
-    event.startsAt,
-    event.eventId,
-  ]);
-  const picks = await listEventPicks(
-    database,
-    userId,
-    items.map((event) => event.eventId),
-  );
-  return {
-    items: items.map((event) => ({
-      ...event,
-      picks: picks.filter((pick) => pick.eventId === event.eventId),
-    })),
-    nextCursor,
-  };
+    .where('picks.userId', '=', userId);
+  const page = await selectPage(pickedEvents, query, 'desc', {
+    'events.startsAt': timestampInputSchema,
+    'events.id': idSchema,
+  });
+  const eventIds = page.items.map((event) => event.id);
+  const picks = await listEventPicks(database, userId, eventIds);
+  const items = page.items.map(({ id: eventId, ...event }) => ({
+    ...event,
+    eventId,
+    picks: picks.filter((pick) => pick.eventId === eventId),
+  }));
+  return { ...page, items };
 }

@@ -2,22 +2,20 @@ import {
   idSchema,
   type listContests as listContestsEndpoint,
   type PrizeAward,
+  timestampInputSchema,
 } from '@combat/contract';
 import { type Selectable, sql } from 'kysely';
-import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
 import type { PrizeAwards } from '../../database/generated-types';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { selectPage } from '../../database/pagination';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
 import { PLAYER_NAME } from '../picks';
 
 type ContestWinner = Selectable<PrizeAwards> & { email: string | null; displayName: string };
 
 /** Sorts an open contest before every closed one. */
-const OPEN_SORT_TIME = new Date('9999-01-01T00:00:00Z');
-
-const contestCursorSchema = z.tuple([z.iso.datetime().pipe(z.coerce.date()), idSchema]);
+const OPEN_SORT_TIME = new Date('2199-01-01T00:00:00Z');
 
 export function listWinners(database: Database, contestIds: string[]): Promise<ContestWinner[]> {
   return database
@@ -32,29 +30,23 @@ export function listWinners(database: Database, contestIds: string[]): Promise<C
 
 export async function listContests(
   database: Database,
-  { cursor, limit, leaderboardId }: HandlerInput<typeof listContestsEndpoint>['query'],
+  { leaderboardId, ...query }: HandlerInput<typeof listContestsEndpoint>['query'],
 ): Promise<HandlerOutput<typeof listContestsEndpoint>> {
-  const cursorKey = decodeCursor(cursor, contestCursorSchema);
-  const sortTime = sql<Date>`coalesce(closed_at, ${OPEN_SORT_TIME})`;
-  let selection = database
+  const contests = database
     .selectFrom('contests')
     .leftJoin('events', 'events.id', 'contests.eventId')
     .leftJoin('seasons', 'seasons.id', 'contests.seasonId')
     .selectAll('contests')
     .select([
-      sortTime.as('sortTime'),
+      sql<Date>`coalesce(closed_at, ${OPEN_SORT_TIME})`.as('sortTime'),
       sql<string>`coalesce(events.name, seasons.name)`.as('leaderboardName'),
     ])
-    .orderBy('sortTime', 'desc')
-    .orderBy('contests.id', 'desc')
-    .limit(limit + 1);
-  if (leaderboardId) selection = selection.where('leaderboardId', '=', leaderboardId);
-  if (cursorKey)
-    selection = selection.where(
-      sql<boolean>`(${sortTime}, contests.id) < (${sql.join(cursorKey)})`,
-    );
-
-  const page = createPage(await selection.execute(), limit, (row) => [row.sortTime, row.id]);
+    .where(({ and }) => and({ leaderboardId }))
+    .as('namedContests');
+  const page = await selectPage(database.selectFrom(contests).selectAll(), query, 'desc', {
+    sortTime: timestampInputSchema,
+    id: idSchema,
+  });
   const winners = await listWinners(
     database,
     page.items.map((contest) => contest.id),
