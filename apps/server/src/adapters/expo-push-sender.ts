@@ -13,7 +13,7 @@ import type {
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** One malformed token would make Expo refuse the whole request. */
+/** Any other token is invalid without asking Expo. */
 const PUSH_TOKEN_PATTERN = /^Expo(nent)?PushToken\[[^\]]+\]$/;
 
 export const expoPushConfigSchema = z.object({

@@ -14,7 +14,7 @@ const MAX_UNCACHED_JITTER_MS = 30 * SECOND_MS;
 const CACHED_REFETCHES_PER_MS = 10;
 const UNCACHED_REFETCHES_PER_MS = 1;
 
-export const MAX_TAG_COUNT = 50;
+const MAX_TAG_COUNT = 50;
 const MAX_CARD_COUNT = 3;
 
 const EVENT_TAG_PREFIX = 'event:';

@@ -1,0 +1,127 @@
+import { type CacheTag, type FightEvent, getEvent, type LiveChange } from '@combat/contract';
+import { HOUR_MS, MINUTE_MS } from '@combat/domain';
+import { type QueryKey, QueryObserver } from '@tanstack/react-query';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { getQueryKey } from '../api';
+import { createQueryClient } from '../query-client';
+import { LiveCacheUpdater } from './live-cache-updater';
+
+const CARD_KEY = getQueryKey(getEvent, { params: { id: 'a' } }, null);
+const RESPONSE_DELAY_MS = 100;
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.restoreAllMocks();
+});
+
+function createCard(version: number) {
+  return { id: 'a', version } as FightEvent;
+}
+
+function setUpCache() {
+  const queryClient = createQueryClient();
+  const updater = new LiveCacheUpdater(queryClient);
+  return {
+    updater,
+    applyChange: (change: Partial<LiveChange>) =>
+      updater.applyMessage({
+        type: 'change',
+        tags: [],
+        events: [],
+        maxJitterMs: { public: 0, user: 0 },
+        ...change,
+      }),
+    /** A response holds `server.data` as it was when the request started. */
+    mountQuery(queryKey: QueryKey, tag: CacheTag, data: unknown, userId: string | null = null) {
+      const server = { data, requestCount: 0 };
+      const observer = new QueryObserver(queryClient, {
+        queryKey,
+        meta: { tags: [tag], isPersisted: false, userId },
+        queryFn() {
+          server.requestCount++;
+          return new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS, server.data));
+        },
+      });
+      observer.subscribe(() => undefined);
+      return { server, getData: () => observer.getCurrentResult().data };
+    },
+  };
+}
+
+test('a card from the socket needs no refetch, and an older response does not replace it', async () => {
+  const cache = setUpCache();
+  const card = cache.mountQuery(CARD_KEY, 'event:a', createCard(1));
+
+  cache.applyChange({ tags: ['event:a'], events: [createCard(2)] });
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(card.getData()).toEqual(createCard(2));
+  expect(card.server.requestCount).toBe(1);
+});
+
+test('a card from the socket does not replace a newer response', async () => {
+  const cache = setUpCache();
+  const card = cache.mountQuery(CARD_KEY, 'event:a', createCard(3));
+  await vi.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  cache.applyChange({ tags: ['event:a'], events: [createCard(2)] });
+
+  expect(card.getData()).toEqual(createCard(3));
+});
+
+test('a change during a query’s first load is not lost', async () => {
+  const cache = setUpCache();
+  const news = cache.mountQuery(['news'], 'articles', 'before');
+
+  news.server.data = 'after';
+  cache.applyChange({ tags: ['articles'] });
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(news.getData()).toBe('after');
+});
+
+test('changed queries are refetched once, each after the jitter for its kind of data', async () => {
+  vi.spyOn(Math, 'random').mockReturnValue(0.5);
+  const cache = setUpCache();
+  const queries = [
+    cache.mountQuery(['news'], 'articles', 1),
+    cache.mountQuery(['points'], 'my-picks', 1, 'fan'),
+    cache.mountQuery(['venues'], 'venues', 1),
+  ];
+  const countRequests = () => queries.map(({ server }) => server.requestCount);
+  await vi.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+  const change: Partial<LiveChange> = {
+    tags: ['articles', 'my-picks'],
+    maxJitterMs: { public: 500, user: 10_000 },
+  };
+
+  cache.applyChange(change);
+  await vi.advanceTimersByTimeAsync(249);
+  cache.applyChange(change);
+  expect(countRequests()).toEqual([1, 1, 1]);
+  await vi.advanceTimersByTimeAsync(1);
+  expect(countRequests()).toEqual([2, 1, 1]);
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(countRequests()).toEqual([2, 2, 1]);
+});
+
+test.each([
+  { msSinceLastChange: MINUTE_MS, expectedPublicRequestCount: 2 },
+  { msSinceLastChange: HOUR_MS, expectedPublicRequestCount: 1 },
+])(
+  'after two minutes without a socket, public data is refetched only if it can have changed: %o',
+  async (testCase) => {
+    const cache = setUpCache();
+    const news = cache.mountQuery(['news'], 'articles', 1);
+    const points = cache.mountQuery(['points'], 'my-picks', 1, 'fan');
+    await vi.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    cache.updater.applyMessage({ type: 'ready', msSinceLastChange: testCase.msSinceLastChange });
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(news.server.requestCount).toBe(testCase.expectedPublicRequestCount);
+    expect(points.server.requestCount).toBe(2);
+  },
+);
