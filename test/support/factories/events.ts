@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { EndpointInput } from '@combat/contract';
+import { type EndpointInput, getEvent } from '@combat/contract';
 import {
   type AdminEvent,
   getAdminEvent,
@@ -144,4 +144,9 @@ export function editSegment(
       segment.kind === kind ? { ...segment, ...changes } : segment,
     ),
   }));
+}
+
+/** Reads the event as a fan's app does. */
+export function fetchEvent(server: TestServer, eventId: string) {
+  return server.guest.call(getEvent, { params: { id: eventId } });
 }

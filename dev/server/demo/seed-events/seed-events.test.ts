@@ -1,10 +1,10 @@
-import { getEvent, listEvents } from '@combat/contract';
+import { listEvents } from '@combat/contract';
 import { DAY_MS, findLiveBout, HOUR_MS, MINUTE_MS, toEpochMs } from '@combat/domain';
 import { publishChange } from '@combat/server/database/changes';
 import { expect, test } from 'vitest';
 
 import { advanceClock } from '../../../../test/support/clock';
-import { editEvent, postResult } from '../../../../test/support/factories/events';
+import { editEvent, fetchEvent, postResult } from '../../../../test/support/factories/events';
 import { setUpTestServer } from '../../../../test/support/server-fixture';
 import { seedFighters } from '../seed-fighters';
 import { seedEvents } from '.';
@@ -28,13 +28,9 @@ async function runSeed({ isFirstRun = false } = {}) {
   return eventIds;
 }
 
-function loadEvent(id: string) {
-  return server.guest.call(getEvent, { params: { id } });
-}
-
 async function loadUpcomingEvents() {
   const { items } = await server.guest.call(listEvents, { query: { period: 'upcoming' } });
-  return Promise.all(items.map(({ id }) => loadEvent(id)));
+  return Promise.all(items.map(({ id }) => fetchEvent(server, id)));
 }
 
 async function expectLiveAndUpcomingEvents() {
@@ -67,7 +63,7 @@ test('every start has a live event and upcoming ones, and keeps what a user chan
   advanceClock(60 * DAY_MS);
   await runSeed();
   expect((await expectLiveAndUpcomingEvents()).id).not.toBe(firstLiveEvent.id);
-  const staleEvent = await loadEvent(firstLiveEvent.id);
+  const staleEvent = await fetchEvent(server, firstLiveEvent.id);
   expect(staleEvent).toMatchObject({ name: 'Renamed', status: 'completed' });
   expect(staleEvent.bouts.filter((bout) => !bout.result)).toEqual([]);
   expect(staleEvent.bouts[0]!.result?.winnerId).toBe(mainBout.blueFighterId);

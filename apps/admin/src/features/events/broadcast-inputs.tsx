@@ -19,6 +19,7 @@ import type { EventDraft } from './event-draft';
 import { FormSection, InputRow } from './form-section';
 import { ItemAction, ItemGroup } from './item-group';
 
+const NEWEST_FIRST = { field: 'createdAt', order: 'DESC' } as const;
 const CHANNEL_CHOICES = createChoices(SEGMENT_CHANNELS, SEGMENT_CHANNEL_LABELS);
 
 export function BroadcastInputs(): ReactNode {
@@ -121,6 +122,8 @@ function SegmentInputs({ index, timeZone, isChannelFixed }: SegmentInputsProps):
         source={`segments.${index}.streamAssetId`}
         reference="media-assets"
         label="Stream"
+        optionText="name"
+        sort={NEWEST_FIRST}
       />
       {channel === 'tv' && (
         <TextInput source={`segments.${index}.broadcasterName`} label="Broadcaster" />

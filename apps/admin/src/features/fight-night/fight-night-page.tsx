@@ -11,6 +11,7 @@ import { AlertDeliveryChart } from '../alerts/alert-delivery-chart';
 import { PurchaseChart } from '../billing/purchase-chart';
 import { EventStatusChip } from '../events/event-status-chip';
 import { SidebarLayout } from '../events/sidebar-layout';
+import { ViewerChart } from '../videos/viewer-chart';
 import { RunningOrder } from './running-order';
 import { StepButton } from './step-button';
 
@@ -35,6 +36,7 @@ export function FightNightPage(): ReactNode {
           <SidebarLayout
             sidebar={
               <>
+                <ViewerChart eventId={id} />
                 <PurchaseChart eventId={id} />
                 <AlertDeliveryChart eventId={id} />
               </>

@@ -1,16 +1,11 @@
 import type { Bout, FighterSummary } from '@combat/contract';
-import {
-  formatBoutClass,
-  formatBoutResult,
-  formatCount,
-  formatMatchup,
-  joinDetails,
-} from '@combat/domain';
+import { formatMatchup } from '@combat/domain';
 import { type ComponentType, memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, type ColorName, colors, Divider, Row, space, Text, Touchable } from '../../ui';
+import { Card, colors, Divider, Row, space, Text, Touchable } from '../../ui';
 import { BoutCorner } from './bout-corner';
+import { BoutCaption, BoutResultText } from './bout-texts';
 
 /** Rendered under the result. It must be defined at module level, or every row re-renders. */
 export type BoutFooter = ComponentType<{ bout: Bout }>;
@@ -24,7 +19,6 @@ interface BoutRowProps {
 /** Memoized: the query cache keeps the identity of unchanged bouts, so a result renders one row. */
 export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowProps): ReactNode {
   const { redFighter, blueFighter, result } = bout;
-  const caption = getCaption(bout, isNext);
   const hasLost = (fighter: FighterSummary | null): boolean =>
     Boolean(result?.winnerId) && result?.winnerId !== fighter?.id;
   return (
@@ -35,11 +29,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
       style={[styles.card, bout.status === 'live' && styles.liveCard]}
     >
       <Touchable href={`/events/${bout.eventId}/compare/${bout.id}`} style={styles.matchup}>
-        {caption.text !== '' && (
-          <Text variant="label" color={caption.color} align="center">
-            {caption.text}
-          </Text>
-        )}
+        <BoutCaption bout={bout} isNext={isNext} />
         <Row gap="sm">
           <BoutCorner corner="red" fighter={redFighter} hasLost={hasLost(redFighter)} />
           <Text variant="label" color="textSecondary">
@@ -48,32 +38,12 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
           <BoutCorner corner="blue" fighter={blueFighter} hasLost={hasLost(blueFighter)} />
         </Row>
       </Touchable>
-      {result && (
-        <>
-          <Divider />
-          <Text variant="caption" align="center">
-            {formatBoutResult(result, [redFighter, blueFighter])}
-          </Text>
-        </>
-      )}
+      {result && <Divider />}
+      <BoutResultText bout={bout} />
       {Footer && <Footer bout={bout} />}
     </Card>
   );
 });
-
-function getCaption(bout: Bout, isNext = false): { text: string; color: ColorName } {
-  const boutClass = formatBoutClass(bout);
-  if (bout.status === 'live')
-    return { text: joinDetails('Fighting now', boutClass), color: 'accentText' };
-  if (bout.status === 'cancelled')
-    return { text: joinDetails('Cancelled', boutClass), color: 'danger' };
-  return {
-    text: isNext
-      ? joinDetails('Up next', boutClass)
-      : joinDetails(boutClass, bout.rounds !== null && formatCount(bout.rounds, 'round')),
-    color: bout.isTitleBout ? 'gold' : 'textSecondary',
-  };
-}
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingVertical: 10 },

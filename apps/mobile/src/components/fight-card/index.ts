@@ -1,2 +1,5 @@
 export { BoutRow } from './bout-row';
+export { BoutCaption, BoutResultText } from './bout-texts';
+export { EventHeading } from './event-heading';
 export { FightCard } from './fight-card';
+export { StreamIcon, useSegmentStream } from './segment-stream';

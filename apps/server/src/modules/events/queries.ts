@@ -11,11 +11,11 @@ import {
 } from '@combat/contract';
 import { addMs, DAY_MS, type EventPeriod } from '@combat/domain';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Database } from '../../database/connection';
 import type { DB, Events } from '../../database/generated-types';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import { selectFighterSummary } from '../fighters';
 import { toBoutResult } from './bout-results';
@@ -24,8 +24,6 @@ export type EventSummaryRow = z.input<typeof eventSummarySchema> & Selectable<Ev
 
 /** An event that nobody started or finished is listed as upcoming for this long after its start. */
 const UPCOMING_GRACE_MS = DAY_MS;
-
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 const segmentsColumn = sql<Segment[]>`(
   select coalesce(json_agg(segment order by broadcast_at, kind), '[]')
@@ -65,31 +63,31 @@ export function selectEventSummaries(
     ]);
 }
 
-export async function listEvents(
+export function listEvents(
   database: Database,
-  { period, cursor, limit }: PageQuery & { period: EventPeriod },
+  query: PageQuery & { period: EventPeriod },
 ): Promise<Page<EventSummaryRow>> {
   const cutoff = addMs(Date.now(), -UPCOMING_GRACE_MS);
-  const isUpcoming = sql`(status = 'live' or (status <> 'completed' and starts_at >= ${cutoff}))`;
+  const isUpcoming = sql<boolean>`(status = 'live' or (status <> 'completed' and starts_at >= ${cutoff}))`;
   // Redundant, but it lets the index scan skip the whole history.
-  const earliestStart = sql`least(
+  const earliestStart = sql<Date>`least(
     ${cutoff}, (select min(starts_at) from events where status = 'live')
   )`;
-  const [filter, direction, comparison] =
-    period === 'upcoming'
-      ? ([sql<boolean>`${isUpcoming} and starts_at >= ${earliestStart}`, 'asc', '>'] as const)
-      : ([sql<boolean>`not ${isUpcoming}`, 'desc', '<'] as const);
-
-  let selection = selectEventSummaries(database).where(filter);
-  const lastKey = decodeCursor(cursor, cursorSchema);
-  if (lastKey)
-    selection = selection.where(sql`(starts_at, id)`, comparison, sql`(${sql.join(lastKey)})`);
-  const rows = await selection
-    .orderBy('startsAt', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (event) => [event.startsAt, event.id]);
+  const events = selectEventSummaries(database);
+  const sortColumns = { startsAt: timestampInputSchema, id: idSchema };
+  return query.period === 'upcoming'
+    ? selectPage(
+        events.where(isUpcoming).where('startsAt', '>=', earliestStart),
+        query,
+        'asc',
+        sortColumns,
+      )
+    : selectPage(
+        events.where(({ not }) => not(isUpcoming)),
+        query,
+        'desc',
+        sortColumns,
+      );
 }
 
 export async function listEventBouts(

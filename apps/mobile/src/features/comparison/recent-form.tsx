@@ -1,0 +1,91 @@
+import type { Bout, FighterBout, FighterSummary } from '@combat/contract';
+import { getFamilyName, RESULT_METHOD_LABELS } from '@combat/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { OutcomeMark } from '../../components/outcome-mark';
+import { QueryView } from '../../components/query-view';
+import { VideoCard } from '../../components/video-card';
+import { useRecentBouts } from '../../queries/fighters';
+import { useVideos } from '../../queries/videos';
+import { Card, Column, Content, Grid, Row, Section, sizes, space, Text, Touchable } from '../../ui';
+import { combineCornerQueries } from './corner-queries';
+
+/** Both fighters' last bouts before `startsAt`, and the videos of those bouts. */
+export function RecentForm({ bout, startsAt }: { bout: Bout; startsAt: string }): ReactNode {
+  const boutsQuery = combineCornerQueries(
+    useRecentBouts(bout.redFighterId, startsAt),
+    useRecentBouts(bout.blueFighterId, startsAt),
+  );
+  return (
+    <QueryView query={boutsQuery} width="narrow" skeletonHeights={[160]}>
+      {({ red, blue = [] }) => {
+        const videoIds = [...red, ...blue].flatMap(({ video }) => video?.id ?? []);
+        return (
+          <Content width="narrow" gap="lg">
+            <Section title="Recent form">
+              <Row gap="sm" align="stretch">
+                <FormColumn fighter={bout.redFighter} bouts={red} />
+                {bout.blueFighter && <FormColumn fighter={bout.blueFighter} bouts={blue} />}
+              </Row>
+            </Section>
+            {videoIds.length > 0 && <EarlierFights videoIds={videoIds} />}
+          </Content>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+function FormColumn({
+  fighter,
+  bouts,
+}: {
+  fighter: FighterSummary;
+  bouts: FighterBout[];
+}): ReactNode {
+  return (
+    <Card grow role="group" aria-label={fighter.name} gap="xs">
+      <Text variant="label" color="textSecondary">
+        {getFamilyName(fighter.name)}
+      </Text>
+      {bouts.map(({ id, eventId, opponent, result }) => (
+        <Touchable key={id} href={`/events/${eventId}`} style={styles.bout}>
+          <OutcomeMark result={result} fighterId={fighter.id} />
+          <Column grow>
+            <Text variant="captionStrong" numberOfLines={1}>
+              {opponent && getFamilyName(opponent.name)}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {result?.method && RESULT_METHOD_LABELS[result.method]}
+            </Text>
+          </Column>
+        </Touchable>
+      ))}
+      {bouts.length === 0 && (
+        <Text variant="caption" color="textSecondary">
+          No earlier bouts with us.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function EarlierFights({ videoIds }: { videoIds: string[] }): ReactNode {
+  const { data: videos = [] } = useVideos({ ids: videoIds });
+  if (videos.length === 0) return null;
+  return (
+    <Section title="Earlier fights">
+      <Grid
+        items={videos}
+        columnCount={2}
+        gap="md"
+        renderItem={(video) => <VideoCard video={video} />}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  bout: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.touchTarget },
+});
