@@ -1,11 +1,10 @@
-import { hash } from 'node:crypto';
-
 import { getFighterSearchText } from '@combat/domain';
 import type { Fighters } from '@combat/server/database/generated-types';
 import { kebabCase } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
 import type { DemoSeed } from './demo-seed';
+import { getStableInteger } from './random';
 import { seedRankings } from './seed-fighters-rankings';
 import { DEMO_DIVISIONS, type DemoDivision, PARTNER_ROSTERS } from './seed-fighters-roster';
 
@@ -76,5 +75,5 @@ async function insertFighters({ transaction }: DemoSeed, rows: FighterRow[]): Pr
 
 /** Returns an integer from `min` to `max` inclusive that depends only on `key`. */
 function pickInteger(key: string, min: number, max: number): number {
-  return min + (hash('sha1', key, 'buffer').readUInt32BE() % (max - min + 1));
+  return min + getStableInteger(key, max - min + 1);
 }

@@ -12,6 +12,7 @@ import {
 
 /** One request to `listFighters` returns all of a fan's favourites. */
 export const MAX_FAVOURITE_COUNT = MAX_PAGE_SIZE;
+export const FAVOURITE_LIMIT_MESSAGE = `You can have ${MAX_FAVOURITE_COUNT} favourites. Remove one to add another.`;
 
 /** One row of the `fighter_summaries` view: what lists and bout rows show. */
 export const fighterSummarySchema = z.object({

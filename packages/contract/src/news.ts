@@ -5,10 +5,21 @@ import {
   defineEndpoint,
   idParamsSchema,
   idSchema,
+  imageUrlSchema,
   pageQuerySchema,
   timestampSchema,
 } from './core';
 import { fighterSummarySchema } from './fighters';
+
+/** A web page, an email address or a route of the app. Any other link in a body is plain text. */
+export function isSafeArticleLink(href: string): boolean {
+  return /^(https?:\/\/|mailto:|\/\w)/i.test(href);
+}
+
+/** A body shows uploaded images only, so that reading it contacts no other host. */
+export function isSafeArticleImage(url: string): boolean {
+  return imageUrlSchema.safeParse(url).success;
+}
 
 const articleSchema = z.object({
   id: idSchema,

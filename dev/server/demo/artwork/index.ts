@@ -1,4 +1,4 @@
-import { hash } from 'node:crypto';
+import { getCyclicItem, getStableInteger } from '../random';
 
 import type { MediaStore } from '@combat/server/interfaces/media-store';
 import { storeImage } from '@combat/server/modules/images';
@@ -6,7 +6,6 @@ import { memoize, range } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { type SceneName, SCENES } from './scenes';
-import { getCyclicItem } from './svg';
 
 export type { SceneName };
 
@@ -29,7 +28,8 @@ export function createArtwork(mediaStore: MediaStore): Artwork {
 
   return {
     async getImageUrl(scene, key) {
-      const index = typeof key === 'number' ? key : hash('sha1', key, 'buffer').readUInt32BE();
+      const index =
+        typeof key === 'number' ? key : getStableInteger(key, SCENES[scene].variationCount);
       return getCyclicItem(await storeVariations(scene), index);
     },
   };

@@ -1,5 +1,5 @@
+import { getCyclicItem } from '../random';
 import type { Person } from './figure';
-import { getCyclicItem } from './svg';
 
 const BLACK_HAIR = '#1B1719';
 

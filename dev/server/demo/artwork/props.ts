@@ -1,8 +1,9 @@
+import { getCyclicItem } from '../random';
 import { brand } from '@combat/domain';
 import { range } from 'es-toolkit';
 
 import { SHADOW_COLOR } from './figure';
-import { drawWithGradient, formatPoint, getCyclicItem, getNoise, type Point } from './svg';
+import { drawWithGradient, formatPoint, getNoise, type Point } from './svg';
 
 const CAGE_SIDE_COUNT = 10;
 const FENCE_HEIGHT = 118;

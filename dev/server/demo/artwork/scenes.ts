@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../random';
 import {
   type Canvas,
   drawCageMesh,
@@ -11,7 +12,7 @@ import {
 import { drawFigure, type FigureStyle, type Person } from './figure';
 import { getPerson } from './people';
 import { drawBelt, drawCage, drawCrowdRow, drawRoundCard } from './props';
-import { getCyclicItem, type Point } from './svg';
+import { type Point } from './svg';
 
 /** Every test run renders the artwork, and the time grows with the pixel count. */
 const PIXELS_PER_UNIT = 0.9;
@@ -49,7 +50,8 @@ interface Scene {
 }
 
 export const SCENES = {
-  faceoff: { variationCount: 10, drawSvg: (index) => drawFaceoff('male', index) },
+  // Rotated so that the first live event, whose key is 301, gets the red and blue lights.
+  faceoff: { variationCount: 10, drawSvg: (index) => drawFaceoff('male', (index + 9) % 10) },
   femaleFaceoff: { variationCount: 3, drawSvg: (index) => drawFaceoff('female', index * 2 + 1) },
   solo: { variationCount: 5, drawSvg: (index) => drawSolo('male', index + 3) },
   femaleSolo: { variationCount: 2, drawSvg: (index) => drawSolo('female', index * 2 + 3) },
@@ -76,8 +78,8 @@ function drawFaceoff(sex: Person['sex'], index: number): string {
     [
       drawCageMesh(POSTER),
       drawSparks(POSTER, 50, index),
-      placeAt([350, 62], 2.95, drawCorner(0, [left, right])),
-      placeAt([930, 62], 2.95, flipHorizontally(drawCorner(1, [right, left]))),
+      placeAt([395, 56], 2.7, drawCorner(0, [left, right])),
+      placeAt([885, 56], 2.7, flipHorizontally(drawCorner(1, [right, left]))),
     ],
   );
 }
@@ -173,7 +175,7 @@ function drawPortrait(sex: Person['sex'], index: number): string {
 }
 
 function createStageStyle(pose: FigureStyle['pose'], [keyColor, fillColor]: Lights): FigureStyle {
-  return { pose, keyColor, fillColor, exposure: 0.24 };
+  return { pose, keyColor, fillColor, exposure: 0.3 };
 }
 
 function drawStage(canvas: Canvas, lights: Lights, layers: string[]): string {

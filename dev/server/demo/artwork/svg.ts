@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import { getCyclicItem, getStableInteger } from '../random';
+
 export type Point = readonly [x: number, y: number];
 
 /** Parses "x,y x,y ...". */
@@ -20,14 +22,9 @@ export function mirrorOutline(rightHalf: readonly Point[]): Point[] {
   return [...rightHalf, ...scalePoints(offAxisPoints, -1).reverse()];
 }
 
-/** `index` wraps around in both directions. `items` must not be empty. */
-export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
-  return items.at(index % items.length) as Item;
-}
-
 /** A closed Catmull-Rom spline through `points`. A repeated point makes a corner. */
 export function createSmoothPath(points: readonly Point[]): string {
-  const getPoint = (index: number): Point => getCyclicItem(points, index);
+  const getPoint = (index: number): Point => getCyclicItem(points, index + points.length);
 
   function getControlPoint(index: number, direction: 1 | -1): string {
     const [[x, y], [nextX, nextY], [previousX, previousY]] = [
@@ -57,7 +54,7 @@ export function createElementId(...definition: unknown[]): string {
 
 /** A number from 0 to 1 that depends only on `key`. */
 export function getNoise(...key: (string | number)[]): number {
-  return hash('sha1', key.join(), 'buffer').readUInt16BE() / 0xffff;
+  return getStableInteger(key.join(), 1000) / 1000;
 }
 
 type GradientStop = readonly [offset: number, color: string, opacity?: number];

@@ -35,3 +35,11 @@ export function getFamilyName(name: string): string {
   }
   return words.slice(startIndex).join(' ');
 }
+
+/** True when each word of `query` is part of one of the fighter's names, as in the server's search. */
+export function isFighterMatch(fighter: FighterNames, query: string): boolean {
+  const searchText = getFighterSearchText(fighter);
+  return foldText(query)
+    .split(' ')
+    .every((word) => word !== '' && searchText.includes(word));
+}

@@ -10,3 +10,8 @@ export function formatRecord({ wins, losses, draws, noContests }: FighterRecord)
   const record = `${wins}-${losses}-${draws}`;
   return noContests > 0 ? `${record} (${noContests} NC)` : record;
 }
+
+/** False before a debut, and for an athlete of another discipline. */
+export function hasRecord({ wins, losses, draws, noContests }: FighterRecord): boolean {
+  return wins + losses + draws + noContests > 0;
+}

@@ -7,3 +7,14 @@ export function formatRank(fighter: { rank: number | null; isInterim?: boolean }
   if (fighter.rank === CHAMPION_RANK) return fighter.isInterim ? 'IC' : 'C';
   return `#${fighter.rank}`;
 }
+
+/** "Lightweight champion", "Interim Heavyweight champion" or "#3 Lightweight". */
+export function formatRanking(ranking: {
+  weightClass: string;
+  rank: number;
+  isInterim: boolean;
+}): string {
+  const { weightClass, rank, isInterim } = ranking;
+  if (rank !== CHAMPION_RANK) return `#${rank} ${weightClass}`;
+  return `${isInterim ? 'Interim ' : ''}${weightClass} champion`;
+}

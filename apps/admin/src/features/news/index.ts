@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { articlePage } from './article-page';
 
-export const newsPages: ConsolePage[] = [];
+export const newsPages: ConsolePage[] = [articlePage];

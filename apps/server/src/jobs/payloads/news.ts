@@ -1,3 +1,4 @@
 export interface NewsJobPayloads {
-  publishArticle: { articleId: string };
+  /** Runs at the publication time of a scheduled article. */
+  announceArticle: { articleId: string };
 }

@@ -1,5 +1,8 @@
 import type { ServerModule } from '../../server-module';
+import { registerFighterRoutes } from './routes';
 
+export * from './import-repository';
 export { selectFighterSummary } from './fighter-summary';
+export { type FighterMerge, mergeFighterRows } from './merge-fighter-rows';
 
-export const fightersModule: ServerModule = {};
+export const fightersModule: ServerModule = { registerRoutes: registerFighterRoutes };

@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module';
+import { registerRankingRoutes } from './routes';
 
-export const rankingsModule: ServerModule = {};
+export * from './import-repository';
+export { mergeRankingEntries } from './ranking-lists';
+
+export const rankingsModule: ServerModule = { registerRoutes: registerRankingRoutes };

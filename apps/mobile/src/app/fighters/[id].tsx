@@ -1,0 +1,1 @@
+export { FighterScreen as default } from '../../features/fighter/fighter-screen';

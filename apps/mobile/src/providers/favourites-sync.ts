@@ -1,0 +1,6 @@
+import { useGuestFavouritesMerge } from '../queries/favourites';
+
+export function FavouritesSync(): null {
+  useGuestFavouritesMerge();
+  return null;
+}

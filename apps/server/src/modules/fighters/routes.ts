@@ -1,0 +1,39 @@
+import * as api from '@combat/contract';
+import { divisionResource, fighterResource } from '@combat/contract/admin';
+import { getFighterSearchText } from '@combat/domain';
+
+import { registerAdminResource } from '../../http/admin-resource';
+import type { Router } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import { addFavourites, listFavouriteIds, removeFavourite } from './favourites';
+import { listFighterBouts } from './fighter-bouts';
+import { getFighterProfile, listFighters, listWeightClasses } from './fighter-queries';
+
+export function registerFighterRoutes(router: Router, { database }: ServerContext): void {
+  router.register(api.listFighters, ({ query }) => listFighters(database, query));
+  router.register(api.getFighter, ({ params }) => getFighterProfile(database, params.id));
+  router.register(api.listFighterBouts, ({ params, query }) =>
+    listFighterBouts(database, params.id, query),
+  );
+  router.register(api.listWeightClasses, () => listWeightClasses(database));
+
+  router.register(api.getFavourites, async ({ session }) => ({
+    fighterIds: await listFavouriteIds(database, session.userId),
+  }));
+  router.register(api.addFavourites, ({ session, body }) =>
+    addFavourites(database, session.userId, body.fighterIds),
+  );
+  router.register(api.removeFavourite, ({ session, params }) =>
+    removeFavourite(database, session.userId, params.id),
+  );
+
+  registerAdminResource(router, database, divisionResource, {
+    table: 'divisions',
+    searchColumn: 'name',
+  });
+  registerAdminResource(router, database, fighterResource, {
+    table: 'fighters',
+    searchColumn: 'searchText',
+    toColumns: (fighter) => ({ ...fighter, searchText: getFighterSearchText(fighter) }),
+  });
+}
