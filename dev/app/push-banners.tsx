@@ -63,11 +63,13 @@ const styles = StyleSheet.create({
   stack: {
     position: 'absolute',
     top: TOP_OFFSET + (initialWindowMetrics?.insets.top ?? 0),
-    alignSelf: 'center',
-    width: '94%',
-    maxWidth: 420,
+    width: '100%',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
   },
   banner: {
+    width: '94%',
+    maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,7 +1,6 @@
 import { type EventSummary, MAX_REMINDER_COUNT, type Segment } from '@combat/contract';
 import { canSetReminder, isEventOver, SECOND_MS, SEGMENT_KIND_LABELS } from '@combat/domain';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,7 +16,7 @@ const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 const APPEARANCES = {
   off: { label: 'Remind me', icon: Bell, variant: 'secondary' },
   on: { label: 'Reminder set', icon: BellRing, variant: 'inverse' },
-  denied: { label: 'Enable notifications in settings', icon: BellOff, variant: 'secondary' },
+  denied: { label: 'Enable notifications in settings', variant: 'secondary' },
 } as const;
 
 interface ReminderToggleProps {
@@ -45,7 +44,11 @@ export function ReminderToggle({ event, segment }: ReminderToggleProps): ReactNo
         'This browser can’t show reminders. Use the phone app, or add the event to your calendar.',
       );
     }
-    if (permission === 'denied') return isDenied ? scheduler.openSettings?.() : undefined;
+    if (permission === 'denied') {
+      // The first press shows the settings message, and a press on that message opens them.
+      if (isDenied) await scheduler.openSettings?.();
+      return;
+    }
 
     await store.addReminder(event, segment);
     if (scheduler.requiresOpenTab) showToast('Keep this tab open to get your reminder.');
