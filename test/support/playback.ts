@@ -25,3 +25,13 @@ export async function expectVideoToPlay(page: Page, timeout = 30_000) {
     expect(state.currentTime).toBeGreaterThan(baseline.currentTime);
   }).toPass({ timeout, intervals: [100] });
 }
+
+/** Uses the keyboard, which also reaches a control that has faded out during playback. */
+export function pressPlayerButton(page: Page, name: string) {
+  const player = page.getByRole('region', { name: 'Player' });
+  return player.getByRole('button', { name, exact: true }).press('Enter');
+}
+
+export async function readPlayerPositionSec(page: Page) {
+  return Number(await page.getByRole('slider', { name: 'Position' }).getAttribute('aria-valuenow'));
+}

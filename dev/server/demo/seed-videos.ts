@@ -51,6 +51,7 @@ export async function seedVideos(seed: DemoSeed, newEventIds: string[]): Promise
     if (Math.abs(event.startsAt.getTime() - now.getTime()) < PROMOTION_PERIOD_MS)
       await seedFreeVideos(seed, event, index);
   }
+  await seedFightThumbnails(seed, newEventIds);
   // Each asset ended before its videos were created, so these jobs would change nothing.
   await sql`
     select graphile_worker.complete_jobs(array_agg(id))
@@ -84,6 +85,34 @@ async function seedFeed({ transaction, now }: DemoSeed, event: DemoEvent): Promi
     await appendClip(transaction, assetId, { startMs, endMs: now.getTime() });
   }
   await setEventStream(transaction, event.id, assetId);
+}
+
+/** Without a thumbnail of its own, every fight would show its event's poster. */
+async function seedFightThumbnails(
+  { transaction, artwork }: DemoSeed,
+  eventIds: string[],
+): Promise<void> {
+  const fights = await transaction
+    .selectFrom('videos')
+    .innerJoin('bouts', 'bouts.id', 'boutId')
+    .select(['videos.id', 'weightClass'])
+    .where(sql<boolean>`videos.event_id = any(${eventIds})`)
+    .orderBy('startsAt')
+    .execute();
+  const imageUrls = await Promise.all(
+    fights.map(({ weightClass }, index) =>
+      artwork.getImageUrl(isWomensDivision(weightClass) ? 'femaleFaceoff' : 'faceoff', index),
+    ),
+  );
+  await sql`
+    update videos set image_url = url
+    from unnest(${fights.map((fight) => fight.id)}::uuid[], ${imageUrls}::text[]) as images (video_id, url)
+    where id = video_id
+  `.execute(transaction);
+}
+
+function isWomensDivision(weightClass: string | null): boolean {
+  return weightClass?.startsWith('Women') ?? false;
 }
 
 async function seedFreeVideos(seed: DemoSeed, event: DemoEvent, eventIndex: number): Promise<void> {
@@ -122,7 +151,7 @@ function planFreeVideos(event: DemoEvent, eventIndex: number): FeaturePlan[] {
     {
       title: `${getFamilyName(event.headlinerName)}: “${QUOTES[eventIndex % QUOTES.length]}”`,
       kind: 'interview',
-      scene: event.headlinerWeightClass?.startsWith('Women') ? 'femaleSolo' : 'solo',
+      scene: isWomensDivision(event.headlinerWeightClass) ? 'femaleSolo' : 'solo',
       durationSec: 250 + variationSec,
     },
     eventIndex % 2 === 0

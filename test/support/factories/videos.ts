@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { startBout } from '@combat/contract/admin';
 import { addMs, MINUTE_MS, SECOND_MS } from '@combat/domain';
-import { endMediaAsset } from '@combat/server/modules/media';
+import { attachCaptions, endMediaAsset, getCaptionsKey } from '@combat/server/modules/media';
 import { createVideo, setEventStream } from '@combat/server/modules/videos';
 import { memoize } from 'es-toolkit';
 
@@ -9,6 +10,7 @@ import { appendClip, createClipAsset, storeClip } from '../../../dev/server/demo
 import { extendDemoFeeds } from '../../../dev/server/demo/live-source';
 import { advanceClock } from '../clock';
 import type { TestServer } from '../test-server';
+import { setEntitlement } from './billing';
 import { createEventWithCard } from './events';
 
 const storeClipOnce = memoize(storeClip);
@@ -83,4 +85,36 @@ export async function advanceBroadcast(server: TestServer, durationMs: number) {
   advanceClock(durationMs);
   await extendDemoFeeds(server.database);
   await server.runDueJobs();
+}
+
+export async function createSubscriber(server: TestServer) {
+  const subscriber = await server.createUser();
+  await setEntitlement(server, subscriber.id, 'active');
+  return subscriber;
+}
+
+export async function startBoutAsStaff(server: TestServer, boutId: string) {
+  const editor = await server.createUser({ staffRole: 'editor' });
+  await editor.call(startBout, { params: { id: boutId } });
+}
+
+/** Adds one cue that lasts for the first hour. */
+export async function addCaptions(server: TestServer, assetId: string, text: string) {
+  const content = `WEBVTT\nX-TIMESTAMP-MAP=MPEGTS:133200,LOCAL:00:00:00.000\n\n00:00:00.000 --> 01:00:00.000\n${text}\n`;
+  await server.context.mediaStore.putObject(getCaptionsKey(assetId, 'en'), Buffer.from(content));
+  await attachCaptions(server.database, assetId, { language: 'en', label: 'English' });
+  await server.runDueJobs();
+}
+
+/** Saves `changes` as the console's form does, and returns the response. */
+export async function editVideo(
+  server: TestServer,
+  staffRole: 'admin' | 'editor',
+  videoId: string,
+  changes: object,
+) {
+  const { token } = await server.createUser({ staffRole });
+  const path = `/v1/admin/videos/${videoId}`;
+  const record = (await (await server.fetch(path, { token })).json()) as object;
+  return server.fetch(path, { token, method: 'PUT', json: { ...record, ...changes } });
 }

@@ -54,6 +54,9 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
       {video ? <VideoHeading video={video} /> : <Skeleton heights={[56]} />}
     </Column>
   );
+  const relatedVideos = showsLists && video?.eventId && (
+    <RelatedVideos video={video} eventId={video.eventId} columnCount={hasSidebar ? 2 : 1} />
+  );
 
   if (!video && query.error) {
     return (
@@ -88,7 +91,12 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
               onToggleFullScreen={() => fullScreen.setRequested(!isFullScreen)}
             />
           </View>
-          {hasSidebar && heading}
+          {hasSidebar && (
+            <ScreenScrollView>
+              {heading}
+              {relatedVideos}
+            </ScreenScrollView>
+          )}
         </Column>
         {!isFullScreen && (
           <ScreenScrollView
@@ -97,9 +105,7 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
           >
             {!hasSidebar && heading}
             {showsLists && video && <PlayerCard video={video} />}
-            {showsLists && video?.eventId && (
-              <RelatedVideos video={video} eventId={video.eventId} />
-            )}
+            {!hasSidebar && relatedVideos}
           </ScreenScrollView>
         )}
       </Column>

@@ -7,7 +7,7 @@ import { getVideoSubtitle, VideoCard } from '../../components/video-card';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useEventVideos } from '../../queries/videos';
-import { Column, IconButton, Row, Section, Text } from '../../ui';
+import { Column, Grid, IconButton, Row, Section, Text } from '../../ui';
 
 const MAX_RELATED_VIDEO_COUNT = 16;
 
@@ -34,31 +34,28 @@ export function VideoHeading({ video }: { video: VideoDetails }): ReactNode {
   );
 }
 
-export function RelatedVideos({
-  video,
-  eventId,
-}: {
+interface RelatedVideosProps {
   video: VideoDetails;
   eventId: string;
-}): ReactNode {
+  columnCount: number;
+}
+
+export function RelatedVideos({ video, eventId, columnCount }: RelatedVideosProps): ReactNode {
   const { nextVideo } = video;
   const otherVideos = (useEventVideos(eventId).data ?? [])
     .filter(({ id }) => id !== video.id && id !== nextVideo?.id)
     .slice(0, MAX_RELATED_VIDEO_COUNT);
-  return (
-    <>
-      {nextVideo && (
-        <Section title="Up next">
-          <VideoCard video={nextVideo} layout="row" />
-        </Section>
-      )}
-      {otherVideos.length > 0 && (
-        <Section title="More from this event">
-          {otherVideos.map((otherVideo) => (
-            <VideoCard key={otherVideo.id} video={otherVideo} layout="row" />
-          ))}
-        </Section>
-      )}
-    </>
-  );
+  const sections = { 'Up next': nextVideo ? [nextVideo] : [], 'More from this event': otherVideos };
+  return Object.entries(sections)
+    .filter(([, videos]) => videos.length > 0)
+    .map(([title, videos]) => (
+      <Section key={title} title={title}>
+        <Grid
+          items={videos}
+          columnCount={columnCount}
+          gap="md"
+          renderItem={(item) => <VideoCard video={item} layout="row" />}
+        />
+      </Section>
+    ));
 }
