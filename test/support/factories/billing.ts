@@ -1,3 +1,5 @@
+import { enqueueJob } from '@combat/server/jobs/enqueue-job';
+
 import { FAKE_WEBHOOK_AUTHORIZATION, type SubscriptionState } from '../../../dev/billing-fake';
 import {
   createWebhookBody,
@@ -46,4 +48,13 @@ export function postWebhook(server: TestServer, body: unknown) {
 
 export function createTransactionWebhook(type: string, transaction: StoreTransaction, fields = {}) {
   return createWebhookBody(type, { ...getTransactionFields(transaction), ...fields });
+}
+
+/** Runs a job that a worker starts on a schedule, and the jobs that it enqueues. */
+export async function runBillingJob(
+  server: TestServer,
+  name: 'refreshOverdueCustomers' | 'deleteExpiredBillingRows',
+) {
+  await enqueueJob(server.database, name, {});
+  await server.runDueJobs();
 }

@@ -4,6 +4,7 @@ import { refreshCustomer, refreshOverdueCustomers } from './customer-refreshes';
 import { deleteExpiredBillingRows } from './retention';
 import { registerBillingRoutes } from './routes';
 
+export { BILLING_WEBHOOK_PATH } from './routes';
 export {
   getEntitlement,
   getViewerAccess,

@@ -9,6 +9,8 @@ import { assertPurchasable, saveCheckout } from './checkouts';
 import { requestRefreshes } from './customer-refreshes';
 import { createWebhookRecorder } from './webhooks';
 
+export const BILLING_WEBHOOK_PATH = '/webhooks/revenuecat';
+
 /** All accounts share the provider's rate limit. */
 const ACCOUNT_REFRESHES_PER_MINUTE = 5;
 
@@ -18,7 +20,7 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
   const limitRefreshes = createRateLimit(ACCOUNT_REFRESHES_PER_MINUTE);
 
   router.app.post(
-    '/webhooks/revenuecat',
+    BILLING_WEBHOOK_PATH,
     { config: { access: 'signature' }, schema: { hide: true } },
     async ({ headers, body }) => {
       await recordWebhook(
