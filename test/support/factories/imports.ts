@@ -1,13 +1,14 @@
 import type { ImportKind, ImportOptions } from '@combat/contract/admin';
-import { importRows, readImportFile } from '@combat/server/use-cases/import-rows';
+import {
+  type ImportRequest,
+  importRows,
+  readImportFile,
+} from '@combat/server/use-cases/import-rows';
 import { strToU8, zipSync } from 'fflate';
 
 import type { TestServer } from '../test-server';
 
-type TestImportOptions = Partial<ImportOptions> & {
-  skipsInvalidRows?: boolean;
-  isDryRun?: boolean;
-};
+type TestImportOptions = Partial<ImportOptions & ImportRequest>;
 
 /** Imports a file, given as its lines or its bytes, and returns the report. */
 export async function importFile(

@@ -3,6 +3,7 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getLastKnownPositionAsync,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
@@ -15,8 +16,8 @@ export const locationProvider: LocationProvider = {
   async getPosition() {
     let timer: ReturnType<typeof setTimeout> | undefined;
     try {
-      const { granted } = await requestForegroundPermissionsAsync();
-      if (!granted) return { status: 'denied' };
+      const { status } = await requestForegroundPermissionsAsync();
+      if (status !== PermissionStatus.GRANTED) return { status: 'denied' };
       // expo-location has no timeout, and waits indefinitely where there is no signal.
       const timeout = new Promise<PositionResult>((resolve) => {
         timer = setTimeout(() => resolve({ status: 'unavailable' }), POSITION_TIMEOUT_MS);

@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { venuePage } from './venue-page';
 
-export const venuePages: ConsolePage[] = [];
+export const venuePages: ConsolePage[] = [venuePage];

@@ -1,7 +1,7 @@
 import { type Selectable, sql } from 'kysely';
 
 import { upsertRows } from '../../database/bulk-upsert';
-import type { Transaction } from '../../database/connection';
+import type { Database, Transaction } from '../../database/connection';
 import type { Locations } from '../../database/generated-types';
 
 export type StoredLocation = Selectable<Locations>;

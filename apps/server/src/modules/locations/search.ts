@@ -29,6 +29,14 @@ export async function searchLocations(database: Database, query: string): Promis
   const key = getLocationKey(name);
   if (key === '') return [];
   const matches = uniqBy(await selectMatches(database, key), ({ id }) => id);
+  const lastSpaceIndex = name.lastIndexOf(' ');
+  if (matches.length === 0 && areaNames.length === 0 && lastSpaceIndex > 0) {
+    // "Paris TX" and "10115 Berlin" name their area without a comma.
+    return searchLocations(
+      database,
+      `${name.slice(0, lastSpaceIndex)},${name.slice(lastSpaceIndex)}`,
+    );
+  }
   const locations = matches
     .filter((match, index) => !isRedundantPostcode(match, matches.slice(0, index)))
     .map(({ region, searchKey, ...location }) => ({

@@ -38,7 +38,8 @@ async function resolveCoordinates(
   const [location] = candidates;
   if (!location)
     throw createFieldError('lat', 'Enter the coordinates, or a known postcode or city');
-  if (candidates.every((other) => isSameArea(location, other))) return location;
+  if (candidates.every((other) => other.area === location.area || isSameArea(location, other)))
+    return location;
   const suggestions = candidates
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ name, area }) => `"${candidates === cities ? `${name}, ` : ''}${area}"`);

@@ -6,7 +6,7 @@ import { registerImportRoutes } from './console/routes';
 
 export { enqueueBundledCities } from './bundled-cities';
 export { readImportFile } from './files/import-file';
-export { importRows } from './import-rows';
+export { type ImportRequest, importRows } from './import-rows';
 
 export const importRowsUseCase: ServerModule = {
   registerRoutes: registerImportRoutes,

@@ -15,7 +15,11 @@ export function enqueueImport(
   payload: JobPayloads['runImport'],
 ): Promise<void> {
   // One queue bounds the memory, and lets the job use a second connection for its progress.
-  return enqueueJob(transaction, 'runImport', payload, { queueName: 'imports', maxAttempts: 3 });
+  return enqueueJob(transaction, 'runImport', payload, {
+    queueName: 'imports',
+    jobKey: `import:${payload.importId}`,
+    maxAttempts: 3,
+  });
 }
 
 export async function runImportJob(

@@ -13,6 +13,7 @@ import { assertRowLimit, isBlankRow, normalizeCell, type SourceRow } from './sou
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MAX_HEADER_ROW_INDEX = 30;
 const SAMPLE_ROW_COUNT = 5;
+const EMPTY_FILE_MESSAGE = 'The file is empty.';
 
 /** In a header's score, one known name outweighs any number of other cells. */
 const KNOWN_HEADER_SCORE = 100_000;
@@ -60,7 +61,7 @@ export async function readImportFile(
     rows.slice(0, MAX_HEADER_ROW_INDEX).map(({ cells }, index) => ({ rows, cells, index })),
   );
   const header = maxBy(candidates, ({ cells }) => scoreHeader(cells));
-  if (!header) throw new InvalidFileError('The file is empty.');
+  if (!header) throw new InvalidFileError(EMPTY_FILE_MESSAGE);
 
   const headers = dropRightWhile(header.cells.map(normalizeCell), (name) => name === '');
   return {
@@ -84,6 +85,7 @@ export function getLayout({ headers, columnIndexes, rows }: ImportFile): ImportL
 
 /** GeoNames files have no quoting: a quotation mark in them is text. */
 function splitTabbedLines(text: string, maxRowCount: number): SourceRow[] {
+  if (text.trim() === '') throw new InvalidFileError(EMPTY_FILE_MESSAGE);
   const lines = text.split(/\r\n?|\n/, maxRowCount + 1);
   assertRowLimit(lines.length, maxRowCount);
   return lines

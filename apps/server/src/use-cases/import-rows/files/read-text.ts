@@ -1,3 +1,4 @@
+import { formatCount } from '@combat/domain';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
@@ -6,6 +7,9 @@ import { assertRowLimit, isBlankRow, type SourceRow } from './source-row';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 16_384;
+
+/** The width of an Excel sheet. */
+const MAX_COLUMN_COUNT = 16_384;
 
 const WRONG_TYPE_MESSAGE =
   'The file is neither UTF-8 text nor an xlsx workbook. Save it as "CSV UTF-8" or as xlsx.';
@@ -44,6 +48,11 @@ export function parseCsv(
       if (errors.length > 0) {
         throw new InvalidFileError(
           `A quoted cell on line ${line} is not closed properly. Write a quotation mark inside a quoted cell twice.`,
+        );
+      }
+      if (cells.length > MAX_COLUMN_COUNT) {
+        throw new InvalidFileError(
+          `Line ${line} exceeds the limit of ${formatCount(MAX_COLUMN_COUNT, 'column')}.`,
         );
       }
       assertRowLimit(line, maxRowCount);

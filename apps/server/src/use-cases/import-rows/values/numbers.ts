@@ -8,8 +8,8 @@ const MAX_BODY_LENGTH_CM = 260;
 /** Accepts "3.0", which tools write for a column with gaps, but not the ambiguous "3.000". */
 export function createIntegerParser(min: number, max: number): CellParser<number> {
   return (text) => {
-    const value = Number(/^\+?(\d+)(?:[.,]00?)?$/.exec(text)?.[1]);
-    if (value >= min && value <= max) return value;
+    const value = Number(/^\+?\d+(?:\.00?|(?:\.\d+)?E\+\d+)?$/i.exec(text.replace(',', '.'))?.[0]);
+    if (Number.isInteger(value) && value >= min && value <= max) return value;
     throw createValueError(text, `a whole number from ${min} to ${max}`);
   };
 }

@@ -19,5 +19,6 @@ export function parseExternalId(text: string): string {
       'an id that a spreadsheet has not rounded (format the column as text)',
     );
   }
-  return text;
+  // Data frame libraries write the whole numbers of a column with gaps as decimals.
+  return text.replace(/^(\d+)\.0$/, '$1');
 }
