@@ -10,7 +10,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'default',
-          include: ['{apps,packages,dev,test}/**/*.test.ts'],
+          include: ['{apps,packages,dev,scripts,test}/**/*.test.ts'],
           exclude: ['**/node_modules/**', 'test/system/**'],
           globalSetup: 'test/support/vitest-setup.ts',
           // No test mocks a module, so files can share a worker's loaded modules.

@@ -1,12 +1,20 @@
-import brand from '@combat/domain/brand.json';
-import type { ExpoConfig } from 'expo/config';
+// Expo compiles only this file; this import lets it load another TypeScript file.
+import 'tsx/cjs';
 
-const config: ExpoConfig = {
-  name: brand.name,
-  slug: brand.urlScheme,
-  scheme: brand.urlScheme,
-  userInterfaceStyle: 'dark',
-  web: { output: 'single' },
-};
+import createAppConfig from '@combat/mobile/app.config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-export default config;
+/** Has its own name and id, so that it installs beside the store's app. */
+export default function createDevAppConfig(context: ConfigContext): ExpoConfig {
+  const config = createAppConfig(context);
+  return {
+    ...config,
+    name: `${config.name} Sandbox`,
+    ios: { ...config.ios, bundleIdentifier: `${config.ios?.bundleIdentifier}.sandbox` },
+    android: {
+      ...config.android,
+      package: `${config.android?.package}.sandbox`,
+      googleServicesFile: undefined,
+    },
+  };
+}

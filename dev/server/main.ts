@@ -3,7 +3,6 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createPool } from '@combat/server/database/connection';
-import { registerSites } from '@combat/server/modules/sites';
 import { exitWithError, loadEnvironmentFile, stopOnSignal } from '@combat/server/process';
 
 import {
@@ -16,7 +15,9 @@ import { seedDemoData } from './demo';
 import { startDemoLiveSource } from './demo/live-source';
 import { assertNotProductionDatabase } from './dev-schema';
 import { createDevServer } from './dev-server';
-import { createProxySite, registerBundlerProxy } from './proxy-sites';
+import { registerBundlerSites } from './proxy-sites';
+import { startDevMediaMtx } from './mediamtx';
+import { enqueueBundledCities } from '@combat/server/use-cases/import-rows';
 
 async function main(): Promise<void> {
   const { values: options } = parseArgs({
@@ -40,24 +41,27 @@ async function main(): Promise<void> {
     await rm(path.join('.data', 'media', databaseName), { recursive: true, force: true });
   }
 
+  const port = process.env.PORT || '4000';
+  const mediaMtx = await startDevMediaMtx(Number(port));
   const server = await createDevServer({
-    environment: { PORT: '4000', ...process.env, DATABASE_URL: databaseUrl },
+    environment: {
+      ...process.env,
+      ...mediaMtx?.environment,
+      PORT: port,
+      DATABASE_URL: databaseUrl,
+    },
     mediaDirectory,
     onEmail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
   });
   const { 'metro-url': metroUrl, 'vite-url': viteUrl } = options;
-  if (metroUrl && viteUrl) {
-    await registerBundlerProxy(server.app, metroUrl);
-    await registerSites(server.app, server.context, {
-      webApp: createProxySite(metroUrl),
-      console: createProxySite(`${viteUrl}/admin/`),
-    });
-  }
+  if (metroUrl && viteUrl) await registerBundlerSites(server, metroUrl, viteUrl);
   await seedDemoData(server.context);
+  await enqueueBundledCities(server.context.database);
   const stopLiveSource = await startDemoLiveSource(server.context);
   stopOnSignal(async () => {
     await stopLiveSource();
     await server.close();
+    await mediaMtx?.stop();
   });
   await server.listen();
   await server.startWorker();

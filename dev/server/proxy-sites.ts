@@ -1,12 +1,10 @@
-import type { Site } from '@combat/server/modules/sites';
+import type { Server } from '@combat/server/build-server';
+import { registerSites, type Site } from '@combat/server/modules/sites';
 import replyFrom from '@fastify/reply-from';
-import type { FastifyInstance } from 'fastify';
 import { WebSocket } from 'ws';
+import { UNLISTED_PUBLIC_ROUTE } from '@combat/server/http/access-control';
 
-const ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
-
-/** Serves a bundler's development server from the API's origin, as production serves its output. */
-export function createProxySite(indexUrl: string): Site {
+function createProxySite(indexUrl: string): Site {
   return {
     async loadIndexHtml() {
       const response = await fetch(indexUrl, { headers: { accept: 'text/html' } });
@@ -16,12 +14,24 @@ export function createProxySite(indexUrl: string): Site {
   };
 }
 
-/** Enables `createProxySite`, and relays the routes that Fast Refresh and the error overlay use. */
-export async function registerBundlerProxy(app: FastifyInstance, metroUrl: string): Promise<void> {
+/** Serves Metro and Vite from the API's origin, as production serves their output. */
+export async function registerBundlerSites(
+  { app, context }: Server,
+  metroUrl: string,
+  viteUrl: string,
+): Promise<void> {
   await app.register(replyFrom);
-  app.post('/symbolicate', ROUTE_OPTIONS, (request, reply) => reply.from(metroUrl + request.url));
+  registerSites(app, context, {
+    webApp: createProxySite(metroUrl),
+    console: createProxySite(`${viteUrl}/admin/`),
+  });
+
+  // The routes that Fast Refresh and the error overlay use.
+  app.post('/symbolicate', UNLISTED_PUBLIC_ROUTE, (request, reply) =>
+    reply.from(metroUrl + request.url),
+  );
   for (const socketPath of ['/hot', '/message']) {
-    app.get(socketPath, { ...ROUTE_OPTIONS, websocket: true }, (socket) => {
+    app.get(socketPath, { ...UNLISTED_PUBLIC_ROUTE, websocket: true }, (socket) => {
       const upstream = new WebSocket(metroUrl + socketPath);
       socket.pause();
       upstream.on('open', () => socket.resume());

@@ -1,11 +1,11 @@
 import path from 'node:path';
 
-import { createDirectorySite, registerSites } from '@combat/server/modules/sites';
+import { registerBuiltSites } from '@combat/server/modules/sites';
 import { expect, type Page, test as base } from '@playwright/test';
 
 import { startDemoLiveSource } from '../../dev/server/demo/live-source';
 import type { DevServer } from '../../dev/server/dev-server';
-import { createProxySite, registerBundlerProxy } from '../../dev/server/proxy-sites';
+import { registerBundlerSites } from '../../dev/server/proxy-sites';
 import { startTestServer, type TestServer } from './test-server';
 
 export { expect };
@@ -49,6 +49,8 @@ export const test = base.extend<Fixtures>({
     await provide(async (durationMs) => {
       await server.advanceTime(durationMs);
       await page.clock.fastForward(durationMs);
+      // Playwright replays clock calls after a navigation, and would count the server's jump too.
+      await page.clock.setSystemTime(Date.now());
     });
   },
 });
@@ -58,19 +60,11 @@ function getRunPath(name: string) {
 }
 
 /** With METRO_URL and VITE_URL, tests use running bundlers and the set-up builds nothing. */
-async function registerTestSites({ app, context }: DevServer) {
+function registerTestSites(server: DevServer) {
   const { METRO_URL, VITE_URL } = process.env;
-  if (METRO_URL) await registerBundlerProxy(app, METRO_URL);
-  await registerSites(
-    app,
-    context,
-    METRO_URL
-      ? { webApp: createProxySite(METRO_URL), console: createProxySite(`${VITE_URL}/admin/`) }
-      : {
-          webApp: createDirectorySite(getRunPath('web')),
-          console: createDirectorySite(getRunPath('console')),
-        },
-  );
+  return METRO_URL
+    ? registerBundlerSites(server, METRO_URL, String(VITE_URL))
+    : registerBuiltSites(server.app, server.context, getRunPath('.'));
 }
 
 /** Fills in the open sign-in form of the app or the console, with the code from the email. */

@@ -11,8 +11,8 @@ import { getFreePort } from './ports';
 
 const SECRET_KEY = randomBytes(32).toString('hex');
 
-/** Inside the checkout, so that the bundle finds node_modules. */
-const RUN_DIRECTORY = path.resolve('.data', 'server-processes', String(process.pid));
+/** Inside the server's workspace, so that the bundle resolves that workspace's packages. */
+const RUN_DIRECTORY = path.resolve('apps/server/.data', String(process.pid));
 
 export interface ServerProcess {
   url: string;
@@ -33,6 +33,11 @@ const buildServerBundle = once(async () => {
   await bundleServer(path.join(RUN_DIRECTORY, 'server'));
 });
 
+export async function getCliPath(): Promise<string> {
+  await buildServerBundle();
+  return path.join(RUN_DIRECTORY, 'server', 'cli.js');
+}
+
 /** Starts the production server's bundle. Processes of one run share SECRET_KEY and media files. */
 export async function startServerProcess({
   databaseUrl,
@@ -41,6 +46,7 @@ export async function startServerProcess({
 }: ServerProcessOptions): Promise<ServerProcess> {
   await buildServerBundle();
   const port = environment?.PORT ?? String(await getFreePort());
+  const closedPort = await getFreePort();
   const url = `http://127.0.0.1:${port}`;
   const roleArguments = { api: ['--no-worker'], worker: ['--no-api'], both: [] }[role ?? 'both'];
   const child = execaNode(path.join(RUN_DIRECTORY, 'server', 'main.js'), roleArguments, {
@@ -59,7 +65,8 @@ export async function startServerProcess({
       PORT: port,
       PUBLIC_URL: url,
       SECRET_KEY,
-      SMTP_URL: `smtp://127.0.0.1:${await getFreePort()}`,
+      SMTP_URL: `smtp://127.0.0.1:${closedPort}`,
+      EXPO_BASE_URL: `http://127.0.0.1:${closedPort}`,
       EMAIL_FROM: 'no-reply@example.com',
       MEDIA_DIRECTORY: path.join(RUN_DIRECTORY, 'media'),
       ...environment,

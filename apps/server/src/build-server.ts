@@ -15,6 +15,7 @@ import { SERVER_MODULES } from './server-modules';
 export interface Server {
   app: FastifyInstance;
   router: Router;
+  cache: ResponseCache;
   context: ServerContext;
   startWorker(): Promise<void>;
   /** Runs the jobs that are due, and those that they enqueue, without starting a worker. */
@@ -48,6 +49,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   return {
     app,
     router,
+    cache,
     context,
     async startWorker() {
       stopWorker = await startWorker(context, SERVER_MODULES);

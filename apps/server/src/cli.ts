@@ -4,6 +4,7 @@ import { registerAccountCommands } from './commands/account-commands';
 import { withDatabase } from './commands/command-database';
 import { registerImportCommand } from './commands/import-command';
 import { exitWithError, loadEnvironmentFile } from './process';
+import { registerUploadVideosCommand } from './commands/upload-videos-command';
 
 loadEnvironmentFile();
 
@@ -14,5 +15,6 @@ program
   .action(() => withDatabase(() => console.log('The database is up to date.')));
 registerAccountCommands(program);
 registerImportCommand(program);
+registerUploadVideosCommand(program);
 
 await program.parseAsync().catch(exitWithError);

@@ -1,12 +1,13 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { claimProductionDatabase } from './database/production-marker';
-import { createDirectorySite, registerSites } from './modules/sites';
+import { registerBuiltSites } from './modules/sites';
 import { exitWithError, loadEnvironmentFile, stopOnSignal } from './process';
 import { createProductionDependencies } from './production-dependencies';
+import { enqueueBundledCities } from './use-cases/import-rows';
+import { startMetricsServer } from './metrics';
 
 async function main(): Promise<void> {
   const { values: options } = parseArgs({
@@ -23,13 +24,16 @@ async function main(): Promise<void> {
   await claimProductionDatabase(pool);
 
   const server = await buildServer(dependencies);
-  await registerSites(server.app, server.context, {
-    webApp: createDirectorySite(path.join(config.SITES_DIRECTORY, 'web')),
-    console: createDirectorySite(path.join(config.SITES_DIRECTORY, 'console')),
-  });
+  await registerBuiltSites(server.app, server.context, config.SITES_DIRECTORY);
+  await enqueueBundledCities(server.context.database);
+  const stopMetricsServer =
+    config.METRICS_PORT === undefined
+      ? undefined
+      : await startMetricsServer(server, { host: config.METRICS_HOST, port: config.METRICS_PORT });
   stopOnSignal(async () => {
-    await server.close();
+    await Promise.all([server.close(), stopMetricsServer?.()]);
     await pool.end();
+    logger.info('Server stopped');
   });
   if (options.worker) await server.startWorker();
   if (options.api) await server.app.listen({ host: config.HOST, port: config.PORT, backlog: 4096 });

@@ -25,8 +25,8 @@ export async function createProductionDependencies(
     mailer: createSmtpMailer(config),
     mediaStore: await createMediaStore(environment),
     errorReporter: await createErrorReporter(environment),
-    billingProvider: await createBillingProvider(environment),
+    billingProvider: createBillingProvider(environment),
     paymentGateway: await createPaymentGateway(environment),
-    pushSender: await createPushSender(environment),
+    pushSender: createPushSender(environment),
   };
 }

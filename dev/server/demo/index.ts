@@ -12,6 +12,7 @@ import { seedPicks } from './seed-picks';
 import { seedTickets } from './seed-tickets';
 import { seedVenues } from './seed-venues';
 import { seedVideos } from './seed-videos';
+import { seedPurchases } from './seed-purchases';
 
 /** Seeds a new database, and on later starts adds what keeps a live event and upcoming ones. */
 export async function seedDemoData({
@@ -46,6 +47,7 @@ export async function seedDemoData({
       seedVenues,
       seedTickets,
       seedPicks,
+      seedPurchases,
     ]) {
       await seedContent(seed, newEventIds);
     }

@@ -5,6 +5,7 @@ import {
   DeleteButton,
   Edit,
   type RaRecord,
+  RecordRepresentation,
   type ResourceProps,
   SaveButton,
   SimpleForm,
@@ -67,7 +68,11 @@ export function createResourcePage({
         </RecordList>
       ),
       create: <Create redirect="list">{form}</Create>,
-      edit: <Edit mutationMode="pessimistic">{form}</Edit>,
+      edit: (
+        <Edit mutationMode="pessimistic" title={<RecordRepresentation />}>
+          {form}
+        </Edit>
+      ),
     },
   };
 }

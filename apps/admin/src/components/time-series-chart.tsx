@@ -20,6 +20,7 @@ export function TimeSeriesChart<Field extends string>({
   points = [],
   series,
 }: TimeSeriesChartProps<Field>): ReactNode {
+  const hasValues = points.some((point) => series.some(({ field }) => point[field] > 0));
   return (
     <Card component="section" aria-label={title} sx={{ p: 2, pb: 1, minWidth: 0 }}>
       <Stack
@@ -50,7 +51,7 @@ export function TimeSeriesChart<Field extends string>({
             valueFormatter: (time: Date) => time.toLocaleTimeString([], { timeStyle: 'short' }),
           },
         ]}
-        yAxis={[{ min: 0, tickMinStep: 1 }]}
+        yAxis={[{ min: 0, max: hasValues ? undefined : 1, tickMinStep: 1 }]}
         series={series.map(({ field, label }) => ({
           label,
           curve: 'linear',

@@ -48,6 +48,8 @@ export const theme: RaThemeOptions = toMerged(defaultDarkTheme, {
         root: { minWidth: 0, '& .RaLayout-content': { minWidth: 0, paddingBottom: 24 } },
       },
     },
+    RaToolbar: { styleOverrides: { root: { backgroundColor: '#16181D' } } },
+    MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
     RaList: { styleOverrides: { root: { '& .RaList-content': { overflowX: 'auto' } } } },
   },
 } satisfies RaThemeOptions);

@@ -5,12 +5,14 @@ import { getApiUrl } from './api-url';
 import { networkMonitor } from './network-monitor';
 import { secureStorage } from './secure-storage';
 import { notificationScheduler, notificationTaps, pushTokenProvider } from './notifications';
+import { locationProvider } from './location-provider';
 
 export function createDeviceServices(): DeviceServices {
   return {
     apiUrl: getApiUrl(),
     storage: AsyncStorage,
     secureStorage,
+    locationProvider,
     networkMonitor,
     notificationScheduler,
     notificationTaps,

@@ -1,14 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../queries/online-status';
 import {
   colors,
+  Column,
   type ContentWidth,
   MessageView,
   type MessageViewProps,
+  Row,
   Skeleton,
   space,
   type SpaceName,
@@ -59,8 +63,8 @@ export function QueryList<Item>({
   const isOnline = useIsOnline();
   const { gutter, getColumnCount } = useContentLayout(width);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const cellPadding = space[columnGap] / 2;
-  const cellStyle = { paddingHorizontal: cellPadding, paddingBottom: rowGap && space[rowGap] };
+  const columnCount = Math.max(minColumnCount, getColumnCount(minColumnWidth));
+  const rowStyle = { paddingBottom: rowGap && space[rowGap] };
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -76,15 +80,24 @@ export function QueryList<Item>({
     <QueryView query={query} width={width} skeletonHeights={skeletonHeights}>
       {(items) => (
         <FlashList
-          data={items}
-          keyExtractor={getKey}
-          numColumns={Math.max(minColumnCount, getColumnCount(minColumnWidth))}
-          renderItem={({ item, index }) => <View style={cellStyle}>{renderItem(item, index)}</View>}
+          // FlashList's own `numColumns` overlaps rows whose cells differ in height.
+          data={chunk(items, columnCount)}
+          keyExtractor={(row) => row.map(getKey).join()}
+          renderItem={({ item: row, index: rowIndex }) => (
+            <Row align="stretch" gap={columnGap} style={rowStyle}>
+              {range(columnCount).map((columnIndex) => (
+                <Column key={columnIndex} grow>
+                  {columnIndex < row.length &&
+                    renderItem(row[columnIndex] as Item, rowIndex * columnCount + columnIndex)}
+                </Column>
+              ))}
+            </Row>
+          )}
           ListHeaderComponent={header}
-          ListHeaderComponentStyle={cellStyle}
+          ListHeaderComponentStyle={rowStyle}
           ListEmptyComponent={<MessageView {...empty} />}
           ListFooterComponent={query.isFetchingNextPage ? <Skeleton heights={[64]} /> : null}
-          ListFooterComponentStyle={cellStyle}
+          ListFooterComponentStyle={rowStyle}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1.5}
           refreshControl={
@@ -98,7 +111,7 @@ export function QueryList<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
-            paddingHorizontal: gutter - cellPadding,
+            paddingHorizontal: gutter,
             paddingBottom: space.xl + insets.bottom,
           }}
         />

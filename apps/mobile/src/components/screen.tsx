@@ -79,6 +79,7 @@ function ScreenHeader({
       pointerEvents="box-none"
       style={[{ paddingTop: insets.top }, isHeaderFloating && styles.floatingHeader]}
     >
+      {isHeaderFloating && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
       <Row gap="sm" pointerEvents="box-none" style={styles.headerRow}>
         {navigation === 'back' && <IconButton icon={ChevronLeft} label="Back" {...buttonProps} />}
         {navigation === 'close' && <IconButton icon={X} label="Close" {...buttonProps} />}
@@ -116,6 +117,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+  },
   headerRow: { minHeight: 64 },
   navigationButton: { marginLeft: -space.sm, marginRight: -space.xs },
   actions: { marginLeft: 'auto', marginRight: -space.sm },

@@ -6,6 +6,7 @@ import type { BillingService } from './billing-service';
 import type { NotificationScheduler } from './notification-scheduler';
 import type { NotificationTaps } from './notification-taps';
 import type { PushTokenProvider } from './push-token-provider';
+import type { LocationProvider } from './location-provider';
 
 /** Services of the device itself. */
 export interface DeviceServices {
@@ -14,6 +15,7 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   /** For credentials. Values must stay under 2 kB. */
   secureStorage: KeyValueStorage;
+  locationProvider: LocationProvider;
   networkMonitor: NetworkMonitor;
   notificationScheduler: NotificationScheduler;
   notificationTaps: NotificationTaps;

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  backdrop: { backgroundColor: applyOpacity(colors.background, 0.45) },
+  backdrop: { backgroundColor: applyOpacity(colors.surfaceRaised, 0.85) },
 });

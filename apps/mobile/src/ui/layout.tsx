@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { sizes, space, type SpaceName } from './tokens';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface FlexProps extends ViewProps {
   gap?: SpaceName;
@@ -51,8 +52,9 @@ export interface ContentLayout {
 
 export function useContentLayout(width: ContentWidth = 'wide'): ContentLayout {
   const windowWidth = useWindowDimensions().width;
+  const { left, right } = useSafeAreaInsets();
   const contentWidth = Math.min(
-    windowWidth - 2 * space.lg,
+    windowWidth - 2 * Math.max(space.lg, left, right),
     width === 'wide' ? sizes.wideContent : sizes.narrowContent,
   );
   return {

@@ -27,7 +27,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
         autoCorrect={false}
         maxLength={100}
         {...props}
-        style={[inputStyle, styles.input]}
+        style={styles.input}
       />
       <View style={styles.searchIcon}>
         <Search aria-hidden size={18} color={colors.textSecondary} />
@@ -47,7 +47,12 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', maxWidth: sizes.narrowContent },
-  input: { minHeight: sizes.touchTarget, paddingLeft: 40, paddingRight: sizes.touchTarget },
+  input: {
+    ...inputStyle,
+    minHeight: sizes.touchTarget,
+    paddingLeft: 40,
+    paddingRight: sizes.touchTarget,
+  },
   searchIcon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 });

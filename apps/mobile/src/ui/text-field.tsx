@@ -13,7 +13,8 @@ export const inputProps: TextInputProps = {
 
 export const inputStyle: TextStyle = {
   minHeight: 50,
-  paddingHorizontal: space.md,
+  paddingLeft: space.md,
+  paddingRight: space.md,
   borderWidth: 1,
   borderColor: colors.surfaceSelected,
   borderRadius: radii.md,

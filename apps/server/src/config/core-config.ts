@@ -19,5 +19,8 @@ export const coreConfigSchema = databaseConfigSchema.extend({
   /** The output of `npm run build` that holds `web/` and `console/`. */
   SITES_DIRECTORY: z.string().default('dist/sites'),
   WORKER_CONCURRENCY: z.coerce.number().int().positive().default(8),
+  /** Prometheus metrics are served only when this is set. */
+  METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

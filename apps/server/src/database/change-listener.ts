@@ -74,6 +74,7 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
   private async openConnection(): Promise<void> {
     const client = new pg.Client({
       ...getClientConfig(this.databaseUrl),
+      application_name: 'change-listener',
       query_timeout: QUERY_TIMEOUT_MS,
     });
     client.on('error', (error) => this.logger.warn({ err: error }, 'LISTEN connection failed'));

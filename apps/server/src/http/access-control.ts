@@ -19,6 +19,12 @@ const STAFF_REQUESTS_PER_MINUTE = 6000;
 /** `signature`: the handler itself verifies a webhook signature, a stream key or a media token. */
 export type RouteAccessLevel = AccessLevel | 'signature';
 
+/** Options of a route that is open to all and is not part of the documented API. */
+export const UNLISTED_PUBLIC_ROUTE = {
+  config: { access: 'public' },
+  schema: { hide: true },
+} as const;
+
 export interface Session {
   id: string;
   userId: string;

@@ -4,19 +4,21 @@ import { errorCodes, type FastifyRequest } from 'fastify';
 
 import { createFieldError } from './errors';
 import type { Router } from './router';
+import type { z } from 'zod';
 
-export interface FileUploadOptions {
+export interface FileUploadOptions<Params> {
   path: string;
   summary: string;
   access: StaffAccessLevel;
+  params?: z.ZodType<Params>;
   maxMegabytes: number;
 }
 
 /** Registers a POST route whose whole request body is one file, of any content type. */
-export function registerFileUpload(
+export function registerFileUpload<Params>(
   { app }: Router,
-  { path, summary, access, maxMegabytes }: FileUploadOptions,
-  handler: (content: Buffer, request: FastifyRequest) => Promise<object>,
+  { path, summary, access, params, maxMegabytes }: FileUploadOptions<Params>,
+  handler: (content: Buffer, request: FastifyRequest<{ Params: Params }>) => Promise<object>,
 ): void {
   app.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
@@ -28,9 +30,13 @@ export function registerFileUpload(
         ? new ApiError(413, 'file_too_large', `file: The limit is ${maxMegabytes} MB`)
         : error;
     });
-    scope.post<{ Body: Buffer | undefined }>(
+    scope.post<{ Params: Params; Body: Buffer | undefined }>(
       path,
-      { config: { access }, schema: { summary }, bodyLimit: maxMegabytes * 1024 * 1024 },
+      {
+        config: { access },
+        schema: { summary, ...(params && { params }) },
+        bodyLimit: maxMegabytes * 1024 * 1024,
+      },
       (request) => {
         if (!request.body?.length) throw createFieldError('file', 'The file is empty');
         return handler(request.body, request);

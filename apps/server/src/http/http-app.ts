@@ -76,9 +76,15 @@ export async function createHttpApp(
 
 /** Answers cache hits before Fastify routes them: a hit then costs less than refusing it would. */
 function createCachingServer(cache: ResponseCache, handleRequest: RequestListener): Server {
-  return createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
-    const cachedResponse = request.method === 'GET' && cache.getFresh(request.url ?? '');
-    if (cachedResponse) cachedResponse.send(request, response);
-    else handleRequest(request, response);
-  });
+  const server: Server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    (request, response) => {
+      // During shutdown Fastify answers, and closes the keep-alive connection.
+      const cachedResponse =
+        server.listening && request.method === 'GET' && cache.getFresh(request.url ?? '');
+      if (cachedResponse) cachedResponse.send(request, response);
+      else handleRequest(request, response);
+    },
+  );
+  return server;
 }

@@ -28,6 +28,7 @@ interface PendingLoad {
 
 /** A bounded cache of public responses by URL, with one load at a time for each URL. */
 export class ResponseCache {
+  hitCount = 0;
   private readonly entries = new LRUCache<string, CacheEntry>({
     max: MAX_ENTRY_COUNT,
     maxSize: MAX_TOTAL_BYTES,
@@ -37,7 +38,9 @@ export class ResponseCache {
 
   getFresh(url: string): CachedResponse | undefined {
     const entry = this.entries.get(url);
-    return entry && Date.now() < entry.expiresAtMs ? entry.response : undefined;
+    if (!entry || Date.now() >= entry.expiresAtMs) return undefined;
+    this.hitCount++;
+    return entry.response;
   }
 
   load(url: string, policy: CachePolicy, loadText: () => Promise<string>): Promise<CachedResponse> {

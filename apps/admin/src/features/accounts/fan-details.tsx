@@ -5,6 +5,8 @@ import { Show, useRecordContext } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { FanBillingPanel } from '../billing';
+import { OrderList } from '../tickets';
 
 /** Everything that support needs about one fan. */
 export function FanDetails(): ReactNode {
@@ -37,6 +39,13 @@ function FanPanels(): ReactNode {
           />
         )}
       </Stack>
+      <FanBillingPanel userId={user.id} />
+      <section aria-label="Ticket orders">
+        <Typography component="h2" variant="h5">
+          Ticket orders
+        </Typography>
+        <OrderList userId={user.id} />
+      </section>
     </Stack>
   );
 }

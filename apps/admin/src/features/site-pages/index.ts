@@ -1,3 +1,4 @@
 import type { ConsolePage } from '../../console-page';
+import { sitePage } from './site-page';
 
-export const sitePages: ConsolePage[] = [];
+export const sitePages: ConsolePage[] = [sitePage];

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../server-module';
+import { registerPageRoutes } from './routes';
 
-export const pagesModule: ServerModule = {};
+export const pagesModule: ServerModule = { registerRoutes: registerPageRoutes };

@@ -1,2 +1,2 @@
-export { createDirectorySite } from './directory-site';
-export { registerSites, type Site, type Sites } from './routes';
+export { registerBuiltSites } from './built-sites';
+export { registerSites, type Site } from './routes';

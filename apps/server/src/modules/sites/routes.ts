@@ -1,11 +1,9 @@
-import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
 import { createNotFoundError } from '../../http/errors';
 import type { ServerContext } from '../../server-context';
 import { addLinkPreview } from './link-preview';
-
-const ROUTE_OPTIONS = { config: { access: 'public' }, schema: { hide: true } } as const;
+import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
 
 /** Paths of the server's own routes, for which the web app is never the answer. */
 const SERVER_PATH_PATTERN = /^(v1|dev|health|images|media|metrics|internal|webhooks)(\/|$)/;
@@ -17,7 +15,7 @@ export interface Site {
   sendFile(reply: FastifyReply, filePath: string): FastifyReply;
 }
 
-export interface Sites {
+interface Sites {
   webApp: Site;
   console: Site;
 }
@@ -27,29 +25,25 @@ interface WildcardRoute {
 }
 
 /** Serves the console at /admin, and the web app at every path that no other route has. */
-export async function registerSites(
-  app: FastifyInstance,
-  context: ServerContext,
-  sites: Sites,
-): Promise<void> {
-  await app.register(async (scope) => {
-    await scope.register(fastifyStatic, { serve: false, preCompressed: true });
-
-    scope.get('/admin', ROUTE_OPTIONS, (_request, reply) => reply.redirect('/admin/'));
-    scope.get<WildcardRoute>('/admin/*', ROUTE_OPTIONS, async ({ params }, reply) =>
-      params['*'] === ''
-        ? sendHtml(reply, await sites.console.loadIndexHtml())
-        : sites.console.sendFile(reply, params['*']),
-    );
-    scope.get<WildcardRoute>('/*', ROUTE_OPTIONS, async ({ params: { '*': pagePath } }, reply) => {
+export function registerSites(app: FastifyInstance, context: ServerContext, sites: Sites): void {
+  app.get('/admin', UNLISTED_PUBLIC_ROUTE, (_request, reply) => reply.redirect('/admin/'));
+  app.get<WildcardRoute>('/admin/*', UNLISTED_PUBLIC_ROUTE, async ({ params }, reply) =>
+    params['*'] === ''
+      ? sendHtml(reply, await sites.console.loadIndexHtml())
+      : sites.console.sendFile(reply, params['*']),
+  );
+  app.get<WildcardRoute>(
+    '/*',
+    UNLISTED_PUBLIC_ROUTE,
+    async ({ params: { '*': pagePath } }, reply) => {
       if (FILE_PATH_PATTERN.test(pagePath)) return sites.webApp.sendFile(reply, pagePath);
       if (SERVER_PATH_PATTERN.test(pagePath)) throw createNotFoundError('address');
       return sendHtml(
         reply,
         await addLinkPreview(context, pagePath, await sites.webApp.loadIndexHtml()),
       );
-    });
-  });
+    },
+  );
 }
 
 function sendHtml(reply: FastifyReply, markup: string): FastifyReply {

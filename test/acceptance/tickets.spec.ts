@@ -1,0 +1,83 @@
+import { MINUTE_MS } from '@combat/domain';
+import type { Page } from '@playwright/test';
+
+import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../payment-fake';
+import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
+import { createTier, getAvailableCount } from '../support/factories/tickets';
+
+async function payWithCard(page: Page, cardNumber: string, total: string) {
+  await page.getByRole('textbox', { name: 'Card number' }).fill(cardNumber);
+  await page.getByRole('button', { name: `Pay ${total}` }).click();
+}
+
+test('acceptance check 12: 2 tickets bought with a test card are confirmed and listed, also offline', async ({
+  page,
+  server,
+  context,
+}) => {
+  const tier = await createTier(server.database);
+  await page.goto(`/events/${tier.eventId}`);
+  await page.getByRole('button', { name: 'Buy tickets' }).click();
+  await page.getByRole('button', { name: 'More tickets' }).click();
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await submitSignInForm(page, server, 'fan@example.com');
+
+  await payWithCard(page, APPROVED_CARD_NUMBER, '€90.00');
+
+  await expect(page.getByRole('img', { name: 'QR code of the order' })).toBeVisible();
+  const { code } = await server.database
+    .selectFrom('ticketOrders')
+    .select('code')
+    .executeTakeFirstOrThrow();
+  await expect(page.getByText(code)).toBeVisible();
+  await expect.poll(() => server.email.listEmails('fan@example.com')[0].text).toContain(code);
+
+  await page.getByRole('button', { name: 'My tickets' }).click();
+  const orderLink = page.getByRole('link', { name: new RegExp(`2 × Floor ${code} Confirmed`) });
+  await expect(orderLink).toBeVisible();
+  await context.setOffline(true);
+  await orderLink.click();
+  await expect(page.getByRole('img', { name: 'QR code of the order' })).toBeVisible();
+});
+
+test('a declined card frees the seats, and a retry succeeds', async ({ page, server }) => {
+  const tier = await createTier(server.database);
+  await signInToApp(page, server);
+  await page.goto(`/events/${tier.eventId}/tickets`);
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+
+  await payWithCard(page, DECLINED_CARD_NUMBER, '€45.00');
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'Your card was declined. The seats were released.',
+  );
+  expect(await getAvailableCount(server.database, tier.id)).toBe(10);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await payWithCard(page, APPROVED_CARD_NUMBER, '€45.00');
+  await expect(page.getByText('You’re going!')).toBeVisible();
+  expect(await getAvailableCount(server.database, tier.id)).toBe(9);
+});
+
+test('a reservation counts down, survives a restart and ends after 10 minutes', async ({
+  page,
+  server,
+  advanceTime,
+}) => {
+  const tier = await createTier(server.database);
+  await signInToApp(page, server);
+  await page.goto(`/events/${tier.eventId}/tickets`);
+  await page.getByRole('button', { name: 'Continue to payment' }).click();
+  await expect(page.getByRole('textbox', { name: 'Card number' })).toBeVisible();
+
+  await advanceTime(4 * MINUTE_MS);
+  await page.reload();
+  await expect(page.getByRole('timer')).toHaveText(/Reserved for0[56]:\d\d/);
+  await advanceTime(6 * MINUTE_MS);
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'Your reservation has ended. The seats were released.',
+  );
+  await page.goto('/tickets');
+  await expect(page.getByRole('heading', { name: 'No tickets yet' })).toBeVisible();
+});
