@@ -36,7 +36,7 @@ test('staff run a season and a contest, and the winner sees the prize and the ru
   await page.getByRole('textbox', { name: 'Prize' }).fill('Signed gloves');
   await page.getByRole('textbox', { name: 'Terms' }).fill('Adults only.');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('cell', { name: 'Card challenge' }).click();
+  await page.getByRole('cell', { name: 'Ironclad 88' }).click();
   await page.getByRole('button', { name: 'Close contest' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Close contest' }).click();
   await expect(page.getByRole('table', { name: 'Winners' })).toContainText(fan.email);

@@ -47,7 +47,7 @@ export async function seedFans({ transaction, now }: DemoSeed): Promise<void> {
     .expression(
       transaction
         .selectFrom('users')
-        .select(({ val }) => [val(league.id).as('leagueId'), 'id'])
+        .select((builder) => [builder.val(league.id).as('leagueId'), 'id'])
         .where('email', 'in', LEAGUE_MEMBER_EMAILS)
         .orderBy('email'),
     )

@@ -12,7 +12,7 @@ import { adminRecordSchema, defineAdminResource } from './resource';
 
 const seasonDateSchema = z.iso
   .date('Expected a date')
-  .refine((date) => date >= '1900', 'Expected a year from 1900');
+  .refine((date) => date >= '1900' && date < '2200', 'Expected a year from 1900 to 2199');
 
 export const seasonResource = defineAdminResource({
   name: 'seasons',

@@ -30,7 +30,7 @@ export type Contest = z.output<typeof contestSchema>;
 export const listContests = defineEndpoint({
   method: 'GET',
   path: '/v1/contests',
-  summary: 'List contests with their prizes and winners: open ones, then the latest closed',
+  summary: 'List contests with their prizes and winners, latest end first',
   access: 'public',
   query: pageQuerySchema.extend({ leaderboardId: idSchema.optional() }),
   response: createPageSchema(contestSchema),

@@ -1,5 +1,14 @@
+import type { Discipline } from '../events';
+
 export const PICK_METHODS = ['ko_tko', 'submission', 'decision'] as const;
 export type PickMethod = (typeof PICK_METHODS)[number];
+
+/** The methods worth offering: kickboxing has no submissions, and grappling has no strikes. */
+export function getPickMethods(discipline: Discipline | 'unknown'): readonly PickMethod[] {
+  if (discipline === 'kickboxing') return ['ko_tko', 'decision'];
+  if (discipline === 'grappling') return ['submission', 'decision'];
+  return PICK_METHODS;
+}
 
 export const PICK_WINNER_POINTS = 10;
 export const PICK_METHOD_POINTS = 5;

@@ -34,7 +34,7 @@ export function ContestInputs(): ReactNode {
         <RecordPicker source="seasonId" label="Season" reference="seasons" />
       </Stack>
       <ArrayInput source="prizeTitles" label="Prizes, first place first" validate={required()}>
-        <SimpleFormIterator getItemLabel>
+        <SimpleFormIterator getItemLabel={(index) => `#${index + 1}`}>
           <TextInput source="" label="Prize" validate={required()} helperText={false} />
         </SimpleFormIterator>
       </ArrayInput>

@@ -1,14 +1,14 @@
 import {
   CORNERS,
   formatBoutClass,
-  formatBoutResult,
   formatMatchup,
-  PICK_METHODS,
+  type PickMethod,
   RESULT_METHOD_LABELS,
 } from '@combat/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BoutResultText } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
 import { getErrorMessage } from '../../queries/results';
 import { useAppStore } from '../../stores/app-context';
@@ -20,6 +20,7 @@ import type { PickRow } from './pick-row';
 
 interface BoutPickCardProps {
   row: PickRow;
+  methods: readonly PickMethod[];
   isDisabled: boolean;
   saveError: unknown;
   onChange: (draft: PickDraft) => void;
@@ -27,6 +28,7 @@ interface BoutPickCardProps {
 
 export function BoutPickCard({
   row,
+  methods,
   isDisabled,
   saveError,
   onChange,
@@ -67,7 +69,7 @@ export function BoutPickCard({
         })}
       </Row>
       <Row role="radiogroup" aria-label="Method" wrap style={styles.methods}>
-        {PICK_METHODS.map((method) => (
+        {methods.map((method) => (
           <Chip
             key={method}
             label={RESULT_METHOD_LABELS[method]}
@@ -97,14 +99,8 @@ function PickOutcome({ row }: { row: PickRow }): ReactNode {
         />
       )}
       {tallies.length > 0 && <FanPickChart bout={bout} tallies={tallies} />}
-      {bout.result && (
-        <>
-          <Divider />
-          <Text variant="caption" align="center">
-            {formatBoutResult(bout.result, [bout.redFighter, bout.blueFighter])}
-          </Text>
-        </>
-      )}
+      {bout.result && <Divider />}
+      <BoutResultText bout={bout} />
       {(row.status !== 'open' || row.savedStatus === 'replaced') && <PickSummary bout={bout} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { PICK_METHODS, RESULT_METHOD_LABELS, joinDetails } from '@combat/domain';
+import { joinDetails, PICK_METHODS, RESULT_METHOD_LABELS } from '@combat/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -3,7 +3,7 @@ import type { Corner } from '@combat/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BoutCorner } from '../../components/fight-card/bout-corner';
+import { BoutCorner } from '../../components/fight-card';
 import { applyOpacity, colors, radii, Touchable } from '../../ui';
 
 interface FighterOptionProps {

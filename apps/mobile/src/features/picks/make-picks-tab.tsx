@@ -1,5 +1,5 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useRouter } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 
 import { QueryView } from '../../components/query-view';

@@ -1,6 +1,7 @@
 import type { FightEvent } from '@combat/contract';
 import {
   getEventTitles,
+  getPickMethods,
   groupCardBySegment,
   joinDetails,
   SEGMENT_KIND_LABELS,
@@ -61,6 +62,7 @@ export function PickFormSections({ event, rows, form }: PickFormSectionsProps): 
               renderItem={(row) => (
                 <BoutPickCard
                   row={row}
+                  methods={getPickMethods(event.discipline)}
                   isDisabled={!isOnline || form.isSaving}
                   saveError={form.saveErrors.get(row.id)}
                   onChange={(draft) => changeDraft(row.id, draft)}

@@ -1,9 +1,9 @@
+import type { Transaction } from '../../database/connection';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { JobHandlers } from '../../server-module';
 import { tallyPicks } from './pick-card';
 import { getNextLockTime, recordPickLocks } from './pick-locks';
 import { scoreEvent, scoreSeason } from './scoring';
-import type { Transaction } from '../../database/connection';
 
 /** A lock time passes without a write, so a job is needed to record and tally it. */
 async function scheduleNextLock(transaction: Transaction, eventId: string): Promise<void> {

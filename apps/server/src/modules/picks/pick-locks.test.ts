@@ -5,6 +5,7 @@ import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
+import { advanceClock } from '../../../../../test/support/clock';
 import {
   createEventWithCard,
   editBout,
@@ -13,7 +14,6 @@ import {
 } from '../../../../../test/support/factories/events';
 import { getStanding, submitPick } from '../../../../../test/support/factories/picks';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
-import { advanceClock } from '../../../../../test/support/clock';
 import type { Transaction } from '../../database/connection';
 import { countActivePicks } from './card-changes';
 import { recordPickLocks } from './pick-locks';

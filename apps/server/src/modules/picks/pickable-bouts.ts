@@ -20,9 +20,11 @@ export function selectPickableBouts(
   return database
     .selectFrom('bouts')
     .innerJoin('events', 'events.id', 'bouts.eventId')
-    .select(({ selectFrom }) => {
-      const lock = selectFrom('pickLocks').whereRef('pickLocks.boutId', '=', 'bouts.id');
-      const segment = selectFrom('segments').whereRef('segments.id', '=', 'bouts.segmentId');
+    .select((builder) => {
+      const lock = builder.selectFrom('pickLocks').whereRef('pickLocks.boutId', '=', 'bouts.id');
+      const segment = builder
+        .selectFrom('segments')
+        .whereRef('segments.id', '=', 'bouts.segmentId');
       return [
         'bouts.id as boutId',
         'bouts.eventId',

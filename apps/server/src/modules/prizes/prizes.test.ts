@@ -138,9 +138,12 @@ test('a contest closes only after its event or season has ended with every resul
   expect(await listWinnerNames(season)).toEqual(['Champion']);
 });
 
-test('open contests are listed before closed ones, across pages', async () => {
+test('contests are listed latest first, across pages', async () => {
+  const latestEvent = await createEventWithCard(server, {
+    startsAt: addMs(Date.now(), 100 * DAY_MS),
+  });
+  await createContest(server, { eventId: latestEvent.id });
   await createContest(server, { eventId: (await createEventWithCard(server)).id });
-  await createClosedContest('Winner');
 
   const { items } = await server.guest.call(api.listContests, { query: {} });
   const firstPage = await server.guest.call(api.listContests, { query: { limit: 1 } });
@@ -149,5 +152,5 @@ test('open contests are listed before closed ones, across pages', async () => {
   });
 
   expect([...firstPage.items, ...lastPage.items]).toEqual(items);
-  expect([items[0].closedAt, items.at(-1).closedAt]).toEqual([null, expect.any(String)]);
+  expect(items[0].leaderboardName).toBe(latestEvent.name);
 });

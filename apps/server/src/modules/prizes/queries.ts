@@ -14,9 +14,6 @@ import { PLAYER_NAME } from '../picks';
 
 type ContestWinner = Selectable<PrizeAwards> & { email: string | null; displayName: string };
 
-/** Sorts an open contest before every closed one. */
-const OPEN_SORT_TIME = new Date('2199-01-01T00:00:00Z');
-
 export function listWinners(database: Database, contestIds: string[]): Promise<ContestWinner[]> {
   return database
     .selectFrom('prizeAwards')
@@ -38,13 +35,15 @@ export async function listContests(
     .leftJoin('seasons', 'seasons.id', 'contests.seasonId')
     .selectAll('contests')
     .select([
-      sql<Date>`coalesce(closed_at, ${OPEN_SORT_TIME})`.as('sortTime'),
+      sql<Date>`coalesce(events.starts_at, seasons.ends_on::timestamp at time zone 'UTC')`.as(
+        'endsAt',
+      ),
       sql<string>`coalesce(events.name, seasons.name)`.as('leaderboardName'),
     ])
-    .where(({ and }) => and({ leaderboardId }))
+    .where((builder) => builder.and({ leaderboardId }))
     .as('namedContests');
   const page = await selectPage(database.selectFrom(contests).selectAll(), query, 'desc', {
-    sortTime: timestampInputSchema,
+    endsAt: timestampInputSchema,
     id: idSchema,
   });
   const winners = await listWinners(
