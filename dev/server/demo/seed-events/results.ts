@@ -52,15 +52,15 @@ interface DemoBout {
   isTitleBout: boolean;
 }
 
-/** The same `key` gives the same result. Champions are in the red corner and keep their titles. */
+/** The same `key` gives the same result. The champion, in the red corner, wins a title bout. */
 export function createDemoResult(
   bout: DemoBout,
   discipline: Discipline,
   key: string,
 ): BoutResultInput & { round: number; time: string } {
-  const outcomes = OUTCOMES[discipline].flatMap((outcome) =>
-    Array.from({ length: outcome[2] }, () => outcome),
-  );
+  const outcomes = OUTCOMES[discipline]
+    .filter(([, , weight]) => weight > 1 || !bout.isTitleBout)
+    .flatMap((outcome) => Array.from({ length: outcome[2] }, () => outcome));
   const [method, methodDetail] = getCyclicItem(outcomes, getStableInteger(key, outcomes.length));
   const isUpset = !bout.isTitleBout && getStableInteger(`${key} winner`, 100) < UPSET_PERCENTAGE;
   const winnerId = isUpset ? bout.blueFighterId : bout.redFighterId;

@@ -70,7 +70,7 @@ export const KICKBOXING_SERIES: Series = {
 export const GRAPPLING_SERIES: Series = {
   ...KICKBOXING_SERIES,
   name: 'Meridian Invitational',
-  firstNumber: 10,
+  firstNumber: 15,
   promotion: 'Meridian Grappling',
   discipline: 'grappling',
 };

@@ -7,6 +7,9 @@ import type { ConsolePage } from '../../console-page';
 import { EventForm } from './event-form';
 import { EventList } from './event-list';
 
+/** `meta` keeps the list's rows, which have no card, out of the editor's cache entry. */
+const EDITOR_QUERY_OPTIONS = { meta: { hasCard: true }, gcTime: 0 };
+
 export const eventPages: ConsolePage[] = [
   {
     name: 'events',
@@ -22,7 +25,12 @@ export const eventPages: ConsolePage[] = [
         </Create>
       ),
       edit: (
-        <Edit component="div" mutationMode="pessimistic" emptyWhileLoading>
+        <Edit
+          component="div"
+          mutationMode="pessimistic"
+          queryOptions={EDITOR_QUERY_OPTIONS}
+          emptyWhileLoading
+        >
           <EventForm />
         </Edit>
       ),

@@ -46,7 +46,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
 });
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingVertical: 10 },
+  card: { flexGrow: 1 },
   liveCard: { borderColor: colors.accent },
   matchup: { gap: space.xxs },
 });

@@ -1,3 +1,4 @@
+export { BoutCorner } from './bout-corner';
 export { BoutRow } from './bout-row';
 export { BoutCaption, BoutResultText } from './bout-texts';
 export { EventHeading } from './event-heading';

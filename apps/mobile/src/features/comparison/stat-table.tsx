@@ -18,7 +18,7 @@ import { combineCornerQueries } from './corner-queries';
 type FormatStat = (fighter: FighterProfile, unitSystem: UnitSystem) => string | number | null;
 
 const STATS: Record<string, FormatStat> = {
-  Record: formatRecord,
+  'MMA record': formatRecord,
   Rank: formatRank,
   Height: ({ heightCm }, unitSystem) => heightCm && formatHeight(heightCm, unitSystem),
   Reach: ({ reachCm }, unitSystem) => reachCm && formatReach(reachCm, unitSystem),
@@ -35,7 +35,7 @@ export function StatTable({ bout }: { bout: Bout }): ReactNode {
     <QueryView query={profilesQuery} width="narrow" skeletonHeights={[220]}>
       {({ red, blue }) => (
         <Content width="narrow">
-          <Card role="table" aria-label="Comparison" style={styles.table}>
+          <Card role="table" aria-label="Comparison">
             {Object.entries(STATS).map(([label, formatStat], index) => (
               <Row
                 key={label}
@@ -62,8 +62,7 @@ export function StatTable({ bout }: { bout: Bout }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  table: { paddingHorizontal: space.lg, paddingVertical: 0 },
-  row: { paddingVertical: space.md },
+  row: { paddingVertical: space.sm },
   laterRow: { borderTopWidth: 1, borderColor: colors.border },
   value: { flex: 1 },
 });

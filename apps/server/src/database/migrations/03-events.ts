@@ -37,7 +37,7 @@ create table events (
 create index on events (starts_at, id);
 create index on events (starts_at) where status = 'live';
 create index on events (name, id);
-create index on events using gin (name gin_trgm_ops);
+create index on events using gin (name gin_trgm_ops) with (fastupdate = off);
 create index on events (promotion_id);
 
 create table segments (

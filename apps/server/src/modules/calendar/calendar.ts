@@ -18,8 +18,8 @@ import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/errors';
 import { type EventSummaryRow, selectEventSummaries } from '../events';
 
-/** Bounds the file that every subscribed calendar downloads on each refresh. */
-const MAX_FEED_EVENT_COUNT = 1000;
+/** Every upcoming event and years of history. It bounds the time that rendering blocks the process. */
+const MAX_FEED_EVENT_COUNT = 250;
 const FEED_REFRESH_INTERVAL_MS = HOUR_MS;
 /** Assumed length of an event's last segment. */
 const LAST_SEGMENT_DURATION_MS = 3 * HOUR_MS;
