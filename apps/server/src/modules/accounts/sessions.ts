@@ -4,6 +4,7 @@ import { addMs, DAY_MS, hasPassed } from '@combat/domain';
 
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
+import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session, SessionReader } from '../../http/access-control';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -28,16 +29,22 @@ export async function createSession(database: Database, userId: string): Promise
 }
 
 export function createSessionReader(database: Database): SessionReader {
+  const findSessions = createQueryBatcher((tokenHashes: Buffer[]) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt', 'tokenHash'])
+      .where('tokenHash', '=', ({ fn, val }) => fn.any(val(tokenHashes)))
+      .where('expiresAt', '>', new Date())
+      .execute(),
+  );
   return {
     async findSession(token) {
       const now = new Date();
-      const session = await database
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'userId')
-        .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt'])
-        .where('tokenHash', '=', hashToken(token))
-        .where('expiresAt', '>', now)
-        .executeTakeFirst();
+      const tokenHash = hashToken(token);
+      const session = (await findSessions(tokenHash)).find((row) =>
+        row.tokenHash.equals(tokenHash),
+      );
       if (
         session &&
         hasPassed(addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS), now)

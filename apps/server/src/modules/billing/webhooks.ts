@@ -1,6 +1,6 @@
+import { createQueryBatcher } from '../../database/query-batcher';
 import type { BillingWebhook } from '../../interfaces/billing-provider';
 import type { ServerContext } from '../../server-context';
-import { createBatchWriter } from './batch-writer';
 import { requestRefreshes } from './customer-refreshes';
 import { saveTransfer } from './ownership';
 import { saveReports } from './store-transactions';
@@ -14,14 +14,14 @@ export function createWebhookRecorder({
   const sandboxEmails = config.BILLING_SANDBOX_ACCOUNTS;
 
   // PostgreSQL commits transactions that NOTIFY one at a time, each with its own disk flush.
-  const saveWebhook = createBatchWriter<BillingWebhook>(
-    (webhook) => webhook.transaction?.id ?? webhook.id,
-    (webhooks) =>
+  const saveWebhook = createQueryBatcher(
+    (webhooks: BillingWebhook[]) =>
       saveReports(preparedDatabase, {
         reports: webhooks.flatMap((webhook) => webhook.transaction ?? []),
         webhooks,
         sandboxEmails,
       }),
+    (webhook) => webhook.transaction?.id ?? webhook.id,
   );
 
   return async (webhook) => {

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+
+import { createQueryBatcher } from './query-batcher';
+
+test('calls made during a batch share the next one, apart from a repeated key', async () => {
+  const runQuery = createQueryBatcher(
+    async (inputs: string[]) => inputs.join(),
+    (input) => input.toLowerCase(),
+  );
+
+  expect(await Promise.all(['a', 'b', 'B', 'c'].map(runQuery))).toEqual(['a', 'b,c', 'B', 'b,c']);
+});
+
+test('a failed batch rejects its own calls only', async () => {
+  const runQuery = createQueryBatcher(async ([input]: string[]) => JSON.parse(input));
+
+  expect(await Promise.allSettled(['{', '1'].map(runQuery))).toMatchObject([
+    { status: 'rejected' },
+    { value: 1 },
+  ]);
+});
+
+test('a batch that never ends does not block later calls', async () => {
+  const runQuery = createQueryBatcher(([input]: Promise<string>[]) => input);
+  void runQuery(new Promise(() => undefined));
+
+  expect(await runQuery(Promise.resolve('row'))).toBe('row');
+});
