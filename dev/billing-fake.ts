@@ -8,6 +8,7 @@ import {
   type BillingWebhook,
   type TransactionReport,
 } from '@combat/server/interfaces/billing-provider';
+import { BILLING_WEBHOOK_PATH } from '@combat/server/modules/billing';
 import { uniq } from 'es-toolkit';
 
 import type { FakeStoreDatabase, FakeStoreSettings, FakeTransaction } from './billing-fake-state';
@@ -208,7 +209,7 @@ export class BillingFake implements BillingProvider {
   }
 
   private async deliverWebhook(body: string): Promise<void> {
-    const response = await fetch(`${this.getServerUrl()}/webhooks/revenuecat`, {
+    const response = await fetch(this.getServerUrl() + BILLING_WEBHOOK_PATH, {
       method: 'POST',
       headers: { authorization: FAKE_WEBHOOK_AUTHORIZATION, 'content-type': 'application/json' },
       body,

@@ -7,10 +7,10 @@ import { advanceClock } from '../../../../../test/support/clock';
 import {
   createTransactionWebhook,
   postWebhook,
+  runBillingJob,
   setEntitlement,
 } from '../../../../../test/support/factories/billing';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
-import { enqueueJob } from '../../jobs/enqueue-job';
 
 const server = await setUpTestServer();
 const store = server.billing.provider;
@@ -30,11 +30,6 @@ async function createSubscriber() {
   await sendEvent('INITIAL_PURCHASE');
   const getEntitlement = async () => (await fan.call(getMe)).entitlement;
   return { ...fan, expiresAt, sendEvent, getEntitlement };
-}
-
-async function refreshOverdueCustomers() {
-  await enqueueJob(server.database, 'refreshOverdueCustomers', {});
-  await server.runDueJobs();
 }
 
 test('the dev route moves an account through every state, and replies after delivery', async () => {
@@ -129,7 +124,7 @@ describe('an auto-renewing subscription past its expiry', () => {
     await setEntitlement(server, renewedFan.id, 'active');
     expect((await lapsedFan.call(getMe)).entitlement).toBe('active');
 
-    await refreshOverdueCustomers();
+    await runBillingJob(server, 'refreshOverdueCustomers');
 
     expect((await lapsedFan.call(getMe)).entitlement).toBe('expired');
     advanceClock(HOUR_MS);
