@@ -5,6 +5,7 @@ import { withDatabase } from './commands/command-database';
 import { registerImportCommand } from './commands/import-command';
 import { exitWithError, loadEnvironmentFile } from './process';
 import { registerUploadVideosCommand } from './commands/upload-videos-command';
+import { registerCheckConfigCommand } from './commands/check-config-command';
 
 loadEnvironmentFile();
 
@@ -14,6 +15,7 @@ program
   .description('bring the database at DATABASE_URL up to date')
   .action(() => withDatabase(() => console.log('The database is up to date.')));
 registerAccountCommands(program);
+registerCheckConfigCommand(program);
 registerImportCommand(program);
 registerUploadVideosCommand(program);
 

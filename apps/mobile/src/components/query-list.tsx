@@ -109,6 +109,7 @@ export function QueryList<Item>({
           }
           // A story published while the list is at the top must appear, not be inserted out of view.
           maintainVisibleContentPosition={{ disabled: true }}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{
             paddingHorizontal: gutter,

@@ -2,7 +2,7 @@ import { brand } from '@combat/domain';
 import Head from 'expo-router/head';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -15,6 +15,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '../hooks/use-go-back';
 import { BrandMark, colors, Content, type ContentWidth, IconButton, Row, space, Text } from '../ui';
+
+/** Scroll distance at which a floating header turns opaque, before text passes under it. */
+const FLOATING_HEADER_DISTANCE = 90;
+
+const ScrollListenerContext = createContext<((isScrolled: boolean) => void) | null>(null);
 
 interface ScreenProps {
   /** The heading, and the browser tab's title. */
@@ -35,6 +40,7 @@ interface ScreenProps {
 /** The frame of every screen. Children span the window; `Content` centres them. */
 export function Screen({ footer, children, ...header }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {Platform.OS === 'web' && (
@@ -44,8 +50,10 @@ export function Screen({ footer, children, ...header }: ScreenProps): ReactNode 
           </title>
         </Head>
       )}
-      <ScreenHeader {...header} />
-      <View style={styles.body}>{children}</View>
+      <ScreenHeader {...header} isScrolled={isScrolled} />
+      <ScrollListenerContext value={header.isHeaderFloating ? setIsScrolled : null}>
+        <View style={styles.body}>{children}</View>
+      </ScrollListenerContext>
       {footer ? (
         <Content
           width={header.width}
@@ -65,7 +73,8 @@ function ScreenHeader({
   isHeaderFloating,
   actions,
   width,
-}: Omit<ScreenProps, 'children'>): ReactNode {
+  isScrolled,
+}: Omit<ScreenProps, 'children'> & { isScrolled: boolean }): ReactNode {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const buttonProps = {
@@ -77,15 +86,23 @@ function ScreenHeader({
     <Content
       width={width}
       pointerEvents="box-none"
-      style={[{ paddingTop: insets.top }, isHeaderFloating && styles.floatingHeader]}
+      style={[
+        { paddingTop: insets.top },
+        isHeaderFloating && styles.floatingHeader,
+        isScrolled && styles.opaqueHeader,
+      ]}
     >
-      {isHeaderFloating && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
       <Row gap="sm" pointerEvents="box-none" style={styles.headerRow}>
         {navigation === 'back' && <IconButton icon={ChevronLeft} label="Back" {...buttonProps} />}
         {navigation === 'close' && <IconButton icon={X} label="Close" {...buttonProps} />}
         {navigation === 'brand' && <BrandMark />}
         {!isHeaderFloating && (
           <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+        {isHeaderFloating && isScrolled && (
+          <Text aria-hidden variant="heading" numberOfLines={1} style={styles.compactTitle}>
             {title}
           </Text>
         )}
@@ -100,8 +117,13 @@ function ScreenHeader({
 /** A screen's scrolling body, which ends clear of the home indicator. */
 export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const reportScroll = use(ScrollListenerContext);
   return (
     <ScrollView
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) =>
+        reportScroll?.(nativeEvent.contentOffset.y > FLOATING_HEADER_DISTANCE)
+      }
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...props}
@@ -117,13 +139,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.scrim,
-  },
+  opaqueHeader: { backgroundColor: colors.background },
+  compactTitle: { marginLeft: space.sm },
   headerRow: { minHeight: 64 },
   navigationButton: { marginLeft: -space.sm, marginRight: -space.xs },
   actions: { marginLeft: 'auto', marginRight: -space.sm },

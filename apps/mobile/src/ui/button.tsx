@@ -46,7 +46,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        Icon && <Icon aria-hidden size={17} color={colors[color]} />
+        Icon && <Icon aria-hidden size={17} color={colors[color]} style={{ flexShrink: 0 }} />
       )}
       <Text
         variant={shape === 'pill' ? 'captionStrong' : 'bodyStrong'}

@@ -1,18 +1,20 @@
 import type { ComponentProps, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column } from './layout';
 import { colors, radii, space } from './tokens';
 
 /** For a `Touchable` that looks like a card. */
-export const cardStyle: ViewStyle = {
-  padding: space.md,
-  borderWidth: 1,
-  borderColor: colors.border,
-  borderRadius: radii.lg,
-  backgroundColor: colors.surface,
-  overflow: 'hidden',
-};
+export const cardStyle = StyleSheet.create({
+  card: {
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+}).card;
 
 export function Card({ style, ...props }: ComponentProps<typeof Column>): ReactNode {
   return <Column {...props} style={[cardStyle, style]} />;

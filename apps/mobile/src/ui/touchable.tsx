@@ -1,6 +1,12 @@
 import { type Href, Link } from 'expo-router';
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** Makes it a link to a route, which on the web is a real anchor. */
@@ -28,6 +34,7 @@ function DimmingPressable({
   return (
     <Pressable
       {...props}
+      {...getSpaceKeyProps(props)}
       style={({ pressed }) => [
         props.disabled && { opacity: 0.45 },
         baseStyle,
@@ -35,4 +42,16 @@ function DimmingPressable({
       ]}
     />
   );
+}
+
+/** react-native-web presses only a button on Space; ARIA expects it of these roles too. */
+function getSpaceKeyProps({ role = 'button' }: PressableProps): object {
+  if (Platform.OS !== 'web' || !['checkbox', 'radio', 'switch', 'tab'].includes(role)) return {};
+  return {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  };
 }

@@ -5,20 +5,25 @@ import { errorCodes, type FastifyRequest } from 'fastify';
 import { createFieldError } from './errors';
 import type { Router } from './router';
 import type { z } from 'zod';
+import { pickBy } from 'es-toolkit';
 
-export interface FileUploadOptions<Params> {
+export interface FileUploadOptions<Params, Query> {
   path: string;
   summary: string;
   access: StaffAccessLevel;
   params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
   maxMegabytes: number;
 }
 
 /** Registers a POST route whose whole request body is one file, of any content type. */
-export function registerFileUpload<Params>(
+export function registerFileUpload<Params, Query>(
   { app }: Router,
-  { path, summary, access, params, maxMegabytes }: FileUploadOptions<Params>,
-  handler: (content: Buffer, request: FastifyRequest<{ Params: Params }>) => Promise<object>,
+  { path, summary, access, params, query, maxMegabytes }: FileUploadOptions<Params, Query>,
+  handler: (
+    content: Buffer,
+    request: FastifyRequest<{ Params: Params; Querystring: Query }>,
+  ) => Promise<object>,
 ): void {
   app.register((scope, _options, done) => {
     scope.removeAllContentTypeParsers();
@@ -30,11 +35,11 @@ export function registerFileUpload<Params>(
         ? new ApiError(413, 'file_too_large', `file: The limit is ${maxMegabytes} MB`)
         : error;
     });
-    scope.post<{ Params: Params; Body: Buffer | undefined }>(
+    scope.post<{ Params: Params; Querystring: Query; Body: Buffer | undefined }>(
       path,
       {
         config: { access },
-        schema: { summary, ...(params && { params }) },
+        schema: pickBy({ summary, params, querystring: query }, Boolean),
         bodyLimit: maxMegabytes * 1024 * 1024,
       },
       (request) => {

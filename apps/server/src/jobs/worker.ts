@@ -52,7 +52,12 @@ export async function runDueJobs(
   context: ServerContext,
   modules: readonly ServerModule[],
 ): Promise<void> {
-  await runOnce(getRunnerOptions(context, modules));
+  let jobCount = 0;
+  const events: WorkerEvents = new EventEmitter();
+  events.on('job:start', () => jobCount++);
+  await runOnce({ ...getRunnerOptions(context, modules), events });
+  // A run ends while a named queue is still locked by the job that it just finished.
+  if (jobCount > 0) await runDueJobs(context, modules);
 }
 
 function getRunnerOptions(context: ServerContext, modules: readonly ServerModule[]): RunnerOptions {
@@ -61,6 +66,8 @@ function getRunnerOptions(context: ServerContext, modules: readonly ServerModule
     taskList: createTaskList(context, modules),
     useNodeTime: true,
     noHandleSignals: true,
+    // Without batching, a runner stops before it has recorded its last jobs' outcomes.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // createTaskList logs job errors; the runner's own messages repeat them without redaction.
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
   };

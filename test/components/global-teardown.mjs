@@ -1,0 +1,4 @@
+export default async function stopServer() {
+  globalThis.serverProcess.disconnect();
+  await globalThis.serverProcess;
+}
