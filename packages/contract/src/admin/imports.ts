@@ -60,7 +60,7 @@ export const IMPORT_UPLOAD = {
   access: 'editor',
   query: z.object({
     kind: z.enum(IMPORT_KINDS),
-    fileName: createTextSchema(255).regex(/^\P{Cc}*$/u),
+    fileName: createTextSchema(255),
   }),
   maxMegabytes: 10,
   maxRowCount: 200_000,

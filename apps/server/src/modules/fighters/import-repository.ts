@@ -8,6 +8,7 @@ import type { Divisions, Fighters } from '../../database/generated-types';
 const FIGHTER_COLUMNS = [
   'id',
   'externalId',
+  'mergedExternalIds',
   'name',
   'nickname',
   'aliases',

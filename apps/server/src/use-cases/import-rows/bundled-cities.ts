@@ -16,7 +16,8 @@ import {
 import { lockImports } from './import-rows';
 import { parseGeoNamesRow, POPULATION_COLUMN_INDEX } from './values/geonames';
 
-const BATCH_SIZE = 500;
+/** A larger batch outlives V8's young generation, and the garbage then adds about 100 MB. */
+const BATCH_SIZE = 100;
 
 /** Large cities are few and come first, so most searches work within seconds of the first start. */
 const POPULATION_RANGES = [

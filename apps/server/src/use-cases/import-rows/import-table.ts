@@ -65,13 +65,14 @@ export class ImportTable<Field extends string> {
 
   /** Returns the valid rows. A repeated identity is dropped if its values are equal, and else invalid. */
   async parseRows<Parsed>(
-    parseRow: (row: ImportRow<Field>) => Parsed,
+    parseRow: (row: ImportRow<Field>) => Parsed | undefined,
     getIdentity: (parsed: Parsed) => RowIdentity<Field> | undefined,
   ): Promise<Parsed[]> {
     const rowsByIdentity = new Map<string | number, { line: number; parsed: Parsed }>();
     await this.visitRows((row) => {
       const { line } = row.source;
       const parsed = parseRow(row);
+      if (parsed === undefined) return;
       const identity = getIdentity(parsed);
       const earlierRow = identity && rowsByIdentity.get(identity.key);
       if (!earlierRow) rowsByIdentity.set(identity?.key ?? line, { line, parsed });

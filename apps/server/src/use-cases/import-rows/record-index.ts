@@ -6,12 +6,18 @@ import { InvalidRowError } from './errors';
 export interface NamedRecord {
   id: string;
   externalId?: string | null;
+  mergedExternalIds?: string[];
   name: string;
 }
 
 /** The key by which names match. A name without letters or digits is its own key. */
 export function getNameKey(name: string): string {
   return foldText(name) || name;
+}
+
+/** Every id by which a file can refer to the record. */
+export function listRecordIds({ id, externalId, mergedExternalIds = [] }: NamedRecord): string[] {
+  return [id, externalId ?? id, ...mergedExternalIds];
 }
 
 /** Finds records by id, by external id, and by exact name after folding. */
@@ -29,8 +35,7 @@ export class RecordIndex<Stored extends NamedRecord> {
   }
 
   add(record: Stored): Stored {
-    this.recordsById.set(record.id, record);
-    if (record.externalId) this.recordsById.set(record.externalId, record);
+    for (const id of listRecordIds(record)) this.recordsById.set(id, record);
     for (const key of new Set(this.getNames(record).map(getNameKey))) {
       const records = this.recordsByName.get(key) ?? [];
       records.push(record);
@@ -39,7 +44,6 @@ export class RecordIndex<Stored extends NamedRecord> {
     return record;
   }
 
-  /** Accepts an external id, or the id of a record that has none. */
   findById(id: string): Stored | undefined {
     return this.recordsById.get(id);
   }

@@ -6,7 +6,7 @@ import {
   previewImport,
 } from '@combat/contract/admin';
 import { DAY_MS } from '@combat/domain';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { setUpTestServer } from '../../../../../../test/support/server-fixture';
 import { enqueueJob } from '../../../jobs/enqueue-job';
@@ -27,15 +27,9 @@ async function uploadFile(kind: string, body: string) {
   return { id };
 }
 
-function finishStep(params: { id: string }) {
-  return vi.waitUntil(
-    async () => {
-      await server.runDueJobs();
-      const fileImport = await editor.call(getImport, { params });
-      return !['previewing', 'applying'].includes(fileImport.status) && fileImport;
-    },
-    { timeout: 30_000 },
-  );
+async function finishStep(params: { id: string }) {
+  await server.runDueJobs();
+  return editor.call(getImport, { params });
 }
 
 test('staff correct the options until the preview works, and apply it once', async () => {

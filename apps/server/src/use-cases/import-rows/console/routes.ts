@@ -1,6 +1,6 @@
 import * as api from '@combat/contract/admin';
 
-import { createFieldError, createValidationError } from '../../../http/errors';
+import { createFieldError } from '../../../http/errors';
 import { registerFileUpload } from '../../../http/file-upload';
 import type { Router } from '../../../http/router';
 import type { ServerContext } from '../../../server-context';
@@ -13,12 +13,8 @@ const PREVIEW = { isDryRun: true, skipsInvalidRows: true };
 
 export function registerImportRoutes(router: Router, { database }: ServerContext): void {
   registerFileUpload(router, api.IMPORT_UPLOAD, async (content, request) => {
-    const { summary, query, maxRowCount } = api.IMPORT_UPLOAD;
-    const { data: details, error } = query.safeParse(request.query);
-    if (error)
-      throw createValidationError(
-        Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message])),
-      );
+    const { summary, maxRowCount } = api.IMPORT_UPLOAD;
+    const details = request.query;
     await readImportFile(content, { kind: details.kind, columns: {}, maxRowCount }).catch(
       (cause: unknown) => {
         throw cause instanceof InvalidFileError ? createFieldError('file', cause.message) : cause;

@@ -55,6 +55,24 @@ test('a row has the number of the line on which it starts', async () => {
   expect(rows.map((row) => row.line)).toEqual([4, 7]);
 });
 
+test('formatted empty cells and rows do not count towards the limits', async () => {
+  const emptyRows = '<row r="3"><c r="XFD3" s="1"/></row><row r="1048576" ht="12.8"/>';
+
+  const { rows } = await readFighterFile(
+    createWorkbook(formatSheetRows([['name'], ['Ana']]) + emptyRows),
+  );
+
+  expect(rows).toEqual([{ line: 2, cells: ['Ana'] }]);
+});
+
+test('a cell with a formula error is not read as empty', async () => {
+  const errorRow = '<row r="2"><c r="A2" t="e"><v>#REF!</v></c></row>';
+
+  const { rows } = await readFighterFile(createWorkbook(formatSheetRows([['name']]) + errorRow));
+
+  expect(rows).toEqual([{ line: 2, cells: ['#REF!'] }]);
+});
+
 test('the dates, times and numbers of a workbook become text', async () => {
   const values = [{ days: 43722 }, { days: 43722.895833333 }, { days: 0.190972222 }, 1.8];
   const { rows } = await readFighterFile(createWorkbook(formatSheetRows([['name'], values])));

@@ -1,4 +1,5 @@
 import { formatCount } from '@combat/domain';
+import { mapValues } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readXlsxFile, { type SheetData } from 'read-excel-file/universal';
 
@@ -14,14 +15,26 @@ const ZIP_CHUNK_BYTES = 4096;
 /** A cell with only a time is a date at the workbook's epoch, which is in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
+/** The `r` attribute of a cell or a row, such as "B7" or "7". */
+const ADDRESS_PATTERN = /\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+
+/** A cell or row with only a format. LibreOffice writes such rows at the very end of a sheet. */
+const EMPTY_ELEMENT_PATTERN =
+  /<(?:c|row) r="[A-Z]*1?\d{1,6}"(?: [\w:]+="[\w.]*"){0,20}(?: ?\/>|><\/row>)/g;
+
 /** Returns the rows that are not blank, for each sheet. */
 export async function readWorkbook(
   content: Uint8Array,
   maxRowCount: number,
 ): Promise<SourceRow[][]> {
   try {
-    const parts = unpackXmlParts(content);
-    for (const part of Object.values(parts)) assertSheetSize(part.toString('latin1'), maxRowCount);
+    const parts = mapValues(unpackXmlParts(content), (part) => {
+      // Latin-1 maps each byte to one character and back.
+      const xml = part.toString('latin1');
+      assertSheetSize(xml, maxRowCount);
+      // The reader would return a cell of the error type, such as #REF!, as empty.
+      return Buffer.from(xml.replaceAll(' t="e"', ' t="str"'), 'latin1');
+    });
     // read-excel-file has no limits, so it gets only the parts that passed those above.
     const sheets = await readXlsxFile(new Blob([zipSync(parts, { level: 0 })]));
     return sheets.map(({ data }) => convertRows(data));
@@ -66,7 +79,9 @@ function unpackXmlParts(content: Uint8Array): Record<string, Buffer> {
 function assertSheetSize(xml: string, maxRowCount: number): void {
   let rowCount = 0;
   let columnCount = 0;
-  for (const [, letters = '', digits] of xml.matchAll(/\sr\s*=\s*["']([A-Z]*)([^"']*)/g)) {
+  for (const [, letters = '', digits] of xml
+    .replace(EMPTY_ELEMENT_PATTERN, '')
+    .matchAll(ADDRESS_PATTERN)) {
     const columnNumber = [...letters].reduce(
       (sum, letter) => sum * 26 + parseInt(letter, 36) - 9,
       0,

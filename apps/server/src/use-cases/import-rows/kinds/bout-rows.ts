@@ -7,7 +7,7 @@ import type { ImportedFighter } from '../../../modules/fighters';
 import { createValueError, InvalidRowError } from '../errors';
 import type { ImportContext } from '../import-plan';
 import type { ImportRow } from '../import-row';
-import { getNameKey } from '../record-index';
+import { getNameKey, listRecordIds } from '../record-index';
 import { createDateParser, type ImportedDate } from '../values/dates';
 import { createIntegerParser } from '../values/numbers';
 import { createMethodParser, createRoundTimeParser, type ImportedMethod } from '../values/results';
@@ -137,8 +137,9 @@ function readOutcome(
 function parseOutcome(text: string, corners: Corners): Outcome {
   const words = foldText(text);
   const namedCorners = (['red', 'blue'] as const).filter((corner) => {
-    const { id, externalId, name, aliases } = corners[corner];
-    return text === id || text === externalId || [name, ...aliases].map(getNameKey).includes(words);
+    const fighter = corners[corner];
+    const nameKeys = [fighter.name, ...fighter.aliases].map(getNameKey);
+    return listRecordIds(fighter).includes(text) || nameKeys.includes(words);
   });
   if (namedCorners.length > 1)
     throw createValueError(text, 'a corner or an id, since both fighters have this name');

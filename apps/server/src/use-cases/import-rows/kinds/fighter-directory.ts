@@ -82,6 +82,7 @@ export function createFighter(name: string): ImportedFighter {
   return {
     id: randomUUID(),
     externalId: null,
+    mergedExternalIds: [],
     name,
     nickname: null,
     aliases: [],

@@ -1,4 +1,5 @@
 import { listFighters } from '@combat/contract';
+import { mergeFighters } from '@combat/contract/admin';
 import { once } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
@@ -113,6 +114,28 @@ test('an external id is added to the only fighter with that name or alias', asyn
   await importFile(server, 'fighters', ['externalId,name', 'a1,CRIS ANDROID']);
 
   expect(await selectFighters('Cristina Justa')).toMatchObject([{ id, externalId: 'a1' }]);
+});
+
+test('a duplicate that staff have merged is not created again', async () => {
+  const lines = ['externalId,name', 'm1,Zachary Merge', 'm2,Zach Merge'];
+  await importFile(server, 'fighters', lines);
+  const [[survivor], [duplicate]] = await Promise.all(
+    ['Zachary Merge', 'Zach Merge'].map(selectFighters),
+  );
+  const editor = await server.createUser({ staffRole: 'editor' });
+  await editor.call(mergeFighters, {
+    params: { id: survivor.id },
+    body: { duplicateId: duplicate.id },
+  });
+
+  const report = await importFile(server, 'fighters', lines);
+  await importFile(server, 'bouts', [
+    'event,date,red,blue,winner',
+    'Merge Night,2016-01-09,m2,Any Opponent,m2',
+  ]);
+
+  expect(report).toMatchObject({ unchangedCount: 2 });
+  expect(await searchFighters('merge')).toMatchObject([{ id: survivor.id, wins: 1 }]);
 });
 
 test('an imported record is not counted again when its bouts are imported', async () => {

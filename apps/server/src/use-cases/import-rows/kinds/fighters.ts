@@ -48,19 +48,26 @@ export const fighterImporter: Importer<'fighters'> = {
   },
 };
 
-function parseRow(row: Row, fighters: FighterDirectory, divisions: DivisionDirectory): FighterRow {
+/** Returns undefined for a duplicate that staff have merged into another fighter. */
+function parseRow(
+  row: Row,
+  fighters: FighterDirectory,
+  divisions: DivisionDirectory,
+): FighterRow | undefined {
   const externalId = row.read('externalId', parseExternalId) ?? undefined;
   const name = readName(row);
+  const storedRecord =
+    externalId === undefined
+      ? attributeErrors('name', () => fighters.findByName(name, row.source.line))
+      : fighters.index.findById(externalId);
+  if (externalId && storedRecord?.mergedExternalIds.includes(externalId)) return undefined;
   const division = row.read('weightClass', divisions.parseDivision);
   if (division?.isPoundForPound)
     row.reject('weightClass', `${division.name} is a ranking, not a weight class.`);
   return {
     externalId,
     name,
-    storedRecord:
-      externalId === undefined
-        ? attributeErrors('name', () => fighters.findByName(name, row.source.line))
-        : fighters.index.findById(externalId),
+    storedRecord,
     values: {
       nickname: row.read('nickname', parseShortText),
       // An unknown class keeps the one that was derived from the fighter's bouts.
