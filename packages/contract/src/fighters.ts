@@ -37,6 +37,7 @@ const fighterSchema = fighterSummarySchema.extend({
   reachCm: z.int().nullable(),
   stance: z.string().nullable(),
 });
+export type Fighter = z.output<typeof fighterSchema>;
 
 const fighterProfileSchema = fighterSchema.extend({
   /** Adds up to less than `wins` when some wins have another or an unknown method. */

@@ -30,7 +30,7 @@ export function FighterLinkRow({
           {fighter.name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {joinDetails(hasRecord(fighter) ? formatRecord(fighter) : 'No MMA record', detail)}
+          {joinDetails(hasRecord(fighter) ? formatRecord(fighter) : 'No MMA bouts listed', detail)}
         </Text>
       </Column>
       {trailing}

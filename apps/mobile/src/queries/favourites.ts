@@ -5,6 +5,7 @@ import {
   MAX_FAVOURITE_COUNT,
   removeFavourite,
 } from '@combat/contract';
+import { noop } from 'es-toolkit/function';
 import { useEffect, useMemo } from 'react';
 
 import { useAppStore, useUserId } from '../stores/app-context';
@@ -64,10 +65,10 @@ export function useFavourite(
 export function useGuestFavouritesMerge(): void {
   const { fighterIds, removeFighters } = useAppStore('guestFavourites', (state) => state);
   const { isSuccess: isAccountLoaded, dataUpdatedAt } = useAccountFavourites();
-  const { mutate: addToAccount } = useApiMutation(addFavourites);
+  const { mutateAsync: addToAccount } = useApiMutation(addFavourites);
 
   useEffect(() => {
     if (!isAccountLoaded || fighterIds.length === 0) return;
-    addToAccount({ body: { fighterIds } }, { onSuccess: () => removeFighters(fighterIds) });
+    addToAccount({ body: { fighterIds } }).then(() => removeFighters(fighterIds), noop);
   }, [addToAccount, dataUpdatedAt, fighterIds, isAccountLoaded, removeFighters]);
 }

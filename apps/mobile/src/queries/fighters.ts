@@ -1,5 +1,5 @@
 import {
-  type EndpointResponse,
+  type Fighter,
   type FighterBout,
   type FighterProfile,
   type FighterSummary,
@@ -24,8 +24,6 @@ export interface FighterFilter {
   /** Must not be empty. */
   ids?: string[];
 }
-
-type RosterFighter = EndpointResponse<typeof listFighters>['items'][number];
 
 /** Offline, a filter that has no saved response is applied to the saved part of the roster. */
 export function useFighters(filter: FighterFilter): PagedQueryResult<FighterSummary> {
@@ -84,7 +82,7 @@ export function useWeightClasses(): string[] {
 function useRoster(
   filter: FighterFilter,
   options: { enabled?: boolean; keepsPreviousData?: boolean },
-): PagedQueryResult<RosterFighter> {
+): PagedQueryResult<Fighter> {
   const isSearch = Boolean(filter.query);
   return useApiPagedQuery(
     listFighters,
@@ -94,11 +92,11 @@ function useRoster(
 }
 
 /** The pages of the unfiltered roster that are in the cache. It sends no request. */
-function useSavedRoster(): RosterFighter[] {
+function useSavedRoster(): Fighter[] {
   return useRoster({}, { enabled: false }).data ?? [];
 }
 
-function toBasicProfile(fighter: RosterFighter): FighterProfile {
+function toBasicProfile(fighter: Fighter): FighterProfile {
   const { weightClass, rank, isInterim } = fighter;
   return {
     ...fighter,

@@ -1,4 +1,4 @@
-import { foldText } from '@combat/domain';
+import { findEnclosingWord, foldText } from '@combat/domain';
 import { uniq, windowed } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -18,12 +18,15 @@ export function matchSearchText(column: string, query: string): RawBuilder<boole
   const words = uniq(foldText(query).split(' ').filter(Boolean));
   if (words.length === 0) return sql`false`;
   const searchText = sql.ref(column);
-  const conditions = [
+  const wordConditions = words.map((word) => {
+    const longerWord = findEnclosingWord(word, words);
+    // Folded words contain no regular expression syntax.
+    const text = longerWord ? sql`regexp_replace(${searchText}, ${longerWord}, ' ')` : searchText;
     // LIKE has its own selectivity estimate, which would count a word's rarity twice.
-    ...words.map((word) => sql`strpos(${searchText}, ${word}) > 0`),
-    sql`get_search_grams(${searchText}) @> ${uniq(words.flatMap(getGrams))}`,
-  ];
-  return sql`(${sql.join(conditions, sql` and `)})`;
+    return sql`strpos(${text}, ${word}) > 0`;
+  });
+  const indexCondition = sql`get_search_grams(${searchText}) @> ${uniq(words.flatMap(getGrams))}`;
+  return sql`(${sql.join([...wordConditions, indexCondition], sql` and `)})`;
 }
 
 function getGrams(word: string): string[] {

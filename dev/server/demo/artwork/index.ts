@@ -1,10 +1,9 @@
-import { getCyclicItem, getStableInteger } from '../random';
-
 import type { MediaStore } from '@combat/server/interfaces/media-store';
 import { storeImage } from '@combat/server/modules/images';
 import { memoize, range } from 'es-toolkit';
 import sharp from 'sharp';
 
+import { getCyclicItem, getStableInteger } from '../random';
 import { type SceneName, SCENES } from './scenes';
 
 export type { SceneName };

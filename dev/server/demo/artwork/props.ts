@@ -1,7 +1,7 @@
-import { getCyclicItem } from '../random';
 import { brand } from '@combat/domain';
 import { range } from 'es-toolkit';
 
+import { getCyclicItem } from '../random';
 import { SHADOW_COLOR } from './figure';
 import { drawWithGradient, formatPoint, getNoise, type Point } from './svg';
 

@@ -39,7 +39,16 @@ export function getFamilyName(name: string): string {
 /** True when each word of `query` is part of one of the fighter's names, as in the server's search. */
 export function isFighterMatch(fighter: FighterNames, query: string): boolean {
   const searchText = getFighterSearchText(fighter);
-  return foldText(query)
-    .split(' ')
-    .every((word) => word !== '' && searchText.includes(word));
+  const words = foldText(query).split(' ');
+  return words.every((word) => {
+    const longerWord = findEnclosingWord(word, words);
+    return (
+      word !== '' && (longerWord ? searchText.replace(longerWord, ' ') : searchText).includes(word)
+    );
+  });
+}
+
+/** Finds another query word whose match cannot also count for `word`: "will willis" is not every Willis. */
+export function findEnclosingWord(word: string, words: readonly string[]): string | undefined {
+  return words.find((otherWord) => otherWord !== word && otherWord.includes(word));
 }

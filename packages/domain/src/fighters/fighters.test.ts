@@ -32,7 +32,7 @@ test('a record mentions no contests only when there are any', () => {
 test('measurements follow the unit system, and inches that round up carry into feet', () => {
   expect(formatHeight(180, 'metric')).toBe('180 cm');
   expect(formatHeight(180, 'imperial')).toBe(`5' 11"`);
-  expect(formatHeight(182, 'imperial')).toBe('6′ 0"');
+  expect(formatHeight(182, 'imperial')).toBe(`6' 0"`);
   expect(formatReach(193, 'metric')).toBe('193 cm');
   expect(formatReach(193, 'imperial')).toBe('76"');
 });
@@ -50,5 +50,6 @@ test('a fighter matches when every word of the query is part of a name', () => {
   const fighter = { name: 'Seán O’Halloran', nickname: 'The Ferret' };
   expect(isFighterMatch(fighter, 'ferr OHALL')).toBe(true);
   expect(isFighterMatch(fighter, 'sean badger')).toBe(false);
+  expect(isFighterMatch(fighter, 'fer ferret')).toBe(false);
   expect(isFighterMatch(fighter, '%')).toBe(false);
 });

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import {
   DateInput,
   NumberInput,
+  required,
   SelectInput,
   type SelectInputProps,
   TextArrayInput,
   TextInput,
-  required,
   useGetList,
 } from 'react-admin';
 

@@ -1,8 +1,8 @@
 import {
   type AdminRankingList,
   divisionResource,
-  listRankingLists,
   fighterResource,
+  listRankingLists,
 } from '@combat/contract/admin';
 import { CHAMPION_RANK, LOWEST_RANK } from '@combat/domain';
 import { Button, Chip } from '@mui/material';

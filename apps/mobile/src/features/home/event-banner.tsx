@@ -32,7 +32,7 @@ import {
 import type { FeaturedEvent } from './use-featured-events';
 
 const LAYOUTS = {
-  phone: { minHeight: 272, padding: space.lg, imageVariant: 'medium', textVariant: 'display' },
+  phone: { minHeight: 292, padding: space.lg, imageVariant: 'medium', textVariant: 'display' },
   wide: { minHeight: 420, padding: space.xxl, imageVariant: 'full', textVariant: 'hero' },
 } as const;
 

@@ -3,10 +3,10 @@ export default /* sql */ `
 create function get_search_grams(search_text text) returns text[]
 language sql immutable strict parallel safe
 return array(
-  select substr(word, start_index, gram_length)
-  from string_to_table(search_text, ' ') as word,
-    generate_series(1, 3) as gram_length,
-    generate_series(1, length(word) - gram_length + 1) as start_index
+  -- Set-returning functions are in select lists because a FROM clause would materialize them.
+  select substr(word, generate_series(1, length(word) - gram_length + 1), gram_length)
+  from (select unnest(string_to_array(search_text, ' '))) as words (word),
+    (values (1), (2), (3)) as lengths (gram_length)
 );
 
 create table divisions (
@@ -28,11 +28,14 @@ from unnest(array[
 create table fighters (
   id uuid primary key default gen_random_uuid(),
   external_id text unique,
+  -- Those of merged duplicates, so that a repeated import does not create them again.
+  merged_external_ids text[] not null default '{}',
   name text not null,
   nickname text,
   aliases text[] not null default '{}',
-  -- The folded name, nickname and aliases.
-  search_text text not null,
+  -- The folded name, nickname and aliases. It must fit in a B-tree entry.
+  search_text text not null
+    constraint names_and_aliases_total_at_most_2400_bytes check (octet_length(search_text) <= 2400),
   sort_key text collate "C" not null generated always as (left(search_text, 40)) stored,
   weight_class text references divisions (name) on update cascade,
   height_cm integer check (height_cm > 0),
@@ -51,8 +54,8 @@ create table fighters (
   row_version integer not null default 1
 );
 create index on fighters (name, id);
-create index on fighters (sort_key, id);
-create index on fighters (weight_class, sort_key, id);
+create index on fighters (sort_key, id) include (search_text);
+create index on fighters (weight_class, sort_key, id) include (search_text);
 -- Every search scans the whole pending list, so it has the minimum size.
 create index on fighters using gin (get_search_grams(search_text))
   with (gin_pending_list_limit = 64);

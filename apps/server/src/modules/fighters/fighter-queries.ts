@@ -1,43 +1,38 @@
 import type * as api from '@combat/contract';
 import { type FighterSummary, idSchema } from '@combat/contract';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection';
-import { createPage, decodeCursor } from '../../database/pagination';
+import type { DB } from '../../database/generated-types';
+import { selectPage } from '../../database/pagination';
 import { matchSearchText } from '../../database/text-search';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
+import type { ServerContext } from '../../server-context';
 
-const cursorSchema = z.tuple([z.string(), idSchema]);
-
+/**
+ * The search is planned for each request, because its best index depends on the text. The records
+ * of the page come from a prepared statement, because planning them takes as long as reading them.
+ */
 export async function listFighters(
-  database: Database,
-  { query, weightClass, ids, cursor, limit }: HandlerInput<typeof api.listFighters>['query'],
+  { database, preparedDatabase }: ServerContext,
+  { query, weightClass, ids, ...pageQuery }: HandlerInput<typeof api.listFighters>['query'],
 ): Promise<HandlerOutput<typeof api.listFighters>> {
-  const cursorKey = decodeCursor(cursor, cursorSchema);
-  let page = database
-    .selectFrom('fighters')
-    .select(['id', 'sortKey', 'heightCm', 'reachCm', 'stance'])
-    .orderBy('sortKey')
-    .orderBy('id')
-    .limit(limit + 1);
-  if (query) page = page.where(matchSearchText('searchText', query));
-  if (weightClass) page = page.where('weightClass', '=', weightClass);
-  if (ids) page = page.where(sql<boolean>`id = any(${ids})`);
-  if (cursorKey) page = page.where(sql<boolean>`(sort_key, id) > (${sql.join(cursorKey)})`);
+  let matches = database.selectFrom('fighters').select(['sortKey', 'id']);
+  if (query) matches = matches.where(matchSearchText('searchText', query));
+  if (weightClass) matches = matches.where('weightClass', '=', weightClass);
+  if (ids) matches = matches.where(sql<boolean>`id = any(${ids})`);
+  const page = await selectPage(matches, pageQuery, 'asc', { sortKey: z.string(), id: idSchema });
+  if (page.items.length === 0) return { items: [], nextCursor: null };
 
-  const rows = await database
-    .selectFrom(page.as('page'))
-    .innerJoin('fighterSummaries', 'fighterSummaries.id', 'page.id')
-    .selectAll('fighterSummaries')
-    .select(['sortKey', 'heightCm', 'reachCm', 'stance'])
+  const items = await selectFighters(preparedDatabase)
+    .where(sql<boolean>`fighters.id = any(${page.items.map(({ id }) => id)})`)
     .orderBy('sortKey')
-    .orderBy('page.id')
-    .$narrowType<FighterSummary>()
+    .orderBy('fighters.id')
     .execute();
-  return createPage(rows, limit, (row) => [row.sortKey, row.id]);
+  return { ...page, items };
 }
 
 export function getFighterProfile(
@@ -61,14 +56,9 @@ export function getFighterProfile(
     .orderBy('list.isPoundForPound')
     .orderBy('entry.rank')
     .$narrowType<{ weightClass: string }>();
-  return database
-    .selectFrom('fighters')
-    .innerJoin('fighterSummaries', 'fighterSummaries.id', 'fighters.id')
-    .selectAll('fighterSummaries')
-    .select(['heightCm', 'reachCm', 'stance'])
+  return selectFighters(database)
     .select([winsByMethod.as('winsByMethod'), jsonArrayFrom(rankings).as('rankings')])
     .where('fighters.id', '=', fighterId)
-    .$narrowType<FighterSummary>()
     .executeTakeFirstOrThrow(() => createNotFoundError('fighter'));
 }
 
@@ -92,4 +82,15 @@ export async function listWeightClasses(
     .orderBy('sortOrder')
     .execute();
   return { items, nextCursor: null };
+}
+
+function selectFighters(
+  database: Database,
+): SelectQueryBuilder<DB, 'fighters' | 'fighterSummaries', api.Fighter> {
+  return database
+    .selectFrom('fighters')
+    .innerJoin('fighterSummaries', 'fighterSummaries.id', 'fighters.id')
+    .selectAll('fighterSummaries')
+    .select(['heightCm', 'reachCm', 'stance'])
+    .$narrowType<FighterSummary>();
 }

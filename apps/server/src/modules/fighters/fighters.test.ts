@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type EndpointInput,
   getFighter,
@@ -8,7 +10,6 @@ import {
 import type { AdminFighter } from '@combat/contract/admin';
 import type { Bouts, Events } from '@combat/server/database/generated-types';
 import type { Insertable } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { createEventWithCard, createFighter } from '../../../../../test/support/factories/events';
@@ -65,6 +66,13 @@ describe('search', () => {
       status: 400,
       message: expect.stringMatching(/^query:/),
     });
+  });
+
+  test('a given name that is part of the family name still narrows the matches', async () => {
+    await createFighter(server, { name: 'Ada Willis' });
+    await createFighter(server, { name: 'Will Willis' });
+    expect(await listNames({ query: 'will willis' })).toEqual(['Will Willis']);
+    expect(await listNames({ query: 'will wi' })).toEqual(['Will Willis']);
   });
 
   test('a weight class narrows the matches', async () => {

@@ -1,8 +1,8 @@
 import type { ServerModule } from '../../server-module';
 import { registerFighterRoutes } from './routes';
 
-export * from './import-repository';
 export { selectFighterSummary } from './fighter-summary';
+export * from './import-repository';
 export { type FighterMerge, mergeFighterRows } from './merge-fighter-rows';
 
 export const fightersModule: ServerModule = { registerRoutes: registerFighterRoutes };

@@ -1,5 +1,5 @@
 import { getFighterSearchText } from '@combat/domain';
-import { pick, uniq, without } from 'es-toolkit';
+import { compact, pick, uniq, without } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
@@ -72,6 +72,11 @@ export async function mergeFighterRows(
     .updateTable('fighters')
     .set({
       ...changes,
+      mergedExternalIds: compact([
+        ...survivor.mergedExternalIds,
+        ...duplicate.mergedExternalIds,
+        survivor.externalId && duplicate.externalId,
+      ]),
       searchText: getFighterSearchText({ ...survivor, ...changes }),
       rowVersion: survivor.rowVersion + 1,
     })

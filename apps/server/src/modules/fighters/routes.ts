@@ -9,9 +9,11 @@ import { addFavourites, listFavouriteIds, removeFavourite } from './favourites';
 import { listFighterBouts } from './fighter-bouts';
 import { getFighterProfile, listFighters, listWeightClasses } from './fighter-queries';
 
-export function registerFighterRoutes(router: Router, { database }: ServerContext): void {
-  router.register(api.listFighters, ({ query }) => listFighters(database, query));
-  router.register(api.getFighter, ({ params }) => getFighterProfile(database, params.id));
+export function registerFighterRoutes(router: Router, context: ServerContext): void {
+  const { database, preparedDatabase } = context;
+
+  router.register(api.listFighters, ({ query }) => listFighters(context, query));
+  router.register(api.getFighter, ({ params }) => getFighterProfile(preparedDatabase, params.id));
   router.register(api.listFighterBouts, ({ params, query }) =>
     listFighterBouts(database, params.id, query),
   );
