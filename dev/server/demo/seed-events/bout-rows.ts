@@ -50,7 +50,11 @@ export function createBoutRows(card: DemoCard): Insertable<Bouts>[] {
     if (!hasPassed(addMs(slot.startsAt, SLOT_DURATION_MS), now))
       return { ...bout, status: 'live', startedAt };
 
-    const result = createDemoResult(bout, event.discipline, `${event.name} bout ${index}`);
+    const result = createDemoResult(
+      bout,
+      event.discipline,
+      `${event.name}, bout ${bout.cardOrder}`,
+    );
     const durationSec =
       (result.round - 1) * (ROUND_DURATIONS_SEC[event.discipline] + ROUND_BREAK_SEC) +
       parseRoundTime(result.time);

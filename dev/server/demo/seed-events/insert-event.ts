@@ -13,9 +13,9 @@ import { kebabCase, snakeCase, sumBy } from 'es-toolkit';
 import { type Selectable, sql } from 'kysely';
 
 import type { DemoSeed } from '../demo-seed';
+import { getCyclicItem } from '../random';
 import { createBoutRows } from './bout-rows';
 import { createMatchups } from './matchmaking';
-import { getCyclicItem } from '../random';
 import { BROADCASTER_NAME, HOSTS, LIVE_ELAPSED_MINUTES, type Series } from './series';
 
 const LOCAL_START_HOUR = 18;

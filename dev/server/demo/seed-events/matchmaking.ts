@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { getCyclicItem } from '../random';
 
-export interface RosterFighter {
+interface RosterFighter {
   id: string;
   weightClass: string | null;
   /** The division or the partner discipline, from the external id. */

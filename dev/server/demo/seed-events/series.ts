@@ -1,6 +1,6 @@
 import { brand, type Discipline, type SegmentChannel, type SegmentKind } from '@combat/domain';
 
-export interface SegmentPlan {
+interface SegmentPlan {
   kind: SegmentKind;
   channel: SegmentChannel;
   /** From the start of the event. */

@@ -24,7 +24,7 @@ export function findNextBout<Bout extends CardBout>(bouts: readonly Bout[]): Bou
   return maxBy(pendingBouts, (bout) => bout.order);
 }
 
-export interface CardSection<Segment, Bout> {
+interface CardSection<Segment, Bout> {
   /** Null for the bouts that have no segment. */
   segment: Segment | null;
   bouts: Bout[];

@@ -84,7 +84,7 @@ export function formatBoutClass({ weightClass, isTitleBout }: BoutClass): string
   return weightClass ? `${weightClass} title` : 'Title bout';
 }
 
-export interface EventTitles {
+interface EventTitles {
   /** "Ironclad 88". Null when the headline is the event's whole name. */
   overline: string | null;
   /** "Volkova vs Reyes" */

@@ -1,6 +1,6 @@
-import { MAX_PAGE_SIZE } from '@combat/contract';
+import { type FighterSummary, MAX_PAGE_SIZE } from '@combat/contract';
 import { MAX_ROUND_COUNT, reopenBoutPicks } from '@combat/contract/admin';
-import { SEGMENT_KIND_LABELS } from '@combat/domain';
+import { joinDetails, SEGMENT_KIND_LABELS } from '@combat/domain';
 import { Box } from '@mui/material';
 import { ArrowLeftRight, Trash2 } from 'lucide-react';
 import { type ReactNode, useId } from 'react';
@@ -33,7 +33,12 @@ export function BoutInputs({
   const segmentKinds = useWatch({ control, name: 'segments' }).map(({ kind }) => kind);
   const path = `bouts.${index}` as const;
   const hasStarted = status === 'live' || status === 'completed';
-  const fighterProps = { reference: 'fighters', readOnly: hasStarted, helperText: false } as const;
+  const fighterProps = {
+    reference: 'fighters',
+    optionText: formatFighterOption,
+    readOnly: hasStarted,
+    helperText: false,
+  } as const;
 
   function swapCorners(): void {
     const { redFighterId, blueFighterId } = getValues(path);
@@ -81,6 +86,13 @@ export function BoutInputs({
       </InputRow>
     </ItemGroup>
   );
+}
+
+/** Two fighters can share a name. */
+function formatFighterOption(
+  fighter: Pick<FighterSummary, 'name' | 'nickname' | 'weightClass'>,
+): string {
+  return joinDetails(fighter.name, fighter.weightClass ?? fighter.nickname);
 }
 
 /** Suggests the divisions, and accepts any text, such as "Catchweight". */

@@ -15,3 +15,15 @@ export type EventDraft = Pick<AdminEvent, 'hasStartTime' | 'timeZone' | 'ppvProd
   segments: SegmentDraft[];
   bouts: BoutDraft[];
 };
+
+/** Keeps a save from detaching a broadcast that a colleague connected while the form was open. */
+export function omitUnchangedStreams(
+  draft: EventDraft,
+  saved: AdminEvent | undefined,
+): Partial<SegmentDraft>[] {
+  return draft.segments.map(({ streamAssetId, ...segment }) => {
+    const savedId =
+      saved?.segments.find(({ kind }) => kind === segment.kind)?.streamAssetId ?? null;
+    return streamAssetId === savedId ? segment : { ...segment, streamAssetId };
+  });
+}

@@ -12,7 +12,7 @@ import { type Consequences, findConsequences } from './consequences';
 import { DetailInputs } from './detail-inputs';
 import { EventActions } from './event-actions';
 import { EventChecklist } from './event-checklist';
-import type { EventDraft } from './event-draft';
+import { type EventDraft, omitUnchangedStreams } from './event-draft';
 import { SidebarLayout } from './sidebar-layout';
 import { VoidedPicks } from './voided-picks';
 
@@ -43,12 +43,15 @@ export function EventForm(): ReactNode {
 
   /** Resolves to the server's field errors, which the form shows. */
   async function confirmAndSave(values: FieldValues): Promise<unknown> {
-    const consequences = event && findConsequences(event, values as EventDraft);
+    const draft = values as EventDraft;
+    const consequences = event && findConsequences(event, draft);
     const isConfirmed =
       !consequences ||
       (await new Promise((resolve) => setPendingSave({ ...consequences, resolve })));
     setPendingSave(undefined);
-    return isConfirmed ? save?.(values) : undefined;
+    return isConfirmed
+      ? save?.({ ...draft, segments: omitUnchangedStreams(draft, event) })
+      : undefined;
   }
 
   return (

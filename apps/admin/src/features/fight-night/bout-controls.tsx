@@ -4,6 +4,8 @@ import { formatBoutClass, formatBoutResult } from '@combat/domain';
 import { Box, Button, Stack, Typography } from '@mui/material';
 import { type ReactNode, useState } from 'react';
 
+import { useApiMutation } from '../../api/queries';
+import { ConfirmButton } from '../../components/confirm-button';
 import { ResultForm } from './result-form';
 import { StepButton } from './step-button';
 
@@ -17,6 +19,7 @@ interface BoutControlsProps {
 
 export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
+  const removal = useApiMutation(removeBoutResult);
   const { redFighter, blueFighter, status } = bout;
   const title = `${redFighter.name} vs ${blueFighter?.name ?? 'TBA'}`;
   const input = { params: { id: bout.id } };
@@ -53,9 +56,14 @@ export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): Rea
           </StepButton>
         )}
         {status === 'completed' && (
-          <StepButton endpoint={removeBoutResult} input={input} color="secondary">
-            Undo result
-          </StepButton>
+          <ConfirmButton
+            label="Undo result"
+            consequence={`This removes “${describeBout(bout)}” and takes back its points. Its alert stays sent.`}
+            variant="text"
+            color="secondary"
+            loading={removal.isPending}
+            onConfirm={() => removal.mutate(input)}
+          />
         )}
       </Stack>
       {(isEditing || status === 'live') && (

@@ -51,7 +51,8 @@ export function FightNightPage(): ReactNode {
 }
 
 function EventControls({ event }: { event: FightEvent }): ReactNode {
-  const { id, name, status, bouts } = event;
+  const { id, name, status, segments, bouts } = event;
+  const hasLaterSteps = [...segments, ...bouts].some(({ startedAt }) => startedAt !== null);
   const hasLiveBout = findLiveBout(bouts) !== undefined;
   const isCardOver = !hasLiveBout && !findNextBout(bouts);
 
@@ -79,7 +80,7 @@ function EventControls({ event }: { event: FightEvent }): ReactNode {
         Edit event
       </Button>
       {status === 'scheduled' && renderStep('Start event', 'live', true)}
-      {status === 'live' && renderStep('Undo event start', 'scheduled')}
+      {status === 'live' && !hasLaterSteps && renderStep('Undo event start', 'scheduled')}
       {status === 'live' && renderStep('Finish event', 'completed', isCardOver)}
       {status === 'completed' && renderStep('Undo finish', 'live')}
     </Stack>

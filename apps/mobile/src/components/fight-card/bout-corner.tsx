@@ -27,8 +27,13 @@ export function BoutCorner({ corner, fighter, hasLost }: BoutCornerProps): React
   const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const align = corner === 'red' ? 'left' : 'right';
   return (
-    <Row grow wrap gap="sm" style={corner === 'blue' && { flexDirection: 'row-reverse' }}>
-      <Avatar photoUrl={fighter?.photoUrl} corner={corner} size={isCompact ? 32 : 48} />
+    <Row
+      grow
+      wrap
+      gap={isCompact ? 'xs' : 'sm'}
+      style={corner === 'blue' && { flexDirection: 'row-reverse' }}
+    >
+      <Avatar photoUrl={fighter?.photoUrl} corner={corner} size={isCompact ? 30 : 48} />
       <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
         <Text variant="name" color={hasLost || !fighter ? 'textSecondary' : 'text'} align={align}>
           {fighter ? getFamilyName(fighter.name) : 'TBA'}

@@ -30,7 +30,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
     >
       <Touchable href={`/events/${bout.eventId}/compare/${bout.id}`} style={styles.matchup}>
         <BoutCaption bout={bout} isNext={isNext} />
-        <Row gap="sm">
+        <Row gap="xs">
           <BoutCorner corner="red" fighter={redFighter} hasLost={hasLost(redFighter)} />
           <Text variant="label" color="textSecondary">
             vs

@@ -83,7 +83,7 @@ export function listEvents(
         sortColumns,
       )
     : selectPage(
-        events.where(({ not }) => not(isUpcoming)),
+        events.where((builder) => builder.not(isUpcoming)),
         query,
         'desc',
         sortColumns,
@@ -97,9 +97,9 @@ export async function listEventBouts(
   const bouts = await database
     .selectFrom('bouts')
     .selectAll()
-    .select(({ ref }) => [
-      selectFighterSummary(ref('bouts.redFighterId')).as('redFighter'),
-      selectFighterSummary(ref('bouts.blueFighterId')).as('blueFighter'),
+    .select((builder) => [
+      selectFighterSummary(builder.ref('bouts.redFighterId')).as('redFighter'),
+      selectFighterSummary(builder.ref('bouts.blueFighterId')).as('blueFighter'),
     ])
     .where('eventId', '=', eventId)
     .orderBy('cardOrder')

@@ -4,6 +4,7 @@ import { getMyEventPicks } from '@combat/contract';
 import * as api from '@combat/contract/admin';
 import { expect, test } from 'vitest';
 
+import { grantPpv } from '../../../../../test/support/factories/billing';
 import {
   createEventWithCard,
   createFighter,
@@ -12,8 +13,8 @@ import {
   fetchEvent,
   postResult,
 } from '../../../../../test/support/factories/events';
-import { grantPpv } from '../../../../../test/support/factories/billing';
 import { submitPick } from '../../../../../test/support/factories/picks';
+import { createStreamedEvent } from '../../../../../test/support/factories/videos';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
 
 const server = await setUpTestServer();
@@ -125,6 +126,17 @@ test('a result survives the save of an editor that was opened before it, and pro
     await expect(edit()).rejects.toMatchObject({ code: 'invalid_state' });
   }
   expect((await fetchEvent(server, event.id)).bouts[0]!.result).toEqual(result);
+});
+
+test('a segment keeps its stream when the field is absent, and loses it when it is null', async () => {
+  const { id } = await createStreamedEvent(server);
+  const { segments } = await editEvent(server, id, (event) => ({
+    segments: event.segments.map((segment) => ({
+      ...segment,
+      streamAssetId: segment.kind === 'main' ? null : undefined,
+    })),
+  }));
+  expect(segments.map(({ streamAssetId }) => streamAssetId !== null)).toEqual([true, true, false]);
 });
 
 test('of several simultaneous saves, one is stored and the others are conflicts', async () => {

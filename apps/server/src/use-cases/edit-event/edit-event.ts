@@ -58,7 +58,8 @@ async function saveEvent(
 ): Promise<void> {
   const segments = await events.replaceEvent(transaction, event, input);
   for (const [index, segment] of segments.entries()) {
-    await setSegmentStream(transaction, segment.id, input.segments[index]?.streamAssetId ?? null);
+    const assetId = input.segments[index]?.streamAssetId;
+    if (assetId !== undefined) await setSegmentStream(transaction, segment.id, assetId);
   }
 }
 

@@ -58,7 +58,8 @@ const segmentInputSchema = z
     broadcastAt: timestampInputSchema,
     channel: z.enum(SEGMENT_CHANNELS),
     broadcasterName: createTextSchema(100).nullable().default(null),
-    streamAssetId: idSchema.nullable().default(null),
+    /** Absent keeps the stream, which a new broadcast can set without changing `rowVersion`. */
+    streamAssetId: idSchema.nullish(),
   })
   .refine(({ kind, channel }) => kind !== 'early_prelims' || channel === 'subscription', {
     path: ['channel'],
