@@ -53,7 +53,7 @@ export type VideoDetails = z.output<typeof videoDetailsSchema>;
 const videoListQuerySchema = pageQuerySchema.extend({
   access: z.enum(VIDEO_ACCESS_LEVELS).optional(),
   kind: z.enum(VIDEO_KINDS).optional(),
-  /** Parts of a title or of a fighter's, event's or promotion's name. */
+  /** Beginnings of words in the title or in a fighter's, event's or promotion's name. */
   query: searchTextSchema.optional(),
   discipline: z.enum(DISCIPLINES).optional(),
   promotionId: idSchema.optional(),

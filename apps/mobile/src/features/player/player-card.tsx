@@ -40,7 +40,7 @@ function BoutFooter({ bout }: { bout: Bout }): ReactNode {
           icon={Play}
           variant="plain"
           shape="pill"
-          onPress={() => player.seekTo(chapter.startSec)}
+          onPress={() => player.playFrom(chapter.startSec)}
           style={styles.chapterButton}
         />
       )}

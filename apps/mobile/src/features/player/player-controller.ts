@@ -78,13 +78,19 @@ export class PlayerController implements MediaListener {
     const { mode, phase } = this.state;
     if (!this.session) return;
     const positionSec = Math.min(Math.max(targetSec, 0), this.getDurationSec());
-    this.store.setState({ positionSec, ...(phase === 'ended' && { isPaused: false }) });
+    this.store.setState({ positionSec });
     if (phase === 'loaded' && mode !== 'live_window' && !this.isNearLiveEdge()) {
       this.engine?.seekTo(positionSec);
     } else {
       this.store.setState({ phase: 'opening' });
       void this.openSession();
     }
+  }
+
+  playFrom(positionSec: number): void {
+    this.store.setState({ isPaused: false });
+    this.seekTo(positionSec);
+    if (this.state.phase === 'loaded') this.engine?.play();
   }
 
   seekBy(offsetSec: number): void {

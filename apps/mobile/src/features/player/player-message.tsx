@@ -42,7 +42,7 @@ export function PlayerMessage({ video }: { video: VideoDetails | undefined }): R
       return (
         <Message
           title="Thanks for watching"
-          action={{ label: 'Watch again', onPress: () => player.seekTo(0) }}
+          action={{ label: 'Watch again', onPress: () => player.playFrom(0) }}
         />
       );
     default:

@@ -81,7 +81,7 @@ create table videos (
   row_version integer not null default 1,
   constraint pay_per_view_video_has_an_event check (access <> 'ppv' or event_id is not null)
 );
-create index on videos (starts_at, id) include (search_text, is_listed);
+create index on videos (starts_at, id);
 create index on videos (kind, starts_at, id);
 create index on videos (access, starts_at, id);
 create index on videos (promotion_id, starts_at, id);
@@ -89,7 +89,17 @@ create index on videos (discipline, promotion_id, starts_at, id);
 create index on videos (event_id);
 create index on videos (stream_id) where stream_id is not null;
 create index on videos (asset_id) where asset_id is not null;
-create index on videos using gin (get_search_grams(search_text))
+
+-- The first 1 to 8 letters of each word, after the year: '2026ok'. A GIN index has no order, so its
+-- keys are split by year, and a search reads the years from the newest until its page is full.
+create function get_video_search_keys(starts_at timestamptz, search_text text) returns text[]
+language sql immutable strict parallel safe
+return array(
+  select extract(year from starts_at at time zone 'UTC')::text
+    || left(word, generate_series(1, least(length(word), 8)))
+  from (select unnest(string_to_array(search_text, ' '))) as words (word)
+);
+create index on videos using gin ((get_video_search_keys(starts_at, search_text) collate "C"))
   with (gin_pending_list_limit = 64);
 
 create table playback_progress (

@@ -31,21 +31,27 @@ export async function loadMediaTimeline(
   // Read before the media segments, so that a complete timeline lacks none of them.
   const asset = await database
     .selectFrom('mediaAssets')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'directory',
       'endedAt',
-      selectFrom('mediaSegments')
+      builder
+        .selectFrom('mediaSegments')
         .select(({ fn }) => fn.max('startsAt').as('startsAt'))
         .where('assetId', '=', assetId)
         .as('lastSegmentStartsAt'),
       jsonArrayFrom(
-        selectFrom('mediaRenditions')
+        builder
+          .selectFrom('mediaRenditions')
           .selectAll()
           .where('assetId', '=', assetId)
           .orderBy('bandwidth'),
       ).as('renditions'),
       jsonArrayFrom(
-        selectFrom('mediaCaptions').selectAll().where('assetId', '=', assetId).orderBy('language'),
+        builder
+          .selectFrom('mediaCaptions')
+          .selectAll()
+          .where('assetId', '=', assetId)
+          .orderBy('language'),
       ).as('captions'),
     ])
     .where('id', '=', assetId)

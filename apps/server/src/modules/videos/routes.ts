@@ -7,7 +7,7 @@ import type { ServerContext } from '../../server-context';
 import { completeVideoWrite } from './edit-video';
 import { listLibraryRows } from './library-rows';
 import { getVideoDetails } from './video-details';
-import { listVideos } from './video-queries';
+import { listVideos } from './video-list';
 
 export function registerVideoRoutes(router: Router, { database }: ServerContext): void {
   router.register(api.listVideos, ({ query }) => listVideos(database, query));

@@ -1,22 +1,14 @@
+import type { Video } from '@combat/contract';
 import {
-  idSchema,
-  type Page,
-  timestampInputSchema,
-  type Video,
-  type VideoListQuery,
-} from '@combat/contract';
-import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
+  type Expression,
+  type RawBuilder,
+  type Selectable,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { DB, Videos } from '../../database/generated-types';
-import { createPage, decodeCursor } from '../../database/pagination';
-import { matchSearchText } from '../../database/text-search';
-
-/** A common search term fills its page from this many of the newest videos. */
-const RECENT_VIDEO_COUNT = 4000;
-
-const cursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
 export type VideoRow = Omit<Video, 'startsAt' | 'endsAt'> & {
   startsAt: Date;
@@ -24,7 +16,7 @@ export type VideoRow = Omit<Video, 'startsAt' | 'endsAt'> & {
   promotionId: string;
 };
 
-type VideoSelection<Row = object> = SelectQueryBuilder<DB, 'videos', Row>;
+export type VideoSelection<Row = object> = SelectQueryBuilder<DB, 'videos', Row>;
 
 /** Adds names and artwork to the rows of `selection`, which must already be limited. */
 export async function describeVideos(
@@ -51,59 +43,11 @@ export async function describeVideos(
   return rows;
 }
 
-export function selectListedVideos(database: Database): VideoSelection {
-  return database.selectFrom('videos').where('isListed', '=', true);
-}
-
-export async function listVideos(
+/** `source` is the table, or a subquery that has all of its columns. */
+export function selectListedVideos(
   database: Database,
-  query: VideoListQuery,
-): Promise<Page<VideoRow>> {
-  const direction = query.kind === 'live' ? 'asc' : 'desc';
-  const candidates = selectCandidates(database, query, direction);
-  const rowLimit = query.limit + 1;
-  const readPage = (selection: VideoSelection): Promise<VideoRow[]> =>
-    describeVideos(database, selection.selectAll().limit(rowLimit), direction);
-
-  /** The gram index has no order, so it is used only for a term that is too rare to fill a page. */
-  async function searchVideos(text: string): Promise<VideoRow[]> {
-    const isMatch = matchSearchText('searchText', text);
-    const recentMatches = database
-      .selectFrom(candidates.select(['id', 'searchText']).limit(RECENT_VIDEO_COUNT).as('recent'))
-      .select('id')
-      .where(isMatch)
-      .limit(rowLimit);
-    const ids = (await recentMatches.execute()).map((video) => video.id);
-    return readPage(
-      candidates.where(ids.length === rowLimit ? sql<boolean>`id = any(${ids})` : isMatch),
-    );
-  }
-
-  const rows = await (query.query ? searchVideos(query.query) : readPage(candidates));
-  return createPage(rows, query.limit, (video) => [video.startsAt, video.id]);
-}
-
-function selectCandidates(
-  database: Database,
-  query: VideoListQuery,
-  direction: 'asc' | 'desc',
+  source: RawBuilder<unknown> = sql`videos`,
 ): VideoSelection {
-  let selection = selectListedVideos(database);
-  for (const column of ['access', 'kind', 'discipline', 'promotionId', 'eventId'] as const) {
-    const value = query[column];
-    if (value !== undefined) selection = selection.where(column, '=', value);
-  }
-  if (query.kind !== 'live') selection = selection.where('startsAt', '<=', new Date());
-  if (query.ids) selection = selection.where(sql<boolean>`id = any(${query.ids})`);
-  if (query.year !== undefined) {
-    selection = selection
-      .where('startsAt', '>=', new Date(Date.UTC(query.year)))
-      .where('startsAt', '<', new Date(Date.UTC(query.year + 1)));
-  }
-  const cursor = decodeCursor(query.cursor, cursorSchema);
-  if (cursor) {
-    const operator = direction === 'asc' ? '>' : '<';
-    selection = selection.where(sql`(starts_at, id)`, operator, sql`(${sql.join(cursor)})`);
-  }
-  return selection.orderBy('startsAt', direction).orderBy('id', direction);
+  const selection = database.selectFrom(source.as('videos')) as unknown as VideoSelection;
+  return selection.where('isListed', '=', true);
 }

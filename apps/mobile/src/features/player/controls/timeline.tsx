@@ -38,7 +38,7 @@ export function Timeline({ video }: { video: VideoDetails | undefined }): ReactN
           {findChapter(chapters, positionSec)?.title}
         </Text>
         {isLiveStream && (
-          <Touchable onPress={() => player.seekTo(isLive ? 0 : Infinity)} style={styles.link}>
+          <Touchable onPress={() => player.playFrom(isLive ? 0 : Infinity)} style={styles.link}>
             <Text variant="captionStrong">{isLive ? 'Watch from the start' : 'Back to live'}</Text>
           </Touchable>
         )}

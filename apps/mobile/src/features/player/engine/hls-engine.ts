@@ -72,8 +72,11 @@ export function createHlsEngine(video: HTMLVideoElement, listener: MediaListener
   }
 
   video.onplay = video.onpause = () => listener.onStatusChange({ isPaused: video.paused });
-  video.onwaiting = () => listener.onStatusChange({ isBuffering: true });
-  video.oncanplay = video.onplaying = () => listener.onStatusChange({ isBuffering: false });
+  video.onwaiting = video.onseeking = () => listener.onStatusChange({ isBuffering: true });
+  video.oncanplay =
+    video.onplaying =
+    video.onseeked =
+      () => listener.onStatusChange({ isBuffering: false });
   video.onvolumechange = () => listener.onStatusChange({ isMuted: video.muted });
   video.onenterpictureinpicture = () => listener.onStatusChange({ isPictureInPicture: true });
   video.onleavepictureinpicture = () => listener.onStatusChange({ isPictureInPicture: false });
