@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { expect, test } from 'vitest';
 
 import { createQueryBatcher } from './query-batcher';
@@ -18,6 +19,16 @@ test('a failed batch rejects its own calls only', async () => {
     { status: 'rejected' },
     { value: 1 },
   ]);
+});
+
+test('a row that the database refuses does not fail the rest of its batch', async () => {
+  const runQuery = createQueryBatcher(async (inputs: number[]) => {
+    if (inputs.includes(0)) throw new pg.DatabaseError('division by zero', 0, 'error');
+  });
+
+  const results = await Promise.allSettled([1, 0, 2].map(runQuery));
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
 });
 
 test('a batch that never ends does not block later calls', async () => {

@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit';
+import pg from 'pg';
 
 const MAX_BATCH_SIZE = 200;
 
@@ -45,7 +46,14 @@ export function createQueryBatcher<Input, Output>(
     });
     const timer = setTimeout(startNextBatch, STALL_TIMEOUT_MS);
     output.then(startNextBatch, startNextBatch);
-    for (const { resolve } of batch) resolve(output);
+    for (const { input, resolve } of batch) {
+      // One row's constraint violation rolls the whole statement back, and must not fail the rest.
+      resolve(
+        output.catch((error: unknown) =>
+          error instanceof pg.DatabaseError && batch.length > 1 ? runBatch([input]) : output,
+        ),
+      );
+    }
   }
 
   return (input) =>

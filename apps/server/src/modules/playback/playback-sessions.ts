@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import { ApiError, type createPlaybackSession, type PlaybackOptions } from '@combat/contract';
-import { addMs, canAccessVideo, formatCount, SECOND_MS, type ViewerAccess } from '@combat/domain';
-import { sql } from 'kysely';
+import { addMs, canAccessVideo, formatCount, SECOND_MS } from '@combat/domain';
 
 import type { Database } from '../../database/connection';
 import type { Session } from '../../http/access-control';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { selectEntitlement, selectPpvEventIds } from '../billing';
 import { getMediaSegmentEndMs, getTimelineDurationMs, type MediaTimeline } from '../media';
 import type { StoredVideo } from '../videos';
-import { isWithinDeviceLimit, revokeOldestDevices } from './device-limit';
+import { revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
 import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
+import { insertPlaybackSessions, type SessionInserter } from './session-insertion';
 
 /** Native players refuse a live playlist that is shorter than three target durations. */
 const MIN_LIVE_SEGMENT_COUNT = 3;
@@ -25,8 +24,9 @@ interface PlaybackRequest extends PlaybackOptions {
 }
 
 export async function openPlaybackSession(
-  { config, database, preparedDatabase }: ServerContext,
+  { config, database }: ServerContext,
   catalog: MediaCatalog,
+  insertSession: SessionInserter,
   request: PlaybackRequest,
 ): Promise<HandlerOutput<typeof createPlaybackSession>> {
   const { videoId, session } = request;
@@ -40,8 +40,8 @@ export async function openPlaybackSession(
   const timeline = await catalog.findTimeline(grant);
   const deviceLimit = config.PLAYBACK_DEVICE_LIMIT;
 
-  // Nearly every request succeeds, so one statement inserts the row and reads the viewer's access.
-  const insertion = await insertPlaybackSession(preparedDatabase, id, request, deviceLimit);
+  const row = { id, videoId, sessionId: session?.id, userId: session?.userId };
+  const insertion = await insertSession(row);
   const isEntitled = canAccessVideo(video, insertion);
   if (!isEntitled || !timeline || !hasPlayableMedia(timeline)) {
     await deletePlaybackSession(database, id);
@@ -53,7 +53,7 @@ export async function openPlaybackSession(
     if (!request.shouldTakeOver) throw createDeviceLimitError(deviceLimit);
     await database.transaction().execute(async (transaction) => {
       await revokeOldestDevices(transaction, session, deviceLimit);
-      await insertPlaybackSession(transaction, id, request, deviceLimit);
+      await insertPlaybackSessions(transaction, [row], deviceLimit);
     });
   }
 
@@ -76,33 +76,6 @@ export async function deletePlaybackSession(database: Database, id: string): Pro
 export async function deleteExpiredPlaybackSessions(database: Database): Promise<void> {
   const cutoff = addMs(Date.now(), -PLAYBACK_TOKEN_LIFETIME_MS);
   await database.deleteFrom('playbackSessions').where('createdAt', '<', cutoff).execute();
-}
-
-function insertPlaybackSession(
-  database: Database,
-  id: string,
-  { videoId, session }: PlaybackRequest,
-  deviceLimit: number,
-): Promise<ViewerAccess & { isInserted: boolean }> {
-  const now = new Date();
-  const sessionId = session?.id ?? null;
-  const userId = sql.val(session?.userId ?? null);
-  return database
-    .with(
-      'inserted',
-      () => sql`(
-        insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at)
-        select ${id}, ${videoId}, ${sessionId}, ${now}, ${now}, ${now}
-        where ${isWithinDeviceLimit(sessionId, deviceLimit)}
-        returning id
-      )`,
-    )
-    .selectNoFrom([
-      selectEntitlement(userId, now).as('entitlement'),
-      selectPpvEventIds(userId, now).as('ppvEventIds'),
-      sql<boolean>`exists (select from inserted)`.as('isInserted'),
-    ])
-    .executeTakeFirstOrThrow();
 }
 
 function hasPlayableMedia({ segments, isComplete }: MediaTimeline): boolean {

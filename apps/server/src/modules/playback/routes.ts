@@ -8,6 +8,7 @@ import { createPreviewUrl } from './media-tokens';
 import { listProgress, saveProgress } from './playback-progress';
 import { openPlaybackSession } from './playback-sessions';
 import { checkPlaybackSession } from './playback-status';
+import { createSessionInserter } from './session-insertion';
 import { listViewerCounts } from './viewer-counts';
 
 export function registerPlaybackRoutes(
@@ -15,10 +16,11 @@ export function registerPlaybackRoutes(
   context: ServerContext,
   catalog: MediaCatalog,
 ): void {
-  const { database, preparedDatabase } = context;
+  const { config, database, preparedDatabase } = context;
+  const insertSession = createSessionInserter(preparedDatabase, config.PLAYBACK_DEVICE_LIMIT);
 
   router.register(api.createPlaybackSession, ({ params, body, session }) =>
-    openPlaybackSession(context, catalog, { ...body, videoId: params.id, session }),
+    openPlaybackSession(context, catalog, insertSession, { ...body, videoId: params.id, session }),
   );
   router.register(api.getPlaybackStatus, async ({ params, session }) => {
     const { status, userId } = await checkPlaybackSession(preparedDatabase, params.id);

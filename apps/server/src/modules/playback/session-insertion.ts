@@ -1,0 +1,67 @@
+import type { ViewerAccess } from '@combat/domain';
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection';
+import { createQueryBatcher } from '../../database/query-batcher';
+import { selectEntitlement, selectPpvEventIds } from '../billing';
+import { isWithinDeviceLimit } from './device-limit';
+
+/** A guest has neither `sessionId` nor `userId`. */
+interface NewPlaybackSession {
+  id: string;
+  videoId: string;
+  sessionId?: string;
+  userId?: string;
+}
+
+interface Insertion extends ViewerAccess {
+  id: string;
+  /** False when the account is at its device limit. */
+  isInserted: boolean;
+}
+
+export type SessionInserter = (row: NewPlaybackSession) => Promise<Insertion>;
+
+/** Viewers who press play at the same moment share one statement and one commit. */
+export function createSessionInserter(database: Database, deviceLimit: number): SessionInserter {
+  const insertInBatch = createQueryBatcher(
+    (rows: NewPlaybackSession[]) => insertPlaybackSessions(database, rows, deviceLimit),
+    (row) => row.userId ?? row.id,
+  );
+  return async (row) => {
+    const insertion = (await insertInBatch(row)).find(({ id }) => id === row.id);
+    if (!insertion) throw new Error(`insertPlaybackSessions returned no row for id ${row.id}`);
+    return insertion;
+  };
+}
+
+/** Nearly every request succeeds, so one statement inserts the rows and reads the viewers' access. */
+export async function insertPlaybackSessions(
+  database: Database,
+  rows: readonly NewPlaybackSession[],
+  deviceLimit: number,
+): Promise<Insertion[]> {
+  const now = new Date();
+  const userId = sql<string | null>`requests.user_id`;
+  // The device limit locks each account, so every process takes them in the same order.
+  const result = await sql<Insertion>`
+    with requests (id, video_id, session_id, user_id) as materialized (
+      select * from json_to_recordset(${JSON.stringify(rows)})
+        as (id uuid, "videoId" uuid, "sessionId" uuid, "userId" uuid)
+      order by "userId"
+    ),
+    inserted as (
+      insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at)
+      select id, video_id, session_id, ${now}, ${now}, ${now} from requests
+      where ${isWithinDeviceLimit(sql`session_id`, deviceLimit)}
+      returning id
+    )
+    select
+      id,
+      id in (select id from inserted) as is_inserted,
+      ${selectEntitlement(userId, now)} as entitlement,
+      ${selectPpvEventIds(userId, now)} as ppv_event_ids
+    from requests
+  `.execute(database);
+  return result.rows;
+}
