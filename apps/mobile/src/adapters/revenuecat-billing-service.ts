@@ -30,12 +30,15 @@ const ERROR_MESSAGES: Record<string, string> = {
 const NOT_ON_SALE_MESSAGE = 'This isn’t on sale in your store right now.';
 
 /** `apiKey` is RevenueCat's public key for this platform. The SDK is imported on first use. */
-export function createRevenueCatBillingService(apiKey: string | undefined): BillingService {
+export function createRevenueCatBillingService(
+  apiKey: string | undefined,
+  importSdk = async (): Promise<PurchasesSdk> => (await import('react-native-purchases')).default,
+): BillingService {
   let isConfigured = false;
 
   async function loadSdk(userId: string | null): Promise<PurchasesSdk> {
     if (!apiKey) throw new StoreError('Purchases aren’t available in this version of the app.');
-    const { default: sdk } = await import('react-native-purchases');
+    const sdk = await importSdk();
     if (!isConfigured) sdk.configure({ apiKey, appUserID: userId });
     isConfigured = true;
     if (userId !== null && (await sdk.getAppUserID()) !== userId) await sdk.logIn(userId);

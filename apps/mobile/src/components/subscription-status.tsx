@@ -1,7 +1,9 @@
 import type { BillingSummary, Purchase } from '@combat/contract';
+import { isKnownAccessStale, MINUTE_MS } from '@combat/domain';
 import type { ReactNode } from 'react';
 
 import { useDateFormatter } from '../hooks/use-date-formatter';
+import { useNow } from '../hooks/use-now';
 import { getBillingErrorMessage, useMyBilling, useStoreItemStatus } from '../queries/billing';
 import { useIsOnline } from '../queries/online-status';
 import { useOpenSubscriptionManagement } from '../queries/purchases';
@@ -29,8 +31,9 @@ const STATUS_TITLES: Record<BillingSummary['entitlement'], { title: string; colo
 
 /** The signed-in fan's subscription and pay-per-views, as sections of the Account screen. */
 export function SubscriptionStatus(): ReactNode {
-  const { data: billing, error, isPaused, refetch } = useMyBilling({ staleTime: 0 });
-  if (!billing) {
+  const { data: billing, dataUpdatedAt, error, isPaused, refetch } = useMyBilling({ staleTime: 0 });
+  const nowMs = useNow(MINUTE_MS);
+  if (!billing || isKnownAccessStale(dataUpdatedAt, nowMs)) {
     return error || isPaused ? (
       <Notice
         tone="warning"

@@ -19,17 +19,16 @@ export function usePurchase(eventId: string | null): MutationResult<StoreProduct
     async mutationFn(product: StoreProduct) {
       await api.call(checkPurchase, { body: { eventId } });
       const { saveCheckout, removeCheckout } = stores.billing.getState();
-      const saveStatus = (status: UnsentCheckout['status']): void =>
-        saveCheckout({ eventId, productId: product.id, status });
-      saveStatus('open');
+      const checkout: UnsentCheckout = { eventId, productId: product.id, status: 'open' };
+      saveCheckout(checkout);
       try {
         const outcome = await services.billing.purchaseProduct(getUserId(stores), product);
-        if (outcome === 'purchased') saveStatus('confirming');
-        else if (outcome === 'pending') saveStatus('awaiting_approval');
-        else removeCheckout(eventId);
+        if (outcome === 'purchased') saveCheckout({ ...checkout, status: 'confirming' });
+        else if (outcome === 'pending') saveCheckout({ ...checkout, status: 'awaiting_approval' });
+        else removeCheckout(checkout);
         return outcome;
       } catch (error) {
-        saveStatus('interrupted');
+        saveCheckout({ ...checkout, status: 'interrupted' });
         throw error;
       }
     },
@@ -65,7 +64,7 @@ export function useSendCheckout(): MutationResult<UnsentCheckout, void> {
     },
     networkMode: 'online',
     retry: (_failureCount, error) => !isRefusal(error),
-    onSettled: (_data, _error, { eventId }) => stores.billing.getState().removeCheckout(eventId),
+    onSettled: (_data, _error, checkout) => stores.billing.getState().removeCheckout(checkout),
   });
 }
 

@@ -26,8 +26,9 @@ export interface BillingState {
   unsentCheckouts: UnsentCheckout[];
   confirmAccess: (access: ViewerAccess, confirmedAtMs: number) => void;
   discardStaleAccess: (nowMs: number) => void;
+  /** Replaces an earlier checkout for the same item. */
   saveCheckout: (checkout: UnsentCheckout) => void;
-  removeCheckout: (eventId: string | null) => void;
+  removeCheckout: (checkout: UnsentCheckout) => void;
 }
 
 const GUEST_STATE = { access: NO_VIEWER_ACCESS, confirmedAtMs: 0, unsentCheckouts: [] };
@@ -39,23 +40,23 @@ export async function createBillingStore(
   const store = await createPersistedStore<BillingState>(
     storage,
     { name: 'billing', version: 1, partialize: getPersistedState },
-    (set, get) => {
-      const listOtherCheckouts = (eventId: string | null): UnsentCheckout[] =>
-        get().unsentCheckouts.filter((checkout) => checkout.eventId !== eventId);
-      return {
-        ...GUEST_STATE,
-        confirmAccess: (access, confirmedAtMs) => void set({ access, confirmedAtMs }),
-        discardStaleAccess(nowMs) {
-          const { access, confirmedAtMs } = get();
-          if (access !== NO_VIEWER_ACCESS && isKnownAccessStale(confirmedAtMs, nowMs)) {
-            set({ access: NO_VIEWER_ACCESS });
-          }
-        },
-        saveCheckout: (checkout) =>
-          void set({ unsentCheckouts: [...listOtherCheckouts(checkout.eventId), checkout] }),
-        removeCheckout: (eventId) => void set({ unsentCheckouts: listOtherCheckouts(eventId) }),
-      };
-    },
+    (set, get) => ({
+      ...GUEST_STATE,
+      confirmAccess: (access, confirmedAtMs) => void set({ access, confirmedAtMs }),
+      discardStaleAccess(nowMs) {
+        const { access, confirmedAtMs } = get();
+        if (access !== NO_VIEWER_ACCESS && isKnownAccessStale(confirmedAtMs, nowMs)) {
+          set({ access: NO_VIEWER_ACCESS });
+        }
+      },
+      saveCheckout(checkout) {
+        const others = get().unsentCheckouts.filter(({ eventId }) => eventId !== checkout.eventId);
+        set({ unsentCheckouts: [...others, checkout] });
+      },
+      removeCheckout(checkout) {
+        set({ unsentCheckouts: get().unsentCheckouts.filter((other) => other !== checkout) });
+      },
+    }),
   );
   if (!sessionStore.getState().session) store.setState(GUEST_STATE);
   subscribeToSignOut(sessionStore, () => store.setState(GUEST_STATE));

@@ -10,8 +10,7 @@ import { useGoBack } from '../../hooks/use-go-back';
 import { colors, Column, Content, IconButton, Row, sizes, space, Text } from '../../ui';
 
 /** In a shorter window, or with larger text, a fixed footer would hide the plans. */
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 640;
-const HERO_HEIGHT = 236;
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 800;
 
 interface PaywallLayoutProps {
   title: string;
@@ -20,6 +19,8 @@ interface PaywallLayoutProps {
   headline: string;
   benefits: readonly string[];
   footer: ReactNode;
+  /** Last in the scrolling content, so that it never pushes `footer` down. */
+  details?: ReactNode;
   children: ReactNode;
 }
 
@@ -30,12 +31,13 @@ export function PaywallLayout({
   headline,
   benefits,
   footer,
+  details,
   children,
 }: PaywallLayoutProps): ReactNode {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const isFooterFixed = (height - insets.bottom) / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <Screen
       title={title}
@@ -50,7 +52,7 @@ export function PaywallLayout({
           url={imageUrl}
           variant="medium"
           hasScrim
-          style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top }]}
+          style={[styles.hero, { paddingTop: insets.top + 2 * sizes.touchTarget }]}
         >
           {overline && (
             <Text variant="label" color="gold">
@@ -74,6 +76,7 @@ export function PaywallLayout({
           </Column>
           {children}
           {!isFooterFixed && footer}
+          {details}
         </Content>
       </ScreenScrollView>
     </Screen>
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: space.xs,
     width: '100%',
+    minHeight: 236,
     maxWidth: sizes.narrowContent + 2 * space.lg,
     paddingHorizontal: space.lg,
   },

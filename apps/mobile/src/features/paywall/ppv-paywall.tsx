@@ -3,12 +3,13 @@ import { getEventTitles, joinDetails } from '@combat/domain';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
 
+import { BoutRow } from '../../components/fight-card';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { usePpvProduct } from '../../queries/billing';
 import { useEvent } from '../../queries/events';
-import { Card, Column, MessageView, Row, space, Text } from '../../ui';
+import { Card, Column, MessageView, Row, Section, space, Text } from '../../ui';
 import { PaywallLayout } from './paywall-layout';
 import { PriceView } from './price-view';
 import { PurchasePanel } from './purchase-panel';
@@ -44,7 +45,11 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
   const productQuery = usePpvProduct(productId);
   const product = productQuery.data;
   const { overline, headline } = getEventTitles(event);
-  const firstSegment = event.segments.find(({ channel }) => channel === 'ppv');
+  const segments = event.segments.filter(({ channel }) => channel === 'ppv');
+  const bouts = event.bouts.filter(
+    ({ segmentId, status }) =>
+      status !== 'cancelled' && segments.some(({ id }) => id === segmentId),
+  );
   const benefits = [
     ...(event.status === 'completed' ? [] : ['The main card, live']),
     'The replay, as often as you like',
@@ -57,6 +62,16 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
       overline={overline}
       headline={headline}
       benefits={benefits}
+      details={
+        bouts.length > 0 && (
+          <Section title="On the card">
+            {bouts.map((bout) => (
+              // Someone who buys the replay has not seen it yet.
+              <BoutRow key={bout.id} bout={{ ...bout, result: null }} />
+            ))}
+          </Section>
+        )
+      }
       footer={
         <PurchasePanel
           eventId={event.id}
@@ -74,7 +89,7 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
               <Column grow>
                 <Text variant="name">Pay-per-view</Text>
                 <Text variant="caption" color="textSecondary">
-                  {firstSegment ? formatDateTime(firstSegment.broadcastAt) : event.name}
+                  {segments[0] ? formatDateTime(segments[0].broadcastAt) : event.name}
                 </Text>
               </Column>
               <Text variant="heading">{priceText}</Text>
