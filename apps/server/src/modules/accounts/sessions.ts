@@ -34,7 +34,7 @@ export function createSessionReader(database: Database): SessionReader {
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'userId')
       .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt', 'tokenHash'])
-      .where('tokenHash', '=', ({ fn, val }) => fn.any(val(tokenHashes)))
+      .where('tokenHash', '=', (builder) => builder.fn.any(builder.val(tokenHashes)))
       .where('expiresAt', '>', new Date())
       .execute(),
   );
