@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { notificationScheduler, notificationTaps } from './notifications';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },

@@ -50,38 +50,36 @@ export function useUpdateAlertPreferences(): MutationResult<PreferenceChanges, v
   const userId = useUserId();
   const registerDevice = useRegisterDevice();
 
-  async function saveChanges(changes: PreferenceChanges): Promise<void> {
-    if (userId === null) {
-      const guestPreferences = { ...stores.alertDevice.getState().guestPreferences, ...changes };
-      await registerDevice(guestPreferences);
-      stores.alertDevice.setState({ guestPreferences });
-    } else {
-      const preferences = await api.call(updateAlertPreferences, { body: changes });
-      queryClient.setQueryData(getQueryKey(getAlertPreferences, {}, userId), preferences);
-    }
+  async function saveForGuest(changes: PreferenceChanges): Promise<void> {
+    const guestPreferences = { ...stores.alertDevice.getState().guestPreferences, ...changes };
+    await registerDevice(guestPreferences);
+    stores.alertDevice.setState({ guestPreferences });
+  }
+
+  async function saveForAccount(changes: PreferenceChanges): Promise<void> {
+    // A fan who turns a topic on must see the error if this device cannot get a push token.
+    if (Object.values(changes).includes(true)) await registerDevice();
+    const preferences = await api.call(updateAlertPreferences, { body: changes });
+    queryClient.setQueryData(getQueryKey(getAlertPreferences, {}, userId), preferences);
   }
 
   return useMutation({
     mutationKey: PREFERENCES_MUTATION_KEY,
     scope: ALERTS_SCOPE,
-    mutationFn: saveChanges,
+    mutationFn: userId === null ? saveForGuest : saveForAccount,
   });
 }
 
 /** Sends the device's current token, account, topics and reminders to the server. */
 export function useSyncAlertDevice(): MutationResult<void, void> {
-  const { stores } = useAppContext();
   const registerDevice = useRegisterDevice();
-  return useMutation({
-    scope: ALERTS_SCOPE,
-    mutationFn: () => registerDevice(stores.alertDevice.getState().guestPreferences),
-  });
+  return useMutation({ scope: ALERTS_SCOPE, mutationFn: () => registerDevice() });
 }
 
-function useRegisterDevice(): (guestPreferences: AlertPreferences) => Promise<void> {
+function useRegisterDevice(): (guestPreferences?: AlertPreferences) => Promise<void> {
   const api = useApiClient();
   const { services, stores } = useAppContext();
-  return async (guestPreferences) => {
+  return async (guestPreferences = stores.alertDevice.getState().guestPreferences) => {
     const { pushTokenProvider } = services;
     if (!pushTokenProvider || !(await pushTokenProvider.hasPermission())) return;
     await api.call(registerAlertDevice, {

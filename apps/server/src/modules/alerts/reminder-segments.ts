@@ -1,5 +1,4 @@
-import type { Selectable } from 'kysely';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import type { Transaction } from '../../database/connection';
 import type { ReminderSegments } from '../../database/generated-types';
