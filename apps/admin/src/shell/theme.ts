@@ -50,6 +50,18 @@ export const theme: RaThemeOptions = toMerged(defaultDarkTheme, {
     },
     RaToolbar: { styleOverrides: { root: { backgroundColor: '#16181D' } } },
     MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
-    RaList: { styleOverrides: { root: { '& .RaList-content': { overflowX: 'auto' } } } },
+    RaList: {
+      styleOverrides: {
+        root: {
+          '& .RaList-main': { minWidth: 0 },
+          '& .RaList-content': { overflowX: 'auto' },
+          '& .RaList-actions, & .RaList-actions .MuiToolbar-root': {
+            minHeight: 0,
+            backgroundColor: 'transparent',
+          },
+        },
+      },
+    },
+    RaEdit: { styleOverrides: { root: { '& .RaEdit-card': { minWidth: 0 } } } },
   },
 } satisfies RaThemeOptions);
