@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     flexDirection: 'row',
+    alignItems: 'center',
     padding: 6,
     borderWidth: 2,
     borderColor: colors.border,
