@@ -13,7 +13,7 @@ import {
 import type { SceneName } from './artwork';
 import { getCyclicItem } from './random';
 
-export interface Story {
+interface Story {
   title: string;
   tag: string;
   publishedAt: Date;
@@ -25,7 +25,7 @@ export interface Story {
   blocks: string[];
 }
 
-export interface Coverage {
+interface Coverage {
   event: FightEvent;
   mainBout: Bout;
   red: FighterSummary;
