@@ -1,13 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
+import { chooseOption } from '../support/console-actions';
 import { createEventWithCard, editEvent, fetchEvent } from '../support/factories/events';
 import { submitPick } from '../support/factories/picks';
-
-async function chooseOption(page: Page, scope: Page | Locator, label: string, option: string) {
-  await scope.getByRole('combobox', { name: label }).fill(option);
-  await page.getByRole('option', { name: option }).first().click();
-}
 
 test('staff create an event, see what a replacement voids, and cannot overwrite a colleague', async ({
   page,

@@ -33,7 +33,7 @@ export function ScheduleScreen(): ReactNode {
       navigation="none"
       actions={
         <Button
-          label="Subscribe"
+          label="Calendar"
           aria-label="Subscribe to the calendar"
           icon={CalendarSync}
           variant="secondary"
