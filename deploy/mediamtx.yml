@@ -1,8 +1,9 @@
 # For MediaMTX 1.17.1. Later versions enable further listeners by default.
 logLevel: info
 
-# An encoder that sends nothing for this long is disconnected, which starts the slate.
-readTimeout: 2s
+# An encoder keeps its connection through a shorter outage. The worker does not wait for this
+# timeout to start the slate, and RTMP publishing fails with a value of 2 s or less.
+readTimeout: 10s
 # In packets. The queue holds the feed while a worker's ffmpeg starts.
 writeQueueSize: 4096
 

@@ -9,8 +9,9 @@ export function PreviewPlayer({ url, autoPlay }: { url: string; autoPlay?: boole
   useEffect(() => {
     if (!videoRef.current) return;
     const showFailure = (): void => setFailedUrl(url);
-    const attachment = attachStream(videoRef.current, url, showFailure).catch(showFailure);
-    return () => void attachment.then((detachStream) => detachStream?.());
+    const controller = new AbortController();
+    attachStream(videoRef.current, url, controller.signal, showFailure).catch(showFailure);
+    return () => controller.abort();
   }, [url]);
 
   return (
@@ -33,16 +34,18 @@ export function PreviewPlayer({ url, autoPlay }: { url: string; autoPlay?: boole
 async function attachStream(
   video: HTMLVideoElement,
   url: string,
+  signal: AbortSignal,
   onFailure: () => void,
-): Promise<() => void> {
+): Promise<void> {
   const { default: Hls } = await import('hls.js');
+  if (signal.aborted) return;
   if (!Hls.isSupported()) {
     video.src = url;
-    return () => video.removeAttribute('src');
+    return;
   }
   const hls = new Hls();
   hls.on(Hls.Events.ERROR, (_event, { fatal }) => fatal && onFailure());
   hls.loadSource(url);
   hls.attachMedia(video);
-  return () => hls.destroy();
+  signal.addEventListener('abort', () => hls.destroy());
 }

@@ -38,7 +38,7 @@ function BroadcastForm(): ReactNode {
   return (
     <Create redirect="show" title={false} actions={false}>
       <Form>
-        <Stack direction={{ md: 'row' }} sx={{ alignItems: { md: 'baseline' }, gap: 2, p: 2 }}>
+        <Stack direction={{ md: 'row' }} sx={{ alignItems: { md: 'start' }, columnGap: 2, p: 2 }}>
           <RecordPicker
             source="eventId"
             label="Event"
@@ -47,7 +47,7 @@ function BroadcastForm(): ReactNode {
             helperText="One feed serves the whole card"
           />
           <TextInput source="name" helperText="For a stream without an event, such as a weigh-in" />
-          <Button type="submit" variant="contained" sx={{ flexShrink: 0 }}>
+          <Button type="submit" variant="contained" sx={{ flexShrink: 0, mt: 1.25 }}>
             Create broadcast
           </Button>
         </Stack>

@@ -6,22 +6,20 @@ import { SECOND_MS } from '@combat/domain';
 import { startPolling } from '../../jobs/polling';
 import type { ServerContext } from '../../server-context';
 import type { StopFunction } from '../../server-module';
-import { FeedEncoder } from './feed-encoder';
+import { EncoderMonitor } from './encoder-monitor';
+import { FeedTranscoder } from './feed-transcoder';
 import { type LeasedBroadcast, LeaseLostError, releaseLease, renewLease } from './leases';
-import { type EncoderConnection, findEncoderConnection } from './mediamtx-api';
+import { findEncoderConnection } from './mediamtx-api';
 import { Recording } from './recording';
 import { Slate } from './slate';
 
-const FEED_POLL_INTERVAL_MS = 300;
-
-/** A multiple of the usual keyframe intervals, over which a bit rate is steady. */
-const BIT_RATE_WINDOW_SEC = 4;
+const POLL_INTERVAL_MS = 250;
 
 /** Packages one broadcast: the encoder's feed while there is one, and the slate otherwise. */
 export class Packager {
   private readonly controller = new AbortController();
   private readonly health: BroadcastHealth = { encoder: null, delaySec: null, problem: null };
-  private samples: (EncoderConnection & { timeMs: number })[] = [];
+  private readonly monitor = new EncoderMonitor();
 
   constructor(
     private readonly context: ServerContext,
@@ -35,14 +33,14 @@ export class Packager {
     const stopped = once(signal, 'abort');
     const recording = await Recording.open(context, broadcast, signal);
     const slate = new Slate(context, recording, signal);
-    const feed = new FeedEncoder(context.config, broadcast, recording, signal);
+    const feed = new FeedTranscoder(context.config, broadcast, recording, signal);
 
     slate.start();
     const stopFunctions = [
-      this.startTask('Packaging', FEED_POLL_INTERVAL_MS, () =>
-        this.packageFeed(feed, recording, slate),
+      this.startTask('Packaging', POLL_INTERVAL_MS, () => this.packageFeed(feed, recording, slate)),
+      this.startTask('Ingest monitoring', POLL_INTERVAL_MS, () =>
+        this.monitorEncoder(feed, recording),
       ),
-      this.startTask('Ingest monitoring', SECOND_MS, () => this.monitorEncoder(feed, recording)),
       this.startTask('Lease renewal', SECOND_MS, () =>
         renewLease(context.database, broadcast, this.health),
       ),
@@ -73,15 +71,16 @@ export class Packager {
     );
   }
 
-  private async packageFeed(feed: FeedEncoder, recording: Recording, slate: Slate): Promise<void> {
-    const connection = await findEncoderConnection(this.context.config, this.broadcast.id);
-    if (!connection) {
-      this.health.problem = null;
-      return;
-    }
+  private async packageFeed(
+    feed: FeedTranscoder,
+    recording: Recording,
+    slate: Slate,
+  ): Promise<void> {
+    const connection = this.monitor.activeConnection;
+    if (!connection) return;
     try {
       let isFirst = true;
-      for await (const { segment, startMs } of feed.encodeFeed(connection)) {
+      for await (const { segment, startMs } of feed.transcodeFeed(connection)) {
         await slate.stop();
         // Time that the slate already covers would add to every viewer's latency.
         if (isFirst && startMs + segment.durationMs <= recording.endMs) continue;
@@ -95,24 +94,15 @@ export class Packager {
     }
   }
 
-  private async monitorEncoder(feed: FeedEncoder, recording: Recording): Promise<void> {
+  private async monitorEncoder(feed: FeedTranscoder, recording: Recording): Promise<void> {
     const connection = await findEncoderConnection(this.context.config, this.broadcast.id);
-    const previousId = this.samples[0]?.id;
-    if (previousId && previousId !== connection?.id) {
-      feed.stopFeed(previousId);
-      this.samples = [];
-    }
-    if (!connection) {
-      Object.assign(this.health, { encoder: null, delaySec: null });
-      return;
-    }
-    const sample = { ...connection, timeMs: Date.now() };
-    const [oldest = sample] = this.samples;
-    this.samples = [...this.samples, sample].slice(-BIT_RATE_WINDOW_SEC);
-    const bitCount = 8 * (sample.receivedBytes - oldest.receivedBytes);
-    const inputKbps = Math.round(bitCount / Math.max(1, sample.timeMs - oldest.timeMs));
-    this.health.encoder = { protocol: connection.protocol, inputKbps };
+    this.monitor.addSample(connection, performance.now());
+    feed.stopUnlessReading(this.monitor.activeConnection);
+    this.health.encoder = this.monitor.statistics;
     this.health.delaySec =
-      recording.endMs > 0 ? Math.max(0, sample.timeMs - recording.endMs) / SECOND_MS : null;
+      connection && recording.endMs > 0
+        ? Math.max(0, Date.now() - recording.endMs) / SECOND_MS
+        : null;
+    if (!connection) this.health.problem = null;
   }
 }

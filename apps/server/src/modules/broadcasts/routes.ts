@@ -27,7 +27,6 @@ import { getIngestAddresses, ingestRequestSchema, isIngestRequestAllowed } from 
 
 export function registerBroadcastRoutes(router: Router, context: ServerContext): void {
   const { config, database } = context;
-  const hasIngestServer = config.MEDIAMTX_API_URL !== undefined;
 
   function describeBroadcast(broadcast: BroadcastRow): HandlerOutput<typeof getBroadcast> {
     const status = getBroadcastStatus(broadcast, Date.now());
@@ -41,7 +40,7 @@ export function registerBroadcastRoutes(router: Router, context: ServerContext):
 
   router.register(getVideoPipelineStatus, async () => ({
     missingPrograms: await findMissingPrograms(config),
-    hasIngestServer,
+    hasIngestServer: config.MEDIAMTX_API_URL !== undefined,
   }));
   router.register(listBroadcasts, async ({ query }) => {
     const { items, total } = await selectBroadcasts(database, query);
@@ -51,7 +50,7 @@ export function registerBroadcastRoutes(router: Router, context: ServerContext):
     describeBroadcast(await loadBroadcast(database, params.id)),
   );
   router.register(createBroadcast, async ({ transaction, body }) => {
-    if (!hasIngestServer) {
+    if (!config.MEDIAMTX_API_URL) {
       throw new ApiError(409, 'ingest_disabled', 'Live ingest needs MediaMTX at MEDIAMTX_API_URL.');
     }
     return describeBroadcast(await insertBroadcast(transaction, body));

@@ -7,7 +7,6 @@ import {
   listUploads,
 } from '@combat/contract/admin';
 
-import { createFieldError } from '../../http/errors';
 import { registerFileUpload } from '../../http/file-upload';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
@@ -16,7 +15,13 @@ import { captionLanguageSchema, storeCaptions } from './captions';
 import { removeUpload } from './delete-uploads';
 import { findOrCreateUpload, queueUpload, selectUploads } from './uploads';
 
-const captionParamsSchema = idParamsSchema.extend({ language: captionLanguageSchema });
+const CAPTIONS_ROUTE = {
+  path: getUploadCaptionsPath(':id', ':language'),
+  summary: 'Add captions to an uploaded video',
+  access: 'editor',
+  params: idParamsSchema.extend({ language: captionLanguageSchema }),
+  maxMegabytes: 5,
+} as const;
 
 export function registerUploadRoutes(router: Router, context: ServerContext): void {
   const { config, database } = context;
@@ -31,19 +36,12 @@ export function registerUploadRoutes(router: Router, context: ServerContext): vo
     removeUpload(transaction, config, params.id),
   );
 
-  const summary = 'Add captions to an uploaded video';
-  registerFileUpload(
-    router,
-    { path: getUploadCaptionsPath(':id', ':language'), summary, access: 'editor', maxMegabytes: 5 },
-    async (content, request) => {
-      const { data: params, error } = captionParamsSchema.safeParse(request.params);
-      if (!params)
-        throw createFieldError(String(error.issues[0]?.path[0]), String(error.issues[0]?.message));
-      const { assetId, ...track } = await storeCaptions(context, params, content);
-      await router.runStaffWrite(request, { action: summary, details: track }, (transaction) =>
-        attachCaptions(transaction, assetId, track),
-      );
-      return track;
-    },
-  );
+  registerFileUpload(router, CAPTIONS_ROUTE, async (content, request) => {
+    const { assetId, ...track } = await storeCaptions(context, request.params, content);
+    const audit = { action: CAPTIONS_ROUTE.summary, details: track };
+    await router.runStaffWrite(request, audit, (transaction) =>
+      attachCaptions(transaction, assetId, track),
+    );
+    return track;
+  });
 }

@@ -28,7 +28,7 @@ interface FeedSegment {
 }
 
 /** Runs and supervises ffmpeg on a broadcast's feed, for one encoder connection at a time. */
-export class FeedEncoder {
+export class FeedTranscoder {
   private readonly inputArguments: string[];
   private probed: Pick<LeasedBroadcast, 'feedTracks' | 'feedFormat'>;
   private current: { connectionId: string; controller: AbortController } | undefined;
@@ -45,8 +45,8 @@ export class FeedEncoder {
     signal.addEventListener('abort', () => this.current?.controller.abort());
   }
 
-  /** Ends when the encoder disconnects. Throws when ffmpeg fails or its output stops. */
-  async *encodeFeed(connection: EncoderConnection): AsyncGenerator<FeedSegment, void> {
+  /** Ends when the encoder disconnects or the run is stopped. Throws when ffmpeg fails or its output stops. */
+  async *transcodeFeed(connection: EncoderConnection): AsyncGenerator<FeedSegment, void> {
     this.signal.throwIfAborted();
     const controller = new AbortController();
     const { signal } = controller;
@@ -77,11 +77,8 @@ export class FeedEncoder {
     }
   }
 
-  /** ffmpeg exits by itself at the end of a feed, unless it generates silence for it. */
-  stopFeed(connectionId: string): void {
-    if (this.current?.connectionId === connectionId && !this.probed.feedFormat?.hasAudio) {
-      this.current.controller.abort();
-    }
+  stopUnlessReading(connection: EncoderConnection | undefined): void {
+    if (this.current?.connectionId !== connection?.id) this.current?.controller.abort();
   }
 
   /** Probing costs a keyframe interval, so a feed with unchanged tracks is not probed again. */
