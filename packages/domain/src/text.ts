@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /**
  * Returns the key by which names are matched and searched: lower case, without accents,

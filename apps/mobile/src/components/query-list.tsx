@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,6 +1,6 @@
 import type { BoutPick, PickCardBout } from '@combat/contract';
 import { formatBoutResult, PICK_METHOD_POINTS, PICK_WINNER_POINTS } from '@combat/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 export const PICK_OUTCOME_LABELS: Record<BoutPick['outcome'], string> = {
   pending: 'Waiting for the result',

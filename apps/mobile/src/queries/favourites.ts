@@ -5,7 +5,7 @@ import {
   MAX_FAVOURITE_COUNT,
   removeFavourite,
 } from '@combat/contract';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useMemo } from 'react';
 
 import { useAppStore, useUserId } from '../stores/app-context';

@@ -1,5 +1,5 @@
 import type { PickMethod } from '@combat/domain';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import type { StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../interfaces/key-value-storage';

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { type Instant, toEpochMs } from '../time';
 import type { BoutStatus } from './event-types';

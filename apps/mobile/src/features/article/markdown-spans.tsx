@@ -1,5 +1,5 @@
 import { isSafeArticleLink } from '@combat/contract';
-import { unescape } from 'es-toolkit/string';
+import { unescape } from 'es-toolkit/string/unescape';
 import { Link } from 'expo-router';
 import type { MarkedToken, Token } from 'marked';
 import type { ReactNode } from 'react';

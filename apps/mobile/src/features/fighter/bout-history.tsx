@@ -1,5 +1,5 @@
 import type { FighterBout } from '@combat/contract';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 
 import { QueryView } from '../../components/query-view';

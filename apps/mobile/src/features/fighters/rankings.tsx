@@ -1,6 +1,7 @@
 import type { RankingList } from '@combat/contract';
 import { CHAMPION_RANK } from '@combat/domain';
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';

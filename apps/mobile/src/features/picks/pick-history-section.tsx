@@ -5,7 +5,7 @@ import {
   joinDetails,
   RESULT_METHOD_LABELS,
 } from '@combat/domain';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Fragment, type ReactNode } from 'react';
 
 import {
