@@ -78,6 +78,8 @@ async function canAcceptPayment(
   payment: Payment,
 ): Promise<boolean> {
   if (payment.amountMinor !== order.totalMinor || payment.currency !== order.currency) return false;
+  // The code of a deleted account's order would reach nobody.
+  if (order.userId === null) return false;
   if (order.status === 'pending') return order.event.status !== 'cancelled';
   const tier = await transaction
     .selectFrom('ticketTiers')

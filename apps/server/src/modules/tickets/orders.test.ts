@@ -236,6 +236,18 @@ test('a cancelled event sells nothing, and a payment that was under way is refun
   });
 });
 
+test('a payment that succeeds after the account was deleted is refunded', async () => {
+  const tier = await createTier(database);
+  const { buyer, clientSecret, getProviderState } = await startCheckout(tier.id, 2);
+  await buyer.call(api.deleteMe);
+
+  await provider.submitCard(clientSecret, APPROVED_CARD_NUMBER);
+  await server.runDueJobs();
+
+  expect(await getProviderState()).toMatchObject({ status: 'succeeded', is_refunded: true });
+  expect(await getAvailableCount(database, tier.id)).toBe(10);
+});
+
 test.each([{ amountMinor: 1 }, { currency: 'JPY' }])(
   'a payment with %j does not pay the order',
   async (difference) => {
