@@ -20,7 +20,7 @@ export interface ApiClient {
 
 type QueryValue = string | number | boolean;
 
-interface RequestParts {
+export interface RequestParts {
   params?: Record<string, QueryValue>;
   query?: Record<string, QueryValue | QueryValue[] | undefined>;
   headers?: Record<string, string>;
@@ -47,7 +47,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   return { call: callEndpoint };
 }
 
-function buildPath(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
+export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),
   );
