@@ -59,6 +59,8 @@ export async function fillMissingWeightClasses(
   transaction: Transaction,
   fighterIds: string[],
 ): Promise<void> {
+  // The new rows have no statistics yet, so with a plain join the planner would scan all events
+  // or lists for each fighter.
   await sql`
     with derived as materialized (
       select id, coalesce(
@@ -71,10 +73,10 @@ export async function fillMissingWeightClasses(
         ),
         (
           select divisions.name from ranking_entries
-          join ranking_lists on ranking_lists.id = ranking_entries.list_id
-          join divisions on divisions.id = ranking_lists.division_id
+          cross join lateral (select * from ranking_lists where id = list_id limit 1) as list
+          join divisions on divisions.id = list.division_id
           where ranking_entries.fighter_id = fighters.id and not divisions.is_pound_for_pound
-          order by ranking_lists.published_on desc, ranking_entries.rank
+          order by list.published_on desc, ranking_entries.rank
           limit 1
         )
       ) as weight_class

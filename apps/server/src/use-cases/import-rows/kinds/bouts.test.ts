@@ -197,7 +197,10 @@ test('an imported result scores the picks of its event, and sends no alert', asy
 
   const { rows: jobs } = await sql<{
     name: string;
-  }>`select task_identifier as name from graphile_worker.jobs`.execute(server.database);
+  }>`
+    select task_identifier as name from graphile_worker.jobs
+    where key is distinct from ${`pick-lock:${event.id}`}
+  `.execute(server.database);
   expect(jobs.filter(({ name }) => /score|alert/i.test(name))).toEqual([{ name: 'scoreEvent' }]);
   await server.runDueJobs();
   expect(await fan.call(getMyPoints)).toMatchObject({ totalPoints: 15 });
