@@ -17,6 +17,8 @@ const RUN_DIRECTORY = path.resolve('apps/server/.data', String(process.pid));
 export interface ServerProcess {
   url: string;
   pid: number;
+  /** What the process has written to stdout and stderr. */
+  getOutput(): string;
   /** Resolves to the exit code once the process has ended. */
   stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<number | undefined>;
 }
@@ -26,16 +28,19 @@ export interface ServerProcessOptions {
   /** The default runs both. */
   role?: 'api' | 'worker';
   environment?: Record<string, string>;
+  /** Holds the output of `npm run build`. The default is a new bundle inside the checkout. */
+  installDirectory?: string;
 }
 
 const buildServerBundle = once(async () => {
   process.once('exit', () => rmSync(RUN_DIRECTORY, { recursive: true, force: true }));
-  await bundleServer(path.join(RUN_DIRECTORY, 'server'));
+  const bundleDirectory = path.join(RUN_DIRECTORY, 'server');
+  await bundleServer(bundleDirectory);
+  return bundleDirectory;
 });
 
 export async function getCliPath(): Promise<string> {
-  await buildServerBundle();
-  return path.join(RUN_DIRECTORY, 'server', 'cli.js');
+  return path.join(await buildServerBundle(), 'cli.js');
 }
 
 /** Starts the production server's bundle. Processes of one run share SECRET_KEY and media files. */
@@ -43,14 +48,17 @@ export async function startServerProcess({
   databaseUrl,
   role,
   environment,
+  installDirectory,
 }: ServerProcessOptions): Promise<ServerProcess> {
-  await buildServerBundle();
+  const bundleDirectory = installDirectory
+    ? path.join(installDirectory, 'apps/server/dist')
+    : await buildServerBundle();
   const port = environment?.PORT ?? String(await getFreePort());
   const closedPort = await getFreePort();
   const url = `http://127.0.0.1:${port}`;
   const roleArguments = { api: ['--no-worker'], worker: ['--no-api'], both: [] }[role ?? 'both'];
-  const child = execaNode(path.join(RUN_DIRECTORY, 'server', 'main.js'), roleArguments, {
-    cwd: RUN_DIRECTORY,
+  const child = execaNode(path.join(bundleDirectory, 'main.js'), roleArguments, {
+    cwd: installDirectory ?? RUN_DIRECTORY,
     nodeOptions: [],
     ipc: false,
     buffer: { stdout: false },
@@ -72,8 +80,11 @@ export async function startServerProcess({
       ...environment,
     },
   });
+  const outputLines: string[] = [];
+  createInterface(child.stderr).on('line', (line) => outputLines.push(line));
   await new Promise<void>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      outputLines.push(line);
       if (line.includes('"Server started"')) resolve();
       if (process.env.PRINT_SERVER_LOGS) console.log(line);
     });
@@ -84,6 +95,7 @@ export async function startServerProcess({
   return {
     url,
     pid: Number(child.pid),
+    getOutput: () => outputLines.join('\n'),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       return (await child).exitCode;

@@ -20,6 +20,11 @@ export interface TestServerOptions extends Partial<DevServerOptions> {
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+/** What a factory needs that writes rows and files without calling the API. */
+export interface TestStorage {
+  database: TestServer['database'];
+  context: Pick<TestServer['context'], 'database' | 'mediaStore' | 'changes'>;
+}
 export type TestUser = Awaited<ReturnType<TestServer['createUser']>>;
 
 /** Starts the dev server on its own database and port. Jobs run only through `runDueJobs`. */

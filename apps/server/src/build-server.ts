@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { ChangeListener } from './database/change-listener';
 import { createDatabase } from './database/connection';
+import { guardAgainstOutages } from './database/outage-guard';
 import { createPreparedDatabase } from './database/prepared-query';
 import { createHttpApp } from './http/http-app';
 import { ResponseCache } from './http/response-cache';
@@ -27,10 +28,11 @@ export interface Server {
 /** Assembles the server on a migrated database. The caller starts listening, the worker or both. */
 export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
   const changes = new ChangeListener(dependencies.config.DATABASE_URL, dependencies.logger);
+  const guardedPool = guardAgainstOutages(dependencies.pool, changes);
   const context: ServerContext = {
     ...dependencies,
-    database: createDatabase(dependencies.pool),
-    preparedDatabase: createPreparedDatabase(dependencies.pool),
+    database: createDatabase(guardedPool),
+    preparedDatabase: createPreparedDatabase(guardedPool),
     changes,
   };
 
@@ -45,18 +47,19 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
   for (const serverModule of SERVER_MODULES) await serverModule.registerRoutes?.(router, context);
   await changes.start();
 
-  let stopWorker: StopFunction | undefined;
+  let workerStart: Promise<StopFunction> | undefined;
   return {
     app,
     router,
     cache,
     context,
     async startWorker() {
-      stopWorker = await startWorker(context, SERVER_MODULES);
+      workerStart = startWorker(context, SERVER_MODULES);
+      await workerStart;
     },
     runDueJobs: () => runDueJobs(context, SERVER_MODULES),
     async close() {
-      await Promise.all([app.close(), stopWorker?.()]);
+      await Promise.all([app.close(), workerStart?.then((stopWorker) => stopWorker())]);
       await changes.stop();
     },
   };

@@ -10,7 +10,8 @@ export function redactEmailAddresses(text: string): string {
 }
 
 export function createLogger(level: ServerConfig['LOG_LEVEL']): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  // Fastify and its plugins log a request's URL, which can contain a media token, under these keys.
+  return pino({ level, serializers: { err: serializeError }, redact: ['path', 'req.url'] });
 }
 
 /** Omits an error's own properties, which can hold rows, headers and credentials. */

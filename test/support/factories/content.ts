@@ -2,11 +2,11 @@ import { publishChange } from '@combat/server/database/changes';
 import type { Articles } from '@combat/server/database/generated-types';
 import { type Insertable, sql } from 'kysely';
 
-import type { TestServer } from '../test-server';
+import type { TestServer, TestStorage } from '../test-server';
 
 /** Creates an article that is already published. */
 export async function createArticle(
-  server: TestServer,
+  server: TestStorage,
   values: Partial<Insertable<Articles>> = {},
 ) {
   const article = await server.database

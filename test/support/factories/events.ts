@@ -12,10 +12,10 @@ import { publishChange } from '@combat/server/database/changes';
 import type { Bouts, Events, Fighters } from '@combat/server/database/generated-types';
 import type { Insertable } from 'kysely';
 
-import type { TestServer } from '../test-server';
+import type { TestServer, TestStorage } from '../test-server';
 
 export async function createFighter(
-  server: TestServer,
+  server: TestStorage,
   values: Partial<Insertable<Fighters>> = {},
 ) {
   const name = values.name ?? `Fighter ${randomUUID().slice(0, 8)}`;
@@ -34,7 +34,7 @@ export async function createFighter(
  * `segments` and `bouts` are in card order: the pay-per-view main card, prelims, early prelims.
  */
 export async function createEventWithCard(
-  server: TestServer,
+  server: TestStorage,
   values: Partial<Insertable<Events>> = {},
   boutValues: Partial<Insertable<Bouts>> = {},
 ) {

@@ -9,7 +9,7 @@ import { memoize } from 'es-toolkit';
 import { appendClip, createClipAsset, storeClip } from '../../../dev/server/demo/clip';
 import { extendDemoFeeds } from '../../../dev/server/demo/live-source';
 import { advanceClock } from '../clock';
-import type { TestServer } from '../test-server';
+import type { TestServer, TestStorage } from '../test-server';
 import { setEntitlement } from './billing';
 import { createEventWithCard } from './events';
 
@@ -17,7 +17,7 @@ const storeClipOnce = memoize(storeClip);
 
 /** Creates a published library video with real media. The default needs a subscription. */
 export async function createPlayableVideo(
-  server: TestServer,
+  server: TestStorage,
   {
     durationSec = 120,
     ...values
@@ -40,7 +40,7 @@ export async function createPlayableVideo(
   return { id, title, assetId, promotionId };
 }
 
-export function createPromotion(server: TestServer, name = 'Test Promotion') {
+export function createPromotion(server: TestStorage, name = 'Test Promotion') {
   return server.database
     .insertInto('promotions')
     .values({ name })

@@ -7,16 +7,20 @@ import { type Change, CHANGE_CHANNEL } from './changes';
 import { getClientConfig } from './connection';
 
 const HEALTH_CHECK_INTERVAL_MS = 1000;
-const QUERY_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 5000;
 
 interface ChangeEvents {
   change: [Change];
   /** The connection was lost and is back: any data may have changed in between. */
   reset: [];
+  /** An attempt to restore the lost connection failed. */
+  unreachable: [];
 }
 
 /** Receives what `publishChange` sends from any process, on a dedicated connection. */
 export class ChangeListener extends EventEmitter<ChangeEvents> {
+  /** True from a failed attempt to restore the connection until a successful one. */
+  isUnreachable = false;
   private client: pg.Client | undefined;
   private timer: NodeJS.Timeout | undefined;
   private lastOperation: Promise<void> = Promise.resolve();
@@ -58,16 +62,20 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
 
   private async checkConnection(): Promise<void> {
     if (!this.timer) return;
+    const { client } = this;
     try {
-      if (this.client) {
-        await this.client.query('select 1');
+      if (client) {
+        await client.query('select 1');
       } else {
         await this.openConnection();
+        this.isUnreachable = false;
         this.emit('reset');
       }
     } catch (error) {
       this.logger.warn({ err: error }, 'LISTEN connection is unavailable');
       void this.closeConnection();
+      this.isUnreachable = client === undefined;
+      if (this.isUnreachable) this.emit('unreachable');
     }
   }
 

@@ -17,6 +17,13 @@ export type Transaction = KyselyTransaction<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+const SESSION_OPTIONS = [
+  // JIT compilation takes longer than any of this server's queries.
+  '-c jit=off',
+  // PostgreSQL releases the row locks of a host that lost power after 25 s, instead of 2 hours.
+  '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3',
+].join(' ');
+
 // libpq defaults to the operating system's user name; pg reads only USER, which may be unset.
 pg.defaults.user ??= userInfo().username;
 // Counts and sums are far below 2^53.
@@ -37,11 +44,10 @@ export function createPool(
   maxConnections: number,
   onError: (error: Error) => void,
 ): pg.Pool {
-  // JIT compilation takes longer than any of this server's queries.
   const pool = new pg.Pool({
     ...getClientConfig(databaseUrl),
     max: maxConnections,
-    options: '-c jit=off',
+    options: SESSION_OPTIONS,
   });
   // Without both listeners, a lost connection is an unhandled 'error' event that ends the process.
   pool.on('error', onError);

@@ -3,14 +3,17 @@ import { camelCase } from 'es-toolkit';
 import type { FastifyError, FastifyReply } from 'fastify';
 import pg from 'pg';
 
+import { DatabaseUnreachableError } from '../database/outage-guard';
 import { createFieldError, createValidationError } from './errors';
 
 const MAX_REPORTED_FIELDS = 20;
 
-/** Returns the response for an error that the request caused, and undefined for a server fault. */
+/** Returns the response for a bad request or a known outage, and undefined for any other fault. */
 export function toApiError(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
+  if (error instanceof DatabaseUnreachableError)
+    return new ApiError(503, 'unavailable', 'The service is unavailable. Try again in a moment.');
   const {
     validation,
     validationContext = 'request',

@@ -19,6 +19,7 @@ const MAX_PATH_PARAMETER_LENGTH = 1000;
 
 /** Longer than the idle timeout of nginx and common load balancers (60 s). */
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+const DRAIN_INTERVAL_MS = 100;
 
 /** Creates the Fastify instance with what every route shares: limits, validation and errors. */
 export async function createHttpApp(
@@ -47,6 +48,13 @@ export async function createHttpApp(
   app.addHook('onRequest', (request, reply) => {
     reply.header('x-content-type-options', 'nosniff');
     return limitAddressRequests(request.ip);
+  });
+
+  // Fastify closes only the connections that are idle when the shutdown begins.
+  app.addHook('preClose', (done) => {
+    const timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_INTERVAL_MS).unref();
+    app.server.once('close', () => clearInterval(timer));
+    done();
   });
 
   app.setNotFoundHandler((_request, reply) => sendApiError(reply, createNotFoundError('address')));

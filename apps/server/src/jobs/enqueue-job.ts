@@ -2,6 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import type { JobName, JobPayloads } from './job-payloads';
+import { getJobFlags } from './provider-jobs';
 
 export interface JobOptions {
   runAt?: Date;
@@ -34,7 +35,8 @@ export function buildEnqueueExpression<Name extends JobName>(
   return sql`
     graphile_worker.add_job(
       ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey},
-      queue_name => ${queueName}, priority => ${priority}, max_attempts => ${maxAttempts}
+      queue_name => ${queueName}, priority => ${priority}, max_attempts => ${maxAttempts},
+      flags => ${getJobFlags(name)}
     )
   `;
 }

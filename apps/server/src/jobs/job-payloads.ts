@@ -19,6 +19,7 @@ export interface JobPayloads
     PlaybackJobPayloads,
     TicketJobPayloads {
   deleteExpiredSignIns: object;
+  deleteFailedJobs: object;
 }
 
 export type JobName = keyof JobPayloads;

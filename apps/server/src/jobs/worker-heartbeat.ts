@@ -37,6 +37,11 @@ export function startHeartbeat({ database, logger }: ServerContext, poolId: stri
   );
 }
 
+/** The runner with `poolId` must have stopped. */
+export async function unlockJobs(database: Database, poolId: string): Promise<void> {
+  await sql`select graphile_worker.force_unlock_workers(${[poolId]})`.execute(database);
+}
+
 async function unlockStoppedWorkers(database: Database, cutoff: Date): Promise<void> {
   await sql`
     with stopped as (delete from worker_heartbeats where updated_at < ${cutoff} returning pool_id)

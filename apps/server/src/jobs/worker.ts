@@ -3,7 +3,6 @@ import { EventEmitter } from 'node:events';
 import {
   Logger,
   parseCronItems,
-  run,
   type RunnerOptions,
   runOnce,
   type Task,
@@ -11,9 +10,11 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 
+import { redactEmailAddresses } from '../logger';
+import { describeError } from '../process';
 import type { ServerContext } from '../server-context';
 import type { ServerModule, StopFunction } from '../server-module';
-import { startHeartbeat } from './worker-heartbeat';
+import { startJobRunner } from './job-runner';
 
 const POLL_INTERVAL_MS = 1000;
 
@@ -22,16 +23,9 @@ export async function startWorker(
   context: ServerContext,
   modules: readonly ServerModule[],
 ): Promise<StopFunction> {
-  let stopHeartbeat: StopFunction | undefined;
-  const events: WorkerEvents = new EventEmitter();
-  events.once('pool:create', ({ workerPool }) => {
-    stopHeartbeat = startHeartbeat(context, workerPool.id);
-  });
   const schedules = modules.flatMap((serverModule) => Object.entries(serverModule.schedules ?? {}));
-  const runner = await run({
+  const stopRunner = await startJobRunner(context, {
     ...getRunnerOptions(context, modules),
-    events,
-    concurrency: context.config.WORKER_CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
     parsedCronItems: parseCronItems(schedules.map(([task, match]) => ({ task, match }))),
   });
@@ -40,11 +34,7 @@ export async function startWorker(
   );
 
   return async () => {
-    await Promise.all([
-      runner.stop(),
-      ...serviceStopFunctions.map(async (stopService) => stopService?.()),
-    ]);
-    await stopHeartbeat?.();
+    await Promise.all([stopRunner, ...serviceStopFunctions].map(async (stop) => stop?.()));
   };
 }
 
@@ -68,7 +58,7 @@ function getRunnerOptions(context: ServerContext, modules: readonly ServerModule
     noHandleSignals: true,
     // Without batching, a runner stops before it has recorded its last jobs' outcomes.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    // createTaskList logs job errors; the runner's own messages repeat them without redaction.
+    // createTaskList logs job errors, which the runner's own messages repeat.
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
   };
 }
@@ -88,7 +78,8 @@ function createTaskList(context: ServerContext, modules: readonly ServerModule[]
         } catch (error) {
           context.logger.error({ err: error, source: name }, 'Job failed');
           context.errorReporter.reportError(error, { source: name });
-          throw error;
+          // The runner stores and logs the message, and an SMTP error quotes the recipient.
+          throw new Error(redactEmailAddresses(describeError(error)), { cause: error });
         }
       },
     ]),

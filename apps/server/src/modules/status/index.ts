@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../server-module';
 import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
+import { deleteFailedJobs } from '../../jobs/retention';
 
 export const statusModule: ServerModule = {
   registerRoutes({ app }, { changes }) {
@@ -10,4 +11,6 @@ export const statusModule: ServerModule = {
     );
     app.get('/openapi.json', UNLISTED_PUBLIC_ROUTE, () => app.swagger());
   },
+  jobs: { deleteFailedJobs: ({ database }) => deleteFailedJobs(database) },
+  schedules: { deleteFailedJobs: '50 4 * * *' },
 };

@@ -2,6 +2,7 @@ import type { ServerModule } from '../../server-module';
 import { refundEventOrders } from './admin-orders';
 import { registerAdminRoutes } from './admin-routes';
 import { cancelOrder, refundPayment } from './order-payment';
+import { startOverdueOrderService } from './overdue-orders';
 import { registerTicketRoutes } from './routes';
 import { sendTicketEmail } from './ticket-email';
 
@@ -18,4 +19,5 @@ export const ticketsModule: ServerModule = {
     refundEventOrders: ({ database }, { eventId }) => refundEventOrders(database, eventId),
     sendTicketEmail,
   },
+  startService: startOverdueOrderService,
 };
