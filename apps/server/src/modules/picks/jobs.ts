@@ -1,21 +1,7 @@
-import type { Transaction } from '../../database/connection';
-import { enqueueJob } from '../../jobs/enqueue-job';
 import type { JobHandlers } from '../../server-module';
 import { tallyPicks } from './pick-card';
-import { getNextLockTime, recordPickLocks } from './pick-locks';
+import { recordPickLocks, scheduleNextLock } from './pick-locks';
 import { scoreEvent, scoreSeason } from './scoring';
-
-/** A lock time passes without a write, so a job is needed to record and tally it. */
-async function scheduleNextLock(transaction: Transaction, eventId: string): Promise<void> {
-  const runAt = await getNextLockTime(transaction, eventId);
-  if (runAt)
-    await enqueueJob(
-      transaction,
-      'scoreEvent',
-      { eventId },
-      { runAt, jobKey: `pick-lock:${eventId}` },
-    );
-}
 
 /** What the `scoreEvent` job does, in order. Each step is idempotent. */
 export const EVENT_SCORING_STEPS = [recordPickLocks, scoreEvent, tallyPicks, scheduleNextLock];

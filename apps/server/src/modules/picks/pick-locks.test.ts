@@ -108,6 +108,26 @@ test('how fans picked is published at the lock time, and not before', async () =
   );
 });
 
+test('how fans picked is published on a card that staff never edited, and again after a reopening', async () => {
+  const event = await createEventWithCard(server);
+  const [bout] = event.bouts;
+  await submitPick(await server.createUser(), bout);
+
+  await server.advanceTime(event.segments[0].broadcastAt.getTime() - Date.now());
+  expect((await getCardBout(bout)).tallies).toMatchObject([{ pickCount: 1 }]);
+
+  await editSegment(server, event.segments[0], {
+    broadcastAt: addMs(Date.now(), HOUR_MS).toISOString(),
+  });
+  await server.runDueJobs();
+  const editor = await server.createUser({ staffRole: 'editor' });
+  await editor.call(adminApi.reopenBoutPicks, { params: bout });
+  await submitPick(await server.createUser(), bout);
+
+  await server.advanceTime(HOUR_MS);
+  expect((await getCardBout(bout)).tallies).toMatchObject([{ pickCount: 2 }]);
+});
+
 test.each<[string, (transaction: Transaction, boutId: string) => unknown]>([
   [
     'the bout starts',

@@ -3,8 +3,9 @@ import { getPickWindow } from '@combat/domain';
 import { sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
-import type { Database, Transaction } from '../../database/connection';
+import type { Transaction } from '../../database/connection';
 import { createNotFoundError } from '../../http/errors';
+import { enqueueJob } from '../../jobs/enqueue-job';
 import { listPickableBouts, type PickableBout, selectPickableBouts } from './pickable-bouts';
 
 type LockMode = 'shared' | 'exclusive';
@@ -69,17 +70,22 @@ export async function reopenPicks(transaction: Transaction, boutId: string): Pro
       'Picks reopen only while the bout and its segment have not started and the broadcast time is in the future.',
     );
   await transaction.deleteFrom('pickLocks').where('boutId', '=', boutId).execute();
+  await scheduleNextLock(transaction, bout.eventId);
   await publishChange(transaction, ['events', `event:${bout.eventId}`]);
 }
 
-export async function getNextLockTime(
-  database: Database,
-  eventId: string,
-): Promise<Date | undefined> {
-  const bouts = await listPickableBouts(database, eventId);
+/** A lock time passes without a write, so a job is needed to record and tally it. */
+export async function scheduleNextLock(transaction: Transaction, eventId: string): Promise<void> {
+  const bouts = await listPickableBouts(transaction, eventId);
   const now = new Date();
   const lockTimesMs = bouts
     .filter((bout) => !bout.lockedAt)
     .flatMap((bout) => getPickWindow(bout, now).locksAt?.getTime() ?? []);
-  return lockTimesMs.length > 0 ? new Date(Math.min(...lockTimesMs)) : undefined;
+  if (lockTimesMs.length === 0) return;
+  await enqueueJob(
+    transaction,
+    'scoreEvent',
+    { eventId },
+    { runAt: new Date(Math.min(...lockTimesMs)), jobKey: `pick-lock:${eventId}` },
+  );
 }

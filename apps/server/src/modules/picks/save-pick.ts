@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
 import { createFieldError } from '../../http/errors';
-import { acquireBout } from './pick-locks';
+import { filterEventsWithPicks } from './card-changes';
+import { acquireBout, scheduleNextLock } from './pick-locks';
 import type { PickableBout } from './pickable-bouts';
 import { createEmptyScores } from './scores';
 
@@ -36,6 +37,9 @@ export function savePick(
       where (picks.matchup_version, picks.winner_id, picks.method)
         <> (excluded.matchup_version, excluded.winner_id, excluded.method)
     `.execute(transaction);
+    // An import schedules no lock for an event without picks.
+    const isFirstPick = (await filterEventsWithPicks(transaction, [bout.eventId])).length === 0;
+    if (isFirstPick) await scheduleNextLock(transaction, bout.eventId);
     await createEmptyScores(transaction, userId, bout.eventId);
     await publishUserChange(transaction, userId, ['my-picks']);
   });
