@@ -22,18 +22,7 @@ interface Fixtures {
 export const test = base.extend<Fixtures>({
   hasDemoData: [true, { option: true }],
 
-  async server({ hasDemoData }, provide) {
-    const server = await startTestServer({
-      mediaDirectory: getRunPath('media'),
-      templateName: hasDemoData ? undefined : 'template0',
-      beforeListen: registerTestSites,
-    });
-    const stopLiveSource = await startDemoLiveSource(server.context);
-    await server.startWorker();
-    await provide(server);
-    await stopLiveSource();
-    await server.close();
-  },
+  server: ({ hasDemoData }, provide) => provideServer(hasDemoData, provide),
 
   baseURL: ({ server }, provide) => provide(server.url),
 
@@ -54,6 +43,23 @@ export const test = base.extend<Fixtures>({
     });
   },
 });
+
+/** Runs a server with its sites, worker and demo feeds until `provide` resolves. */
+export async function provideServer(
+  hasDemoData: boolean,
+  provide: (server: TestServer) => Promise<void>,
+) {
+  const server = await startTestServer({
+    mediaDirectory: getRunPath('media'),
+    templateName: hasDemoData ? undefined : 'template0',
+    beforeListen: registerTestSites,
+  });
+  const stopLiveSource = await startDemoLiveSource(server.context);
+  await server.startWorker();
+  await provide(server);
+  await stopLiveSource();
+  await server.close();
+}
 
 function getRunPath(name: string) {
   return path.join(String(process.env.TEST_RUN_DIRECTORY), name);

@@ -73,6 +73,7 @@ export async function createScreenCatalog(
     presenters: { url: '/presenters', text: presenter.name },
     'presenters/[id]': { url: `/presenters/${presenter.id}`, text: presenter.facts[0] },
     'sign-in': { url: '/sign-in', text: 'Send code' },
+    spoilers: { url: '/spoilers', text: 'Hide results' },
     tickets: { url: '/tickets', text: order.code },
     'tickets/[id]': { url: `/tickets/${order.id}`, text: order.code },
     venues: { url: '/venues', text: 'postcode' },

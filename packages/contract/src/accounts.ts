@@ -2,6 +2,7 @@ import { ENTITLEMENTS, STAFF_ROLES } from '@combat/domain';
 import { z } from 'zod';
 
 import { createOpenEnum, defineEndpoint, idSchema, timestampSchema } from './core';
+import { spoilerSettingsSchema } from './spoilers';
 
 export const emailSchema = z
   .string()
@@ -52,7 +53,13 @@ export const createSession = defineEndpoint({
   summary: 'Exchange a sign-in code for a session token',
   access: 'public',
   body: z.object({ challengeId: idSchema, code: signInCodeSchema }),
-  response: z.object({ token: z.string(), deviceToken: z.string(), user: userSchema }),
+  response: z.object({
+    token: z.string(),
+    deviceToken: z.string(),
+    user: userSchema,
+    /** Included so that the first screen after sign-in is already masked. */
+    spoilerSettings: spoilerSettingsSchema,
+  }),
 });
 
 export const deleteSession = defineEndpoint({

@@ -2,6 +2,7 @@ import type { AlertPreferences } from '@combat/domain';
 import { z } from 'zod';
 
 import { defineEndpoint, idSchema } from './core';
+import { spoilerSettingsSchema } from './spoilers';
 
 /** iOS keeps 64 pending notifications. */
 export const MAX_REMINDER_COUNT = 64;
@@ -36,6 +37,8 @@ export const registerAlertDevice = defineEndpoint({
     pushToken: z.string().regex(/^[!-~]{1,200}$/, 'Expected 1 to 200 printable ASCII characters'),
     /** An account that has no preferences yet adopts these. */
     guestPreferences: alertPreferencesSchema,
+    /** Ignored with a session, where the account's settings apply. */
+    guestSpoilerSettings: spoilerSettingsSchema.optional(),
     /** The device is told when one of these segments is moved or cancelled. */
     reminderSegmentIds: z.array(idSchema).max(MAX_REMINDER_COUNT),
   }),

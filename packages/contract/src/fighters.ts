@@ -39,7 +39,7 @@ const fighterSchema = fighterSummarySchema.extend({
 });
 export type Fighter = z.output<typeof fighterSchema>;
 
-const fighterProfileSchema = fighterSchema.extend({
+export const fighterProfileSchema = fighterSchema.extend({
   /** Adds up to less than `wins` when some wins have another or an unknown method. */
   winsByMethod: z.object({ koTko: z.int(), submission: z.int(), decision: z.int() }),
   /** Every current list that includes the fighter, pound-for-pound lists too. */

@@ -2,7 +2,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { type ApiClient, type NotificationData, registerAlertDevice } from '@combat/contract';
 import { getResourceEndpoints, publishArticle, ticketTierResource } from '@combat/contract/admin';
-import { type AlertPreferences, type AlertTopic, DEFAULT_ALERT_PREFERENCES } from '@combat/domain';
+import {
+  type AlertPreferences,
+  type AlertTopic,
+  DEFAULT_ALERT_PREFERENCES,
+  type SpoilerSettings,
+} from '@combat/domain';
 import type { Database } from '@combat/server/database/connection';
 import { isMatch } from 'es-toolkit/compat';
 import { sql } from 'kysely';
@@ -15,6 +20,7 @@ interface DeviceOptions {
   deviceId?: string;
   pushToken?: string;
   guestPreferences?: Partial<AlertPreferences>;
+  guestSpoilerSettings?: SpoilerSettings;
   reminderSegmentIds?: string[];
 }
 
@@ -25,6 +31,7 @@ export async function registerDevice(
     deviceId = randomBytes(32).toString('hex'),
     pushToken = `ExponentPushToken[${randomUUID()}]`,
     guestPreferences,
+    guestSpoilerSettings,
     reminderSegmentIds = [],
   }: DeviceOptions = {},
 ) {
@@ -33,6 +40,7 @@ export async function registerDevice(
       deviceId,
       pushToken,
       reminderSegmentIds,
+      guestSpoilerSettings,
       guestPreferences: { ...DEFAULT_ALERT_PREFERENCES, ...guestPreferences },
     },
   });

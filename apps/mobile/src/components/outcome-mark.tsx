@@ -1,5 +1,6 @@
-import type { BoutResult } from '@combat/contract';
+import type { FighterBout } from '@combat/contract';
 import type { ReactNode } from 'react';
+import type { Masked } from '../queries/spoilers';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, type ColorName, colors, radii, Text } from '../ui';
@@ -11,11 +12,12 @@ const OUTCOMES = {
   loss: { abbreviation: 'L', label: 'Loss', color: 'danger' },
   draw: { abbreviation: 'D', label: 'Draw', color: 'text' },
   no_contest: { abbreviation: 'NC', label: 'No contest', color: 'text' },
+  hidden: { abbreviation: '?', label: 'Result hidden', color: 'text' },
   unknown: { abbreviation: '–', label: 'Result not shown', color: 'text' },
 } satisfies Record<string, { abbreviation: string; label: string; color: ColorName }>;
 
 interface OutcomeMarkProps {
-  result: BoutResult | null;
+  bout: Masked<FighterBout>;
   /** The fighter from whose side the outcome is shown. */
   fighterId: string;
 }
@@ -35,7 +37,11 @@ export function OutcomeMark(props: OutcomeMarkProps): ReactNode {
   );
 }
 
-function getOutcome({ result, fighterId }: OutcomeMarkProps): keyof typeof OUTCOMES {
+function getOutcome({
+  bout: { result, isHidden },
+  fighterId,
+}: OutcomeMarkProps): keyof typeof OUTCOMES {
+  if (isHidden) return 'hidden';
   if (result?.winnerId) return result.winnerId === fighterId ? 'win' : 'loss';
   return result?.method === 'draw' || result?.method === 'no_contest' ? result.method : 'unknown';
 }

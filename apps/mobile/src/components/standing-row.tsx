@@ -11,6 +11,8 @@ interface StandingRowProps {
   rank: number | null;
   displayName: string;
   points: number;
+  /** Omits the rank and the points, in spoiler mode. */
+  isHidden?: boolean;
   caption?: string;
   isHighlighted?: boolean;
   accessory?: ReactNode;
@@ -21,6 +23,7 @@ export function StandingRow({
   rank,
   displayName,
   points,
+  isHidden,
   caption,
   isHighlighted,
   accessory,
@@ -34,7 +37,7 @@ export function StandingRow({
       style={[styles.row, isHighlighted ? styles.highlightedRow : styles.plainRow]}
     >
       <Text variant="heading" color={isOnPodium ? 'gold' : 'textSecondary'} style={styles.rank}>
-        {rank?.toLocaleString('en-US') ?? '–'}
+        {rank === null || isHidden ? '–' : rank.toLocaleString('en-US')}
       </Text>
       <Column grow>
         <Text variant="bodyStrong" numberOfLines={1}>
@@ -46,7 +49,7 @@ export function StandingRow({
           </Text>
         ) : null}
       </Column>
-      <Text variant="name">{formatPoints(points)}</Text>
+      {!isHidden && <Text variant="name">{formatPoints(points)}</Text>}
       {accessory}
     </Row>
   );

@@ -8,7 +8,7 @@ import { useAppStore } from '../stores/app-context';
 
 const RETRY_DELAY_MS = 30 * SECOND_MS;
 
-/** Registers the device at each start, and when its session, reminders or permission change. */
+/** Registers the device at each start, and when its permission or what it registers changes. */
 export function AlertDeviceSync({ provider }: { provider: PushTokenProvider }): null {
   const { mutate: syncDevice, error } = useSyncAlertDevice();
   const { isGranted } = usePushPermission(provider);
@@ -18,13 +18,16 @@ export function AlertDeviceSync({ provider }: { provider: PushTokenProvider }): 
   const segmentIds = useAppStore('reminders', (state) =>
     state.reminders.map((reminder) => reminder.segmentId).join(),
   );
+  const guestSpoilerSettings = useAppStore('spoilers', (state) =>
+    sessionToken === undefined ? state.settings : null,
+  );
   // The server learns nothing about a guest who has asked for no alert.
   const hasAlerts = hasRegistered || sessionToken !== undefined || segmentIds !== '';
   const shouldRegister = hasAlerts && isGranted === true && isOnline;
 
   useEffect(() => {
     if (shouldRegister) syncDevice();
-  }, [segmentIds, sessionToken, shouldRegister, syncDevice]);
+  }, [guestSpoilerSettings, segmentIds, sessionToken, shouldRegister, syncDevice]);
 
   useEffect(() => {
     if (!error || !shouldRegister) return;

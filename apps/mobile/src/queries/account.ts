@@ -28,9 +28,11 @@ export function useRequestSignInCode(): MutationResult<string, { challengeId: st
 
 export function useSignIn(): EndpointMutation<typeof createSession> {
   const startSession = useAppStore('session', (state) => state.startSession);
-  return useApiMutation(createSession, ({ token, user, deviceToken }) =>
-    startSession({ token, userId: user.id }, deviceToken),
-  );
+  const applyAccountSettings = useAppStore('spoilers', (state) => state.applyAccountSettings);
+  return useApiMutation(createSession, ({ token, user, deviceToken, spoilerSettings }) => {
+    startSession({ token, userId: user.id }, deviceToken);
+    applyAccountSettings(spoilerSettings);
+  });
 }
 
 /** Signs out on this device even when the server cannot be told. */

@@ -87,6 +87,7 @@ function useRegisterDevice(): (guestPreferences?: AlertPreferences) => Promise<v
         pushToken: await pushTokenProvider.getPushToken(),
         deviceId: stores.alertDevice.getState().getOrCreateDeviceId(),
         guestPreferences,
+        guestSpoilerSettings: stores.spoilers.getState().settings,
         reminderSegmentIds: stores.reminders.getState().reminders.map(({ segmentId }) => segmentId),
       },
     });

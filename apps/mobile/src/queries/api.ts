@@ -21,6 +21,7 @@ import { useCallback, useMemo } from 'react';
 import { useAppContext, useUserId } from '../stores/app-context';
 import { invalidateTags, type QueryMetadata } from './query-client';
 import type { MutationResult, PagedQueryResult, QueryResult } from './results';
+import { useMasking } from './spoilers/masking';
 
 interface ApiQueryOptions<Data, Selected> {
   /** An endpoint that needs a session is also disabled for a guest. */
@@ -31,7 +32,7 @@ interface ApiQueryOptions<Data, Selected> {
   keepsPreviousData?: boolean;
   staleTime?: number;
   refetchInterval?: number | false;
-  /** Joins per-user state and masks spoilers. Pass a stable function. */
+  /** Receives the response after spoiler mode has masked it. Pass a stable function. */
   select?: (data: Data) => Selected;
 }
 
@@ -68,11 +69,19 @@ export function useApiQuery<E extends Endpoint, Selected = EndpointResponse<E>>(
   { select, ...options }: ApiQueryOptions<EndpointResponse<E>, Selected> = {},
 ): QueryResult<Selected> {
   const api = useApiClient();
-  return useQuery({
+  const masking = useMasking(endpoint, getParams(input)?.id);
+  const result = useQuery({
     ...useSharedOptions(endpoint, input, options),
     queryFn: () => api.call(endpoint, input),
-    select,
+    select: useMemo(() => {
+      if (!masking) return select;
+      return (response: EndpointResponse<E>) => {
+        const maskedResponse = masking.maskResponse(response);
+        return select ? select(maskedResponse) : (maskedResponse as Selected);
+      };
+    }, [masking, select]),
   });
+  return masking?.guardResult(result) ?? result;
 }
 
 /** Loads a cursor-paginated list. `data` holds the items of all loaded pages. */
@@ -83,7 +92,8 @@ export function useApiPagedQuery<E extends Endpoint, Selected = PageItem<E>>(
 ): PagedQueryResult<Selected> {
   const api = useApiClient();
   const sharedOptions = useSharedOptions(endpoint, input, options);
-  return useInfiniteQuery({
+  const masking = useMasking(endpoint, getParams(input)?.id);
+  const result = useInfiniteQuery({
     ...sharedOptions,
     queryKey: [...sharedOptions.queryKey, 'paged'],
     queryFn: async ({ pageParam }) =>
@@ -95,12 +105,16 @@ export function useApiPagedQuery<E extends Endpoint, Selected = PageItem<E>>(
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: useCallback(
       ({ pages }: InfiniteData<Page<PageItem<E>>>) => {
-        const items = pages.flatMap((page) => page.items);
+        const maskedPages = masking
+          ? ((pages as EndpointResponse<E>[]).map(masking.maskResponse) as typeof pages)
+          : pages;
+        const items = maskedPages.flatMap((page) => page.items);
         return select ? select(items) : (items as Selected[]);
       },
-      [select],
+      [masking, select],
     ),
   });
+  return masking?.guardResult(result) ?? result;
 }
 
 /** After a successful call, refetches the endpoint's tags before it resolves. */
@@ -149,6 +163,6 @@ function useSharedOptions<E extends Endpoint>(
   };
 }
 
-function getParams(input: object): unknown {
-  return 'params' in input ? input.params : undefined;
+function getParams(input: object): Record<string, string> | undefined {
+  return 'params' in input ? (input.params as Record<string, string>) : undefined;
 }

@@ -3,6 +3,7 @@ import { type Article, type ArticleDetail, getArticle, listArticles } from '@com
 import { useApiPagedQuery, useApiQuery } from './api';
 import { addFallbackData } from './fallback-data';
 import type { PagedQueryResult, QueryResult } from './results';
+import type { Masked } from './spoilers';
 
 const FIGHTER_ARTICLE_COUNT = 3;
 
@@ -16,7 +17,7 @@ export function useFighterArticles(fighterId: string): PagedQueryResult<Article>
 }
 
 /** An article in the cached feed opens at once, offline too; its related fighters follow. */
-export function useArticle(articleId: string): QueryResult<ArticleDetail> {
+export function useArticle(articleId: string): QueryResult<Masked<ArticleDetail>> {
   const result = useApiQuery(getArticle, { params: { id: articleId } }, { isPersisted: true });
   const feedArticle = useArticles({ enabled: false }).data?.find(({ id }) => id === articleId);
   return addFallbackData(result, feedArticle && { ...feedArticle, fighters: [] });

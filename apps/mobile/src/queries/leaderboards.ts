@@ -11,6 +11,7 @@ import { LEADERBOARD_SIZE } from '@combat/domain';
 
 import { useApiPagedQuery, useApiQuery } from './api';
 import type { PagedQueryResult, QueryResult } from './results';
+import type { Masked } from './spoilers';
 
 export function useLeaderboard(leaderboardId: string): PagedQueryResult<LeaderboardEntry> {
   return useApiPagedQuery(listLeaderboardEntries, {
@@ -22,7 +23,7 @@ export function useLeaderboard(leaderboardId: string): PagedQueryResult<Leaderbo
 /** Disabled without a `leaderboardId`. */
 export function useMyStanding(
   leaderboardId: string | undefined,
-): QueryResult<EndpointResponse<typeof getMyStanding>> {
+): QueryResult<Masked<EndpointResponse<typeof getMyStanding>>> {
   return useApiQuery(
     getMyStanding,
     { params: { id: leaderboardId ?? '' } },

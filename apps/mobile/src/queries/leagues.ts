@@ -13,6 +13,7 @@ import {
 
 import { useApiMutation, useApiQuery } from './api';
 import type { EndpointMutation, QueryResult } from './results';
+import type { Masked } from './spoilers';
 
 function selectLeagues({ leagues }: { leagues: LeagueSummary[] }): LeagueSummary[] {
   return leagues;
@@ -26,7 +27,7 @@ export function useMyLeagues(): QueryResult<LeagueSummary[]> {
 export function useLeague(
   leagueId: string,
   leaderboardId: string | undefined,
-): QueryResult<League> {
+): QueryResult<Masked<League>> {
   return useApiQuery(
     getLeague,
     { params: { id: leagueId }, query: { leaderboardId } },

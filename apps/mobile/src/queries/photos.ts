@@ -2,12 +2,13 @@ import * as endpoints from '@combat/contract';
 
 import { useApiPagedQuery, useApiQuery } from './api';
 import type { PagedQueryResult, QueryResult } from './results';
+import type { Masked } from './spoilers';
 
-export function useGalleries(): PagedQueryResult<endpoints.GallerySummary> {
+export function useGalleries(): PagedQueryResult<Masked<endpoints.GallerySummary>> {
   return useApiPagedQuery(endpoints.listGalleries, { query: {} }, { isPersisted: true });
 }
 
-export function useGallery(id: string): QueryResult<endpoints.Gallery> {
+export function useGallery(id: string): QueryResult<Masked<endpoints.Gallery>> {
   return useApiQuery(endpoints.getGallery, { params: { id } }, { isPersisted: true });
 }
 

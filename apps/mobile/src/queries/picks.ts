@@ -17,6 +17,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApiClient, useApiPagedQuery, useApiQuery } from './api';
 import { invalidateTags } from './query-client';
 import type { MutationResult, PagedQueryResult, QueryResult } from './results';
+import type { Masked } from './spoilers';
 
 const HISTORY_PAGE_SIZE = 5;
 
@@ -86,7 +87,7 @@ export function useSavePicks(
   });
 }
 
-export function useMyPoints(): QueryResult<EndpointResponse<typeof getMyPoints>> {
+export function useMyPoints(): QueryResult<Masked<EndpointResponse<typeof getMyPoints>>> {
   return useApiQuery(getMyPoints, {}, { isPersisted: true });
 }
 

@@ -8,6 +8,7 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../stores/app-context';
+import { SpoilerModeProvider } from './spoilers/spoiler-mode-provider';
 
 interface QueryProviderProps {
   queryClient: QueryClient;
@@ -26,5 +27,9 @@ export function QueryProvider({ queryClient, children }: QueryProviderProps): Re
     return () => subscription.remove();
   }, [networkMonitor]);
 
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SpoilerModeProvider>{children}</SpoilerModeProvider>
+    </QueryClientProvider>
+  );
 }

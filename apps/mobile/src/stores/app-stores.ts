@@ -9,6 +9,7 @@ import { createPickDraftStore, type PickDraftState } from './pick-draft-store';
 import { createProgressStore, type ProgressState } from './progress-store';
 import { createReminderStore, type ReminderState } from './reminder-store';
 import { createSessionStore, type SessionState } from './session-store';
+import { createSpoilerStore, type SpoilerState } from './spoiler-store';
 import { createToastStore, type ToastState } from './toast-store';
 
 export interface AppStates {
@@ -20,6 +21,7 @@ export interface AppStates {
   progress: ProgressState;
   reminders: ReminderState;
   session: SessionState;
+  spoilers: SpoilerState;
   toast: ToastState;
 }
 
@@ -37,6 +39,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     pickDrafts: await createPickDraftStore(storage, session),
     progress: await createProgressStore(storage, session),
     reminders: await createReminderStore(storage, notificationScheduler),
+    spoilers: await createSpoilerStore(storage, session),
     toast: createToastStore(),
   };
 }

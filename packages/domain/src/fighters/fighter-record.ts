@@ -1,4 +1,4 @@
-interface FighterRecord {
+export interface FighterRecord {
   wins: number;
   losses: number;
   draws: number;

@@ -1,1 +1,3 @@
-export {};
+export * from './earlier-record';
+export * from './outcome-visibility';
+export * from './spoiler-settings';

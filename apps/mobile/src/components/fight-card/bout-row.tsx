@@ -38,7 +38,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
           <BoutCorner corner="blue" fighter={blueFighter} hasLost={hasLost(blueFighter)} />
         </Row>
       </Touchable>
-      {result && <Divider />}
+      {bout.status === 'completed' && <Divider />}
       <BoutResultText bout={bout} />
       {Footer && <Footer bout={bout} />}
     </Card>

@@ -1,8 +1,17 @@
 import type { Bout } from '@combat/contract';
-import { formatBoutClass, formatBoutResult, formatCount, joinDetails } from '@combat/domain';
+import {
+  formatBoutClass,
+  formatBoutResult,
+  formatCount,
+  formatMatchup,
+  joinDetails,
+} from '@combat/domain';
 import type { ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
+import Eye from 'lucide-react-native/icons/eye';
+import { useReveal } from '../../hooks/use-reveal';
 
-import { type ColorName, Text } from '../../ui';
+import { Button, type ColorName, space, Text } from '../../ui';
 
 /** "Flyweight title · 5 rounds", or the bout's state in place of its rounds. */
 export function BoutCaption({ bout, isNext = false }: { bout: Bout; isNext?: boolean }): ReactNode {
@@ -15,12 +24,28 @@ export function BoutCaption({ bout, isNext = false }: { bout: Bout; isNext?: boo
   );
 }
 
-export function BoutResultText({ bout }: { bout: Bout }): ReactNode {
+export function BoutResultText({ bout }: { bout: Masked<Bout> }): ReactNode {
+  if (bout.isHidden) return <RevealButton bout={bout} />;
   if (!bout.result) return null;
   return (
     <Text variant="caption" align="center">
       {formatBoutResult(bout.result, [bout.redFighter, bout.blueFighter])}
     </Text>
+  );
+}
+
+function RevealButton({ bout }: { bout: Bout }): ReactNode {
+  const reveal = useReveal();
+  return (
+    <Button
+      variant="plain"
+      shape="pill"
+      icon={Eye}
+      label="Reveal result"
+      aria-label={`Reveal result: ${formatMatchup(bout.redFighter.name, bout.blueFighter?.name)}`}
+      onPress={() => reveal(bout.id)}
+      style={{ marginVertical: -space.sm }}
+    />
   );
 }
 

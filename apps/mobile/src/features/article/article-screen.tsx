@@ -2,6 +2,7 @@ import type { ArticleDetail } from '@combat/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArticleLabel } from '../../components/article-card';
@@ -55,7 +56,11 @@ export function ArticleScreen(): ReactNode {
           <ScreenScrollView>
             <ArticleHeader article={article} />
             <Content role="article" width="narrow" gap="xl">
-              <MarkdownBody markdown={article.body} />
+              {article.isHidden ? (
+                <SpoilerNotice message="This story gives away results." eventId={article.eventId} />
+              ) : (
+                <MarkdownBody markdown={article.body} />
+              )}
               <RelatedLinks article={article} />
             </Content>
           </ScreenScrollView>

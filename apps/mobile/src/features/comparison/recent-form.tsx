@@ -1,6 +1,7 @@
 import type { Bout, FighterBout, FighterSummary } from '@combat/contract';
 import { getFamilyName, RESULT_METHOD_LABELS } from '@combat/domain';
 import type { ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
 import { StyleSheet } from 'react-native';
 
 import { OutcomeMark } from '../../components/outcome-mark';
@@ -42,22 +43,23 @@ function FormColumn({
   bouts,
 }: {
   fighter: FighterSummary;
-  bouts: FighterBout[];
+  bouts: Masked<FighterBout>[];
 }): ReactNode {
   return (
     <Card grow role="group" aria-label={fighter.name} gap="xs">
       <Text variant="label" color="textSecondary">
         {getFamilyName(fighter.name)}
       </Text>
-      {bouts.map(({ id, eventId, opponent, result }) => (
-        <Touchable key={id} href={`/events/${eventId}`} style={styles.bout}>
-          <OutcomeMark result={result} fighterId={fighter.id} />
+      {bouts.map((bout) => (
+        <Touchable key={bout.id} href={`/events/${bout.eventId}`} style={styles.bout}>
+          <OutcomeMark bout={bout} fighterId={fighter.id} />
           <Column grow>
             <Text variant="captionStrong" numberOfLines={1}>
-              {opponent && getFamilyName(opponent.name)}
+              {bout.opponent && getFamilyName(bout.opponent.name)}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {result?.method && RESULT_METHOD_LABELS[result.method]}
+              {bout.isHidden && 'Open to reveal'}
+              {bout.result?.method && RESULT_METHOD_LABELS[bout.result.method]}
             </Text>
           </Column>
         </Touchable>

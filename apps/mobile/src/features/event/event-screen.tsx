@@ -1,10 +1,12 @@
-import { type FightEvent, getEventCalendarPath } from '@combat/contract';
+import { type Bout, type FightEvent, getEventCalendarPath } from '@combat/contract';
 import { groupCardBySegment, isEventOver } from '@combat/domain';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Share from 'lucide-react-native/icons/share';
 import Swords from 'lucide-react-native/icons/swords';
 import type { ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventHeading } from '../../components/fight-card';
@@ -36,6 +38,9 @@ export function EventScreen(): ReactNode {
             <EventHero event={event} />
             <Content gap="lg">
               <EventActions event={event} />
+              {event.bouts.some((bout: Masked<Bout>) => bout.isHidden) && (
+                <SpoilerNotice message="Spoiler mode is hiding results." eventId={event.id} />
+              )}
               {groupCardBySegment(event).map((section) => (
                 <CardSection key={section.segment?.id ?? 'unassigned'} event={event} {...section} />
               ))}

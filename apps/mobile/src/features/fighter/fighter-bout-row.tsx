@@ -7,6 +7,7 @@ import {
 } from '@combat/domain';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/avatar';
@@ -19,7 +20,7 @@ import { Badge, cardStyle, Column, IconButton, Row, space, Text, Touchable } fro
 interface FighterBoutRowProps {
   /** The fighter from whose side the outcome is shown. */
   fighterId: string;
-  bout: FighterBout;
+  bout: Masked<FighterBout>;
 }
 
 /** Opens the bout's event. A bout with a video also has a button that plays it. */
@@ -31,12 +32,13 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
   const summary = joinDetails(
     bout.discipline !== 'mma' && DISCIPLINE_LABELS[bout.discipline],
     result ? formatResultMethod(result) : !bout.isTitleBout && bout.weightClass,
+    bout.isHidden && 'Open to reveal',
   );
   return (
     <Row style={styles.card}>
       <Touchable href={`/events/${bout.eventId}`} style={styles.link}>
         {bout.status === 'completed' ? (
-          <OutcomeMark result={result} fighterId={fighterId} />
+          <OutcomeMark bout={bout} fighterId={fighterId} />
         ) : (
           <Avatar photoUrl={opponent?.photoUrl} size={OUTCOME_MARK_SIZE} />
         )}

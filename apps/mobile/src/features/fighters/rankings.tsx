@@ -5,6 +5,8 @@ import { partition } from 'es-toolkit/array/partition';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryView } from '../../components/query-view';
 import { ScreenScrollView } from '../../components/screen';
@@ -48,9 +50,16 @@ export function Rankings(): ReactNode {
   );
 }
 
-function DivisionRanking({ list }: { list: RankingList }): ReactNode {
+function DivisionRanking({ list }: { list: Masked<RankingList> }): ReactNode {
   const { formatDate } = useDateFormatter();
   const columnCount = useContentLayout().getColumnCount(MIN_COLUMN_WIDTH);
+  if (list.isHidden) {
+    return (
+      <Content>
+        <SpoilerNotice message="This ranking came out after an event that you haven’t revealed." />
+      </Content>
+    );
+  }
   const [champions, contenders] = partition(list.entries, ({ rank }) => rank === CHAMPION_RANK);
   const isTitleVacant = !list.isPoundForPound && champions.every(({ isInterim }) => isInterim);
   const columns = chunk(contenders, Math.ceil(contenders.length / columnCount) || 1);

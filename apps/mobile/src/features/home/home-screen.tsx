@@ -9,6 +9,7 @@ import { Screen } from '../../components/screen';
 import { useArticles } from '../../queries/articles';
 import { Column, IconButton, SectionHeader, useContentLayout } from '../../ui';
 import { EventBanner, EventBannerSkeleton } from './event-banner';
+import { SpoilerOffer } from './spoiler-offer';
 import { useFeaturedEvents } from './use-featured-events';
 
 const MIN_COLUMN_WIDTH = 270;
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
             {featuredEvents.map((featuredEvent) => (
               <EventBanner key={featuredEvent.event.id} {...featuredEvent} />
             ))}
+            {articlesQuery.data?.some((article) => article.containsResults) && <SpoilerOffer />}
             <SectionHeader title="Latest" />
           </Column>
         }

@@ -4,6 +4,8 @@ import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
+import { SpoilerNotice } from '../../components/spoiler-notice';
+import type { Masked } from '../../queries/spoilers';
 import { View } from 'react-native';
 
 import { QueryView } from '../../components/query-view';
@@ -65,6 +67,9 @@ function LeagueDetails({ leagueId }: { leagueId: string }): ReactNode {
             onChange={setLeaderboardId}
           />
           <Content width="narrow" gap="lg">
+            {league.isHidden && (
+              <SpoilerNotice message="Points and ranks are hidden by spoiler mode." />
+            )}
             <MemberList league={league} />
             <Button variant="destructive" label="Leave league" onPress={() => setIsLeaving(true)} />
           </Content>
@@ -104,7 +109,7 @@ function InviteCard({ league }: { league: League }): ReactNode {
   );
 }
 
-function MemberList({ league }: { league: League }): ReactNode {
+function MemberList({ league }: { league: Masked<League> }): ReactNode {
   const [memberToRemove, setMemberToRemove] = useState<LeagueMember>();
 
   function renderRemoveButton(member: LeagueMember): ReactNode {
@@ -126,6 +131,7 @@ function MemberList({ league }: { league: League }): ReactNode {
           key={member.id}
           {...member}
           caption={joinDetails(member.isMe && 'You', member.isOwner && 'Owner')}
+          isHidden={league.isHidden}
           isHighlighted={member.isMe}
           accessory={league.isOwner && renderRemoveButton(member)}
         />

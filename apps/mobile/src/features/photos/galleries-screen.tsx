@@ -15,13 +15,16 @@ export function GalleriesScreen(): ReactNode {
       <QueryList
         query={useGalleries()}
         getKey={(gallery) => gallery.id}
-        renderItem={({ id, title, coverUrl, photoCount, publishedAt }) => (
+        renderItem={({ id, title, coverUrl, photoCount, publishedAt, isHidden }) => (
           <CoverLink
             href={`/photos/${id}`}
             imageUrl={coverUrl}
             aspectRatio={4 / 3}
             title={title}
-            subtitle={joinDetails(formatCount(photoCount, 'photo'), formatDate(publishedAt))}
+            subtitle={joinDetails(
+              isHidden ? 'Open to reveal' : formatCount(photoCount, 'photo'),
+              formatDate(publishedAt),
+            )}
           />
         )}
         minColumnWidth={240}

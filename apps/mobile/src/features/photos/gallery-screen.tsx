@@ -1,6 +1,7 @@
 import { formatCount, joinDetails } from '@combat/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
@@ -15,12 +16,15 @@ export function GalleryScreen(): ReactNode {
   return (
     <Screen title="Photos">
       <QueryView query={useGallery(id)} skeletonHeights={[44, 120, 120, 120]}>
-        {({ title, eventId, photos, publishedAt }) => (
+        {({ title, eventId, photos, publishedAt, isHidden }) => (
           <ScreenScrollView>
             <Content>
               <Section
                 title={title}
-                subtitle={joinDetails(formatCount(photos.length, 'photo'), formatDate(publishedAt))}
+                subtitle={joinDetails(
+                  !isHidden && formatCount(photos.length, 'photo'),
+                  formatDate(publishedAt),
+                )}
                 accessory={
                   eventId !== null && (
                     <Button
@@ -32,7 +36,11 @@ export function GalleryScreen(): ReactNode {
                   )
                 }
               >
-                <PhotoGrid photos={photos} aspectRatio={1} />
+                {isHidden ? (
+                  <SpoilerNotice message="These photos give away results." eventId={eventId} />
+                ) : (
+                  <PhotoGrid photos={photos} aspectRatio={1} />
+                )}
               </Section>
             </Content>
           </ScreenScrollView>

@@ -99,7 +99,7 @@ function PickOutcome({ row }: { row: PickRow }): ReactNode {
         />
       )}
       {tallies.length > 0 && <FanPickChart bout={bout} tallies={tallies} />}
-      {bout.result && <Divider />}
+      {bout.status === 'completed' && <Divider />}
       <BoutResultText bout={bout} />
       {(row.status !== 'open' || row.savedStatus === 'replaced') && <PickSummary bout={bout} />}
     </>

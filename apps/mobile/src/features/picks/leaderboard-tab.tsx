@@ -2,6 +2,8 @@ import { formatCount } from '@combat/domain';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
+import { useHiddenOutcomes } from '../../queries/spoilers';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { QueryList } from '../../components/query-list';
 import { QueryView } from '../../components/query-view';
@@ -28,6 +30,13 @@ const EMPTY_STATE = {
   icon: Trophy,
   title: 'No points yet',
   message: 'Make your picks. The leaderboard fills up as the results come in.',
+};
+
+const HIDDEN_STATE = {
+  icon: EyeOff,
+  title: 'Hidden by spoiler mode',
+  message: 'These points include an event that you haven’t watched or revealed.',
+  action: { label: 'Reveal…', href: '/spoilers' },
 };
 
 export function LeaderboardTab(): ReactNode {
@@ -65,15 +74,16 @@ export function LeaderboardTab(): ReactNode {
 function Leaderboard({ leaderboardId }: { leaderboardId: string }): ReactNode {
   const entries = useLeaderboard(leaderboardId);
   const standing = useMyStanding(leaderboardId).data;
+  const isHidden = useHiddenOutcomes()?.includesPoints(leaderboardId);
   const isUnnamed = useMe().data?.displayName === null;
   return (
     <QueryList
       query={entries}
       width="narrow"
-      empty={EMPTY_STATE}
+      empty={isHidden ? HIDDEN_STATE : EMPTY_STATE}
       header={
         <Column gap="md">
-          {standing && (
+          {standing && !standing.isHidden && (
             <Column role="region" aria-label="Your rank" gap="sm">
               <StandingRow
                 {...standing}

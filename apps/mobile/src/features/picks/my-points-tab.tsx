@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryList } from '../../components/query-list';
 import { SignInPrompt } from '../../components/sign-in-prompt';
@@ -45,7 +46,10 @@ function PointsSummary(): ReactNode {
           message={`You won a prize in ${contestName}: ${title}. We’ll arrange it with you by email.`}
         />
       ))}
-      {points && (
+      {points?.isHidden && (
+        <SpoilerNotice message="Your total and any new prizes are hidden by spoiler mode." />
+      )}
+      {points && !points.isHidden && (
         <Card>
           <Row>
             <Statistic label="Total points" value={points.totalPoints.toLocaleString('en-US')} />

@@ -7,6 +7,7 @@ import {
 } from '@combat/domain';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { Fragment, type ReactNode } from 'react';
+import type { Masked } from '../../queries/spoilers';
 
 import {
   formatEarnedPoints,
@@ -17,14 +18,17 @@ import {
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { Card, Column, Divider, Row, Section, Text } from '../../ui';
 
+type HistoryPick = Masked<PickHistoryEvent['picks'][number]>;
+
 export function PickHistorySection({ event }: { event: PickHistoryEvent }): ReactNode {
   const { formatDate } = useDateFormatter();
   const eventPoints = sumBy(event.picks, (pick) => pick.points ?? 0);
+  const hasHiddenPick = event.picks.some((pick: HistoryPick) => pick.isHidden);
   return (
     <Section
       title={event.name}
       subtitle={formatDate(event.startsAt)}
-      accessory={<Text variant="heading">{formatPoints(eventPoints)}</Text>}
+      accessory={!hasHiddenPick && <Text variant="heading">{formatPoints(eventPoints)}</Text>}
     >
       <Card gap="sm">
         {event.picks.map((pick, index) => (
@@ -38,7 +42,7 @@ export function PickHistorySection({ event }: { event: PickHistoryEvent }): Reac
   );
 }
 
-function PickExplanation({ pick }: { pick: PickHistoryEvent['picks'][number] }): ReactNode {
+function PickExplanation({ pick }: { pick: HistoryPick }): ReactNode {
   const { outcome, points, opponentName, resultMethod } = pick;
   const isResultShown = resultMethod !== null && outcome !== 'winner_and_method' && points !== null;
   return (
@@ -52,7 +56,7 @@ function PickExplanation({ pick }: { pick: PickHistoryEvent['picks'][number] }):
         </Text>
         <Text variant="caption" color={isVoidPickOutcome(outcome) ? 'gold' : 'textSecondary'}>
           {joinDetails(
-            PICK_OUTCOME_LABELS[outcome],
+            pick.isHidden ? 'Hidden until you reveal the result' : PICK_OUTCOME_LABELS[outcome],
             isResultShown && `Result: ${RESULT_METHOD_LABELS[resultMethod]}`,
           )}
         </Text>

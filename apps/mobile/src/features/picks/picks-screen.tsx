@@ -56,9 +56,9 @@ function PointsButton(): ReactNode {
   const router = useRouter();
   const season = usePickGame().data?.seasons[0];
   const standing = useMyStanding(season?.id).data;
-  const totalPoints = useMyPoints().data?.totalPoints;
-  const points = season ? standing?.points : totalPoints;
-  if (points === undefined) return null;
+  const totals = useMyPoints().data;
+  const points = season ? standing?.points : totals?.totalPoints;
+  if (points === undefined || (standing ?? totals)?.isHidden) return null;
   return (
     <Button
       variant="secondary"

@@ -2,26 +2,41 @@ import type { Bout, VideoChapter, VideoDetails } from '@combat/contract';
 import Play from 'lucide-react-native/icons/play';
 import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { FightCard } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
 import { useEvent } from '../../queries/events';
 import { Button, space } from '../../ui';
-import { usePlayer } from './player-context';
+import { getBoutProgress, isBoutInVideo, rewindBout } from './bout-progress';
+import { usePlayer, usePlayerState } from './player-context';
 
 const ChaptersContext = createContext<readonly VideoChapter[]>([]);
 
-/** The bouts that the video shows: a segment's card, or the one bout of a fight video. */
+/** The video's bouts. Beside a stream or its replay, they are as they were at the playhead. */
 export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
   const { segmentId, boutId } = video;
   const { data: event } = useEvent(segmentId || boutId ? video.eventId : null);
+  const progressByIndex = usePlayerState(
+    useShallow((state) =>
+      event?.bouts.map((bout) =>
+        boutId === null && isBoutInVideo(bout, video)
+          ? getBoutProgress(bout, video, state)
+          : undefined,
+      ),
+    ),
+  );
   if (!event) return null;
-  const bouts = event.bouts.filter((bout) =>
-    boutId === null ? bout.segmentId === segmentId : bout.id === boutId,
+  const bouts = event.bouts.map((bout, index) =>
+    rewindBout(bout, progressByIndex?.[index], event.discipline),
   );
   return (
     <ChaptersContext value={video.chapters}>
-      <FightCard event={event} bouts={bouts} Footer={BoutFooter} />
+      <FightCard
+        event={{ status: event.status, bouts }}
+        bouts={bouts.filter((bout) => isBoutInVideo(bout, video))}
+        Footer={BoutFooter}
+      />
     </ChaptersContext>
   );
 }
@@ -29,7 +44,8 @@ export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
 function BoutFooter({ bout }: { bout: Bout }): ReactNode {
   const player = usePlayer();
   const chapter = use(ChaptersContext).find(({ boutId }) => boutId === bout.id);
-  const label = chapter?.endSec === null ? 'Restart this fight' : 'Watch this fight';
+  const isInProgress = bout.status === 'live' || chapter?.endSec === null;
+  const label = isInProgress ? 'Restart this fight' : 'Watch this fight';
   return (
     <>
       <PickSummary bout={bout} />

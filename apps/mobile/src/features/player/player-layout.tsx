@@ -17,6 +17,7 @@ import { PlayerMessage } from './player-message';
 import { useFullScreen } from './use-full-screen';
 import { usePlaybackFlow } from './use-playback-flow';
 import { useProgressSaving } from './use-progress-saving';
+import { useWatchedBoutReveal } from './use-watched-bout-reveal';
 import { RelatedVideos, VideoHeading } from './video-summary';
 
 const MAX_PHONE_LANDSCAPE_HEIGHT = 500;
@@ -32,6 +33,7 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
   const video = query.data;
   const { isFinishingBout } = usePlaybackFlow(video);
   useProgressSaving(videoId);
+  useWatchedBoutReveal(video);
 
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();

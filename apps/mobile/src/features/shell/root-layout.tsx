@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { ErrorReporterSync } from '../../providers/error-reporter-sync';
+import { SpoilerSync } from '../../providers/spoiler-sync';
 import { colors } from '../../ui';
 import { OfflineFrame } from './offline-frame';
 import { Toast } from './toast';
@@ -43,6 +44,7 @@ export function RootLayout(): ReactNode {
       <LiveUpdates />
       <BillingSync />
       <FavouritesSync />
+      <SpoilerSync />
     </ThemeProvider>
   );
 }

@@ -1,3 +1,4 @@
+import { getSpoilerSettings } from '../spoilers';
 import { ApiError, type createSession as createSessionEndpoint } from '@combat/contract';
 
 import type { HandlerOutput } from '../../http/router';
@@ -62,6 +63,7 @@ export async function completeSignIn(
       token: await createSession(transaction, userId),
       deviceToken: createDeviceToken(config.SECRET_KEY, email),
       user: await getUser(transaction, userId),
+      spoilerSettings: await getSpoilerSettings(transaction, userId),
     };
   });
   if (result instanceof ApiError) throw result;

@@ -1,6 +1,10 @@
+import { isOutcomeHidden } from '@combat/domain';
+
 import type { Database } from '../../database/connection';
 import type { JobPayloads } from '../../jobs/job-payloads';
 import { findPublishedArticle } from '../news';
+import { getSpoilerSettings } from '../spoilers';
+import { listAlertOutcomes } from './alert-outcomes';
 import { enqueueAlert, getAlertWindow } from './alert-queue';
 import { createNewsMessage, createPrizeMessage } from './messages';
 
@@ -25,11 +29,22 @@ export async function enqueuePrizeAlert(
     .select('id')
     .where('id', '=', userId)
     .executeTakeFirst();
-  if (!winner) return;
+  if (!winner || (await isPrizeHidden(database, userId, prizeId))) return;
   await enqueueAlert(database, {
     ...getAlertWindow('prize', Date.now()),
     ...createPrizeMessage(prizeId, prizeTitle),
     subjectId: prizeId,
     userId,
   });
+}
+
+/** Only winners get this push, so any text would tell them that their picks were right. */
+async function isPrizeHidden(
+  database: Database,
+  userId: string,
+  prizeId: string,
+): Promise<boolean> {
+  const settings = await getSpoilerSettings(database, userId);
+  const outcomes = await listAlertOutcomes(database, { type: 'prize', subjectId: prizeId });
+  return outcomes.some((scope) => isOutcomeHidden(settings, scope, Date.now()));
 }

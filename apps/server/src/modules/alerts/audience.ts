@@ -1,12 +1,15 @@
-import type { AlertTopic } from '@combat/domain';
+import type { AlertTopic, SpoilerSettings } from '@combat/domain';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { isWatchingEvent } from '../playback';
 import type { Alert } from './alert-queue';
 
 export interface Recipient {
   deviceId: number;
   pushToken: string;
+  /** Null for a fan who has never used spoiler mode. */
+  spoilerSettings: SpoilerSettings | null;
 }
 
 /** A condition on `device` and its `account`'s preferences. */
@@ -17,12 +20,13 @@ export function getTopicAudience(topic: AlertTopic): Audience {
 }
 
 /** Evaluated for each batch, so an opt-out or a withdrawn article takes effect during a fan-out. */
-export function getAlertAudience({ type, subjectId, userId }: Alert): Audience {
+export function getAlertAudience({ type, subjectId, eventId, userId }: Alert): Audience {
   switch (type) {
     case 'tuneIn':
-    case 'results':
     case 'tickets':
       return getTopicAudience(type);
+    case 'results':
+      return sql`${getTopicAudience(type)} and not ${isWatchingEvent(sql`device.user_id`, eventId)}`;
     case 'news':
       return sql`${getTopicAudience(type)} and exists (
         select from articles where id = ${subjectId} and published_at <= ${new Date()}
@@ -52,7 +56,10 @@ export async function listRecipients(
   { afterDeviceId, limit }: { afterDeviceId: number; limit: number },
 ): Promise<Recipient[]> {
   const { rows } = await sql<Recipient>`
-    select device.id as device_id, device.push_token
+    select device.id as device_id, device.push_token, coalesce(
+      (select settings from spoiler_settings where user_id = device.user_id),
+      device.guest_spoiler_settings
+    ) as spoiler_settings
     from ${getDevices(audience)} and device.id > ${afterDeviceId}
     order by device.id limit ${limit}
   `.execute(database);

@@ -1,7 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 
 import type { NotificationData } from '@combat/contract';
-import { addMs, hasPassed, MINUTE_MS, SECOND_MS } from '@combat/domain';
+import {
+  addMs,
+  hasPassed,
+  isOutcomeHidden,
+  MINUTE_MS,
+  type OutcomeScope,
+  SECOND_MS,
+} from '@combat/domain';
 
 import type { Database } from '../../database/connection';
 import type { PushMessage } from '../../interfaces/push-sender';
@@ -15,6 +22,8 @@ import {
 } from './alert-queue';
 import { countRecipients, getAlertAudience, listRecipients, type Recipient } from './audience';
 import { runWithDeliveryLock } from './delivery-lock';
+import { listAlertOutcomes } from './alert-outcomes';
+import { HIDDEN_OUTCOME_BODY } from './messages';
 import { recordBatch } from './push-batches';
 
 const STANDBY_DELAY_MS = 2 * SECOND_MS;
@@ -84,18 +93,30 @@ async function sendBatch(
   alert: Alert,
   recipients: Recipient[],
 ): Promise<void> {
+  const hasSpoilerMode = recipients.some(({ spoilerSettings }) => spoilerSettings?.isEnabled);
+  const outcomes = hasSpoilerMode ? await listAlertOutcomes(context.database, alert) : [];
   const sentAt = new Date();
   const tickets = await context.pushSender
-    .sendMessages(recipients.map((recipient) => createPushMessage(alert, recipient)))
+    .sendMessages(recipients.map((recipient) => createPushMessage(alert, outcomes, recipient)))
     .catch((error: unknown) => postponeAlert(context, alert, error));
   if (tickets) await recordBatch(context, { alertId: alert.id, sentAt, recipients, tickets });
 }
 
 function createPushMessage(
   { title, body, data, expiresAt }: Alert,
-  recipient: Recipient,
+  outcomes: readonly OutcomeScope[],
+  { pushToken, spoilerSettings }: Recipient,
 ): PushMessage {
-  return { to: recipient.pushToken, title, body, data: data as NotificationData, expiresAt };
+  const isHidden =
+    spoilerSettings &&
+    outcomes.some((scope) => isOutcomeHidden(spoilerSettings, scope, Date.now()));
+  return {
+    to: pushToken,
+    title,
+    body: isHidden ? HIDDEN_OUTCOME_BODY : body,
+    data: data as NotificationData,
+    expiresAt,
+  };
 }
 
 /** Backs off this alert only: the failure may be caused by its batch, and must not block others. */

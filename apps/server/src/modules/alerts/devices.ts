@@ -13,7 +13,7 @@ type Registration = EndpointRequest<typeof registerAlertDevice>['body'];
 /** Replaces everything that is stored about the device. `session` is undefined for a guest. */
 export async function registerDevice(
   database: Database,
-  { deviceId, pushToken, guestPreferences, reminderSegmentIds }: Registration,
+  { deviceId, pushToken, guestPreferences, guestSpoilerSettings, reminderSegmentIds }: Registration,
   session: Session | undefined,
 ): Promise<void> {
   const secretHash = hash('sha256', deviceId, 'buffer');
@@ -22,6 +22,7 @@ export async function registerDevice(
     userId: session?.userId ?? null,
     sessionId: session?.id ?? null,
     guestPreferences: session ? null : guestPreferences,
+    guestSpoilerSettings: !session && guestSpoilerSettings?.isEnabled ? guestSpoilerSettings : null,
     registeredAt: new Date(),
   };
   await database.transaction().execute(async (transaction) => {

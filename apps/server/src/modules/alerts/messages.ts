@@ -11,6 +11,9 @@ import {
 import type { PushContent } from '../../interfaces/push-sender';
 import type { ReminderSegment } from './reminder-segments';
 
+/** Replaces the body of a push that gives away a hidden outcome. No title contains an outcome. */
+export const HIDDEN_OUTCOME_BODY = 'Hidden by spoiler mode. Open the app to watch or reveal it.';
+
 export function createTuneInMessage(event: FightEvent, segment: Segment): PushContent {
   return {
     title: event.name,

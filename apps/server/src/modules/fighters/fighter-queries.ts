@@ -1,6 +1,6 @@
 import type * as api from '@combat/contract';
 import { type FighterSummary, idSchema } from '@combat/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 
@@ -35,11 +35,9 @@ export async function listFighters(
   return { ...page, items };
 }
 
-export function getFighterProfile(
-  database: Database,
-  fighterId: string,
-): Promise<api.FighterProfile> {
-  const winsByMethod = sql<api.FighterProfile['winsByMethod']>`(
+/** A subquery on the enclosing query's `fighters` row. */
+export function selectWinsByMethod(): RawBuilder<api.FighterProfile['winsByMethod']> {
+  return sql`(
     select json_build_object(
       'ko_tko', base_ko_wins + count(*) filter (where method = 'ko_tko'),
       'submission', base_submission_wins + count(*) filter (where method = 'submission'),
@@ -48,6 +46,12 @@ export function getFighterProfile(
     from get_record_results(fighters.id, fighters.record_as_of)
     where winner_id = fighters.id
   )`;
+}
+
+export function getFighterProfile(
+  database: Database,
+  fighterId: string,
+): Promise<api.FighterProfile> {
   const rankings = database
     .selectFrom('currentRankingLists as list')
     .innerJoin('rankingEntries as entry', 'entry.listId', 'list.id')
@@ -57,7 +61,7 @@ export function getFighterProfile(
     .orderBy('entry.rank')
     .$narrowType<{ weightClass: string }>();
   return selectFighters(database)
-    .select([winsByMethod.as('winsByMethod'), jsonArrayFrom(rankings).as('rankings')])
+    .select([selectWinsByMethod().as('winsByMethod'), jsonArrayFrom(rankings).as('rankings')])
     .where('fighters.id', '=', fighterId)
     .executeTakeFirstOrThrow(() => createNotFoundError('fighter'));
 }

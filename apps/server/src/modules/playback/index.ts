@@ -6,6 +6,7 @@ import { registerPlaybackRoutes } from './routes';
 import { sampleViewerCounts } from './viewer-counts';
 
 export { createPreviewUrl } from './media-tokens';
+export { isWatchingEvent } from './viewer-counts';
 
 export const playbackModule: ServerModule = {
   registerRoutes(router, context) {

@@ -1,10 +1,23 @@
 import { MINUTE_MS } from '@combat/domain';
-import { sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import { getActivityCutoff } from './device-limit';
 
 const MAX_SAMPLE_COUNT = 720;
+
+/** True while a device of the account plays a video of the event. False for a null `userId`. */
+export function isWatchingEvent(
+  userId: Expression<unknown>,
+  eventId: string | null,
+): RawBuilder<boolean> {
+  return sql`exists (
+    select from sessions
+    join playback_sessions on playback_sessions.session_id = sessions.id
+    join videos on videos.id = video_id
+    where sessions.user_id = ${userId} and event_id = ${eventId} and played_at > ${getActivityCutoff()}
+  )`;
+}
 
 /** Stores this minute's number of devices on each event's live streams. */
 export async function sampleViewerCounts(database: Database): Promise<void> {

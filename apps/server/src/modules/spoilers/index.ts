@@ -1,3 +1,7 @@
 import type { ServerModule } from '../../server-module';
+import { registerSpoilerRoutes } from './routes';
 
-export const spoilersModule: ServerModule = {};
+export { getSpoilerSettings } from './settings';
+export { listSpoilerEvents, type SpoilerEventRow } from './spoiler-events';
+
+export const spoilersModule: ServerModule = { registerRoutes: registerSpoilerRoutes };

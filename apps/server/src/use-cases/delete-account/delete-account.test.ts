@@ -46,6 +46,7 @@ async function useEveryFeature(fan: TestUser) {
     reminderSegmentIds: [event.segments[0].id],
   });
   await fan.call(api.updateAlertPreferences, { body: { results: true } });
+  await fan.call(api.updateSpoilerSettings, { body: { isEnabled: true, revealedIds: [event.id] } });
   await setEntitlement(server, fan.id, 'active');
   await grantPpv(server, fan.id, event);
   await fan.call(api.createPlaybackSession, { params: video, body: {} });

@@ -1,0 +1,1 @@
+export { SpoilersScreen as default } from '../features/spoilers/spoilers-screen';

@@ -1,0 +1,6 @@
+import { useSpoilerSettingsSync } from '../queries/spoilers/settings-sync';
+
+export function SpoilerSync(): null {
+  useSpoilerSettingsSync();
+  return null;
+}

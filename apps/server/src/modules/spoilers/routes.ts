@@ -1,0 +1,16 @@
+import * as api from '@combat/contract';
+
+import type { Router } from '../../http/router';
+import type { ServerContext } from '../../server-context';
+import { getSpoilerSettings, updateSpoilerSettings } from './settings';
+import { loadSpoilerIndex } from './spoiler-index';
+
+export function registerSpoilerRoutes(router: Router, { database }: ServerContext): void {
+  router.register(api.getSpoilerIndex, () => loadSpoilerIndex(database));
+  router.register(api.getSpoilerSettings, ({ session }) =>
+    getSpoilerSettings(database, session.userId),
+  );
+  router.register(api.updateSpoilerSettings, ({ session, body }) =>
+    updateSpoilerSettings(database, session.userId, body),
+  );
+}

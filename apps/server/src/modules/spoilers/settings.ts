@@ -1,0 +1,46 @@
+import {
+  DEFAULT_SPOILER_SETTINGS,
+  mergeSpoilerSettings,
+  type SpoilerSettings,
+} from '@combat/domain';
+
+import { publishUserChange } from '../../database/changes';
+import type { Database } from '../../database/connection';
+
+export async function getSpoilerSettings(
+  database: Database,
+  userId: string,
+): Promise<SpoilerSettings> {
+  const row = await database
+    .selectFrom('spoilerSettings')
+    .select('settings')
+    .where('userId', '=', userId)
+    .$castTo<{ settings: SpoilerSettings }>()
+    .executeTakeFirst();
+  return row?.settings ?? DEFAULT_SPOILER_SETTINGS;
+}
+
+export function updateSpoilerSettings(
+  database: Database,
+  userId: string,
+  changes: Partial<SpoilerSettings>,
+): Promise<SpoilerSettings> {
+  return database.transaction().execute(async (transaction) => {
+    // The upsert locks the row, so that simultaneous changes from two devices both apply.
+    const row = await transaction
+      .insertInto('spoilerSettings')
+      .values({ userId, settings: JSON.stringify(DEFAULT_SPOILER_SETTINGS) })
+      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId }))
+      .returning('settings')
+      .$castTo<{ settings: SpoilerSettings }>()
+      .executeTakeFirstOrThrow();
+    const settings = mergeSpoilerSettings(row.settings, changes);
+    await transaction
+      .updateTable('spoilerSettings')
+      .set({ settings: JSON.stringify(settings) })
+      .where('userId', '=', userId)
+      .execute();
+    await publishUserChange(transaction, userId, ['my-spoilers']);
+    return settings;
+  });
+}
