@@ -72,6 +72,7 @@ export function createSandboxBilling({ apiUrl, storage }: DeviceServices): {
       ...(await api.call(getSandboxEntitlements, { query: { userId } })),
       managementUrl: `${apiUrl}/dev`,
     }),
+    signIn: () => Promise.resolve(),
     signOut: () => Promise.resolve(requestStore.getState()?.onChoose('cancel')),
   };
   return { service, overlay: <SandboxStoreSheet requestStore={requestStore} /> };

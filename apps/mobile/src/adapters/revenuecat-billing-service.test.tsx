@@ -44,6 +44,18 @@ test('a guest sees the store’s prices, and is identified before paying', async
   expect(mockSdk.purchasePackage).toHaveBeenCalledWith(monthly);
 });
 
+test('signing in configures the SDK on a phone, but not in a browser or without a key', async () => {
+  await createRevenueCatBillingService(undefined).signIn('user-1');
+  const platform = jest.replaceProperty(Platform, 'OS', 'web');
+  await createService().signIn('user-1');
+  platform.restore();
+  expect(mockSdk.configure).not.toHaveBeenCalled();
+
+  await createService().signIn('user-1');
+
+  expect(mockSdk.configure).toHaveBeenCalledWith({ apiKey: 'key', appUserID: 'user-1' });
+});
+
 test('a phone buys a pay-per-view as a non-subscription product', async () => {
   const service = createService();
 

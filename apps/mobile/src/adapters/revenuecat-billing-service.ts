@@ -64,6 +64,11 @@ export function createRevenueCatBillingService(
       await callSdk(userId, (sdk) => sdk.restorePurchases());
     },
     getEntitlements: (userId) => callSdk(userId, getEntitlements),
+    // A phone reports its unfinished transactions only while the SDK is configured, and Google Play
+    // refunds one that is not acknowledged in three days. A browser holds no transactions.
+    async signIn(userId) {
+      if (apiKey && Platform.OS !== 'web') await loadSdk(userId);
+    },
     async signOut() {
       if (!apiKey) return;
       await callSdk(null, async (sdk) => {

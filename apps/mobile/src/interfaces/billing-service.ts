@@ -37,6 +37,8 @@ export interface BillingService {
   restorePurchases(userId: string): Promise<void>;
   /** Asks the store, never a cache. */
   getEntitlements(userId: string): Promise<StoreEntitlements>;
+  /** Lets the store finish, for `userId`, the purchases that were paid while the app was closed. */
+  signIn(userId: string): Promise<void>;
   /** Removes the previous user's data from the device. */
   signOut(): Promise<void>;
 }

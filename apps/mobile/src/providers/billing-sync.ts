@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@combat/domain';
-import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 
 import { useNow } from '../hooks/use-now';
 import { useMyBilling } from '../queries/billing';
@@ -13,21 +13,29 @@ const CONFIRMATION_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Keeps the billing store and the server in step. */
 export function BillingSync(): null {
-  const { services, stores } = useAppContext();
+  useStoreIdentitySync();
   useKnownAccessSync();
   useCheckoutSync();
+  return null;
+}
+
+function useStoreIdentitySync(): void {
+  const { services, stores } = useAppContext();
+  const userId = useAppStore('session', (state) => state.session?.userId);
+  const reportError = useEffectEvent((error: unknown) =>
+    services.errorReporter.reportError(error, { source: 'billing' }),
+  );
+  useEffect(() => {
+    if (userId) services.billing.signIn(userId).catch((error: unknown) => reportError(error));
+  }, [services, userId]);
   useEffect(
     () =>
-      subscribeToSignOut(stores.session, () => {
-        services.billing
-          .signOut()
-          .catch((error: unknown) =>
-            services.errorReporter.reportError(error, { source: 'billing' }),
-          );
-      }),
+      subscribeToSignOut(
+        stores.session,
+        () => void services.billing.signOut().catch((error: unknown) => reportError(error)),
+      ),
     [services, stores],
   );
-  return null;
 }
 
 function useKnownAccessSync(): void {
