@@ -1,9 +1,10 @@
+import { setEventStatus } from '@combat/contract/admin';
 import { MINUTE_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
 
 import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../payment-fake';
 import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
-import { createTier, getAvailableCount } from '../support/factories/tickets';
+import { buyTickets, createTier, getAvailableCount } from '../support/factories/tickets';
 
 async function payWithCard(page: Page, cardNumber: string, total: string) {
   await page.getByRole('textbox', { name: 'Card number' }).fill(cardNumber);
@@ -80,4 +81,27 @@ test('a reservation counts down, survives a restart and ends after 10 minutes', 
   );
   await page.goto('/tickets');
   await expect(page.getByRole('heading', { name: 'No tickets yet' })).toBeVisible();
+});
+
+test('an open ticket shows the cancellation of its event without a reload', async ({
+  page,
+  server,
+}) => {
+  const tier = await createTier(server.database);
+  const admin = await server.createUser({ staffRole: 'admin' });
+  const order = await buyTickets(
+    server.payments.gateway,
+    await signInToApp(page, server),
+    tier.id,
+    1,
+  );
+  await page.goto(`/tickets/${order.id}`);
+  await expect(page.getByRole('img', { name: 'QR code of the order' })).toBeVisible();
+
+  await admin.call(setEventStatus, { params: { id: tier.eventId }, body: { status: 'cancelled' } });
+  await expect(page.getByText('Event cancelled')).toBeVisible();
+
+  // The catch-up after the socket opens can deliver one change, but not both.
+  await admin.call(setEventStatus, { params: { id: tier.eventId }, body: { status: 'scheduled' } });
+  await expect(page.getByRole('img', { name: 'QR code of the order' })).toBeVisible();
 });

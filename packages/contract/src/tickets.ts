@@ -114,11 +114,15 @@ export const cancelTicketOrder = defineEndpoint({
   summary: 'Cancel the payment and free the seats; an order that was paid meanwhile stays paid',
 });
 
+/** An order includes the time, venue and status of its event. */
+const ORDER_READ_TAGS = ['my-tickets', 'events'] as const;
+
 export const getTicketOrder = defineEndpoint({
   ...ORDER_ENDPOINT,
   method: 'GET',
   path: '/v1/ticket-orders/:id',
   summary: 'Get one of the user’s orders',
+  tags: ORDER_READ_TAGS,
 });
 
 export const listMyTicketOrders = defineEndpoint({
@@ -128,5 +132,5 @@ export const listMyTicketOrders = defineEndpoint({
   access: 'user',
   query: pageQuerySchema,
   response: createPageSchema(ticketOrderSchema),
-  tags: ['my-tickets'],
+  tags: ORDER_READ_TAGS,
 });
