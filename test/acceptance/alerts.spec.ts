@@ -1,12 +1,18 @@
-import { addFavourites, type NotificationData } from '@combat/contract';
-import { getAlertRecipientCount, startBout } from '@combat/contract/admin';
+import { addFavourites, getMyPrizes, type NotificationData } from '@combat/contract';
+import {
+  closeContest,
+  getAlertRecipientCount,
+  setEventStatus,
+  startBout,
+} from '@combat/contract/admin';
 import { addMs, type AlertTopic, HOUR_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
 
-import { expect, submitSignInForm, test } from '../support/browser-fixtures';
+import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
 import { recordNotifications } from '../support/browser-notifications';
 import { publishBreakingNews, scheduleTicketSale } from '../support/factories/alerts';
 import { createEventWithCard, editSegment, postResult } from '../support/factories/events';
+import { createContest, submitPick } from '../support/factories/picks';
 import type { TestServer } from '../support/test-server';
 
 test.use({ hasDemoData: false });
@@ -142,4 +148,27 @@ test('a tap that starts the app navigates once, and a reminder subscribes to tim
     broadcastAt: addMs(segments[0].broadcastAt, HOUR_MS).toISOString(),
   });
   await expectPushToOpen(page, { title: name, data: { type: 'timeChange', eventId }, path });
+});
+
+test('closing a contest alerts its winner, and a tap opens My points', async ({ page, server }) => {
+  const event = await createEventWithCard(server);
+  const contest = await createContest(server, { eventId: event.id });
+  const editor = await server.createUser({ staffRole: 'editor' });
+  const fan = await signInToApp(page, server);
+  await submitPick(fan, event.bouts[0]);
+  for (const bout of event.bouts)
+    await postResult(server, bout.id, { winnerId: bout.redFighterId });
+  await editor.call(setEventStatus, { params: event, body: { status: 'completed' } });
+  // Leaving the app first keeps its registration at sign-in from ending the wait below.
+  await page.goto('/health/ready');
+  await Promise.all([page.waitForResponse('**/v1/me/alert-device'), page.goto('/alerts')]);
+
+  await editor.call(closeContest, { params: contest });
+
+  const { prizes } = await fan.call(getMyPrizes);
+  await expectPushToOpen(page, {
+    title: 'Your picks won a prize',
+    data: { type: 'prize', prizeId: prizes[0].id },
+    path: '/picks?tab=points',
+  });
 });
