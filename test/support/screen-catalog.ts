@@ -25,23 +25,26 @@ export async function createScreenCatalog(
   server: TestServer,
   fan: TestUser,
 ): Promise<Record<string, ScreenExample>> {
-  const getFirstItem = async (endpoint: api.Endpoint, query = {}) =>
-    (await fan.call(endpoint, { query })).items[0];
-  const event = (await fan.call(api.listEvents, { query: { period: 'upcoming' } })).items.find(
-    ({ status, ticketsOnSale }) => status === 'scheduled' && ticketsOnSale,
-  );
-  const [bout] = (await fan.call(api.getEvent, { params: event })).bouts;
-  const [tier] = (await fan.call(api.listTicketTiers, { params: event, query: {} })).items;
-  const [article, gallery, presenter, fighter] = await Promise.all(
-    [api.listArticles, api.listGalleries, api.listPresenters, api.listFighters].map((endpoint) =>
-      getFirstItem(endpoint),
+  const events = await fan.call(api.listEvents, { query: { period: 'upcoming' } });
+  const event = getFirstItem({
+    items: events.items.filter(
+      ({ status, ticketsOnSale }) => status === 'scheduled' && ticketsOnSale,
     ),
+  });
+  const bout = getFirstItem({ items: (await fan.call(api.getEvent, { params: event })).bouts });
+  const query = {};
+  const tier = getFirstItem(await fan.call(api.listTicketTiers, { params: event, query }));
+  const article = getFirstItem(await fan.call(api.listArticles, { query }));
+  const gallery = getFirstItem(await fan.call(api.listGalleries, { query }));
+  const presenter = getFirstItem(await fan.call(api.listPresenters, { query }));
+  const fighter = getFirstItem(await fan.call(api.listFighters, { query }));
+  const video = getFirstItem(
+    await fan.call(api.listVideos, { query: { access: 'subscription', kind: 'fight' } }),
   );
-  const video = await getFirstItem(api.listVideos, { access: 'subscription', kind: 'fight' });
   const venue = await server.database.selectFrom('venues').selectAll().executeTakeFirstOrThrow();
   const order = await buyTickets(server.payments.gateway, fan, tier.id, 2);
   const newLeague = await fan.call(api.createLeague, { body: { name: 'Office league' } });
-  const league = await fan.call(api.getLeague, { params: newLeague });
+  const league = await fan.call(api.getLeague, { params: newLeague, query });
   await setEntitlement(server, fan.id, 'active');
 
   return {
@@ -71,7 +74,7 @@ export async function createScreenCatalog(
     picks: { url: `/picks?eventId=${event.id}`, text: 'Submission' },
     'picks/prizes': { url: '/picks/prizes', text: 'Rules' },
     presenters: { url: '/presenters', text: presenter.name },
-    'presenters/[id]': { url: `/presenters/${presenter.id}`, text: presenter.facts[0] },
+    'presenters/[id]': { url: `/presenters/${presenter.id}`, text: String(presenter.facts[0]) },
     'sign-in': { url: '/sign-in', text: 'Send code' },
     spoilers: { url: '/spoilers', text: 'Hide results' },
     tickets: { url: '/tickets', text: order.code },
@@ -80,4 +83,9 @@ export async function createScreenCatalog(
     'venues/[id]': { url: `/venues/${venue.id}`, text: 'Directions' },
     'videos/[id]': { url: `/videos/${video.id}`, text: video.title },
   };
+}
+
+function getFirstItem<Item>({ items: [item] }: { items: Item[] }): Item {
+  if (item === undefined) throw new Error('items is empty: the demo data lacks an example');
+  return item;
 }
