@@ -2,6 +2,7 @@
  * Every change of an order's status. Pending and paid orders hold seats. A transition locks the tier
  * before the order, as a reservation does, and makes no network call.
  */
+import { sumBy } from 'es-toolkit';
 import { sql, type Updateable } from 'kysely';
 
 import { publishUserChange } from '../../database/changes';
@@ -43,6 +44,29 @@ export async function failPendingOrder(
     if (order.paymentId !== paymentId) return false;
     await updateOrder(transaction, order, { status: 'failed' });
     return true;
+  });
+}
+
+/** Frees the seats of the tier's orders that expired before `cutoff`. Their payments stay open. */
+export async function failExpiredOrders(
+  database: Database,
+  tierId: string,
+  cutoff: Date,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    await sql`select from ticket_tiers where id = ${tierId} for no key update`.execute(transaction);
+    const orders = await transaction
+      .updateTable('ticketOrders')
+      .set({ status: 'failed' })
+      .where('tierId', '=', tierId)
+      .where('status', '=', 'pending')
+      .where('expiresAt', '<', cutoff)
+      .returning(['userId', 'quantity'])
+      .execute();
+    await addReservedSeats(transaction, tierId, -sumBy(orders, ({ quantity }) => quantity));
+    for (const { userId } of orders) {
+      if (userId) await publishUserChange(transaction, userId, ['my-tickets']);
+    }
   });
 }
 
@@ -130,13 +154,7 @@ async function updateOrder(
   if (status === order.status) return;
 
   const seatDifference = countHeldSeats({ ...order, status }) - countHeldSeats(order);
-  if (seatDifference !== 0) {
-    await transaction
-      .updateTable('ticketTiers')
-      .set({ reservedCount: sql`reserved_count + ${seatDifference}` })
-      .where('id', '=', order.tierId)
-      .execute();
-  }
+  if (seatDifference !== 0) await addReservedSeats(transaction, order.tierId, seatDifference);
   if (status === 'paid' || status === 'refunded')
     await enqueueJob(
       transaction,
@@ -145,6 +163,18 @@ async function updateOrder(
       { priority: 1 },
     );
   if (order.userId) await publishUserChange(transaction, order.userId, ['my-tickets']);
+}
+
+async function addReservedSeats(
+  transaction: Transaction,
+  tierId: string,
+  seatDifference: number,
+): Promise<void> {
+  await transaction
+    .updateTable('ticketTiers')
+    .set({ reservedCount: sql`reserved_count + ${seatDifference}` })
+    .where('id', '=', tierId)
+    .execute();
 }
 
 function countHeldSeats({ status, quantity }: Pick<OrderRow, 'status' | 'quantity'>): number {

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import { startPolling } from '../../jobs/polling';
 import type { ServerContext } from '../../server-context';
 import type { StopFunction } from '../../server-module';
-import { failPendingOrder } from './order-transitions';
+import { failExpiredOrders } from './order-transitions';
 
 /** How long after its expiry an order's cancellation job may still find it paid. */
 const GRACE_PERIOD_MS = 20 * SECOND_MS;
@@ -20,11 +20,13 @@ export function startOverdueOrderService({ database, logger }: ServerContext): S
 }
 
 async function failOverdueOrders(database: Database): Promise<void> {
-  const orders = await database
+  const cutoff = addMs(Date.now(), -GRACE_PERIOD_MS);
+  const tiers = await database
     .selectFrom('ticketOrders')
-    .select(['id', 'paymentId'])
+    .select('tierId')
+    .distinct()
     .where('status', '=', 'pending')
-    .where('expiresAt', '<', addMs(Date.now(), -GRACE_PERIOD_MS))
+    .where('expiresAt', '<', cutoff)
     .execute();
-  for (const { id, paymentId } of orders) await failPendingOrder(database, id, paymentId);
+  for (const { tierId } of tiers) await failExpiredOrders(database, tierId, cutoff);
 }
