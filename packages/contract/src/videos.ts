@@ -106,6 +106,8 @@ const playbackOptionsSchema = z.object({
   isRewindable: z.boolean().optional(),
   /** At the device limit: stop the device that has been playing longest. */
   shouldTakeOver: z.boolean().optional(),
+  /** After a seek or an error. If that playback session is finishing a bout, it gets a new URL. */
+  previousSessionId: idSchema.optional(),
 });
 export type PlaybackOptions = z.output<typeof playbackOptionsSchema>;
 

@@ -43,6 +43,9 @@ test('after a network loss it retries until the server answers, and resumes at t
   await vi.runAllTimersAsync();
 
   expect(getStartPositions()).toEqual([42, 130]);
+  expect(openSession).toHaveBeenLastCalledWith(
+    expect.objectContaining({ previousSessionId: 'session' }),
+  );
 });
 
 test.each([

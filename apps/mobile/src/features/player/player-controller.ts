@@ -58,7 +58,11 @@ export class PlayerController implements MediaListener {
     const requestNumber = this.cancelRequests();
     const isRewindable = this.session !== undefined && !this.isNearLiveEdge();
     try {
-      const session = await this.dependencies.openSession({ ...options, isRewindable });
+      const session = await this.dependencies.openSession({
+        ...options,
+        isRewindable,
+        previousSessionId: this.session?.id,
+      });
       const shouldResume = this.session === undefined && session.liveOriginAt === null;
       const resumeSec = shouldResume
         ? await this.dependencies.loadResumePosition()
@@ -172,7 +176,9 @@ export class PlayerController implements MediaListener {
 
   private stopPlayback(phase: PlayerPhase): void {
     this.cancelRequests();
-    this.store.setState({ phase, sessionId: undefined, hasPicture: false });
+    // A recovery can continue the same playback session, so its status is kept.
+    const sessionId = phase === 'reconnecting' ? this.state.sessionId : undefined;
+    this.store.setState({ phase, sessionId, hasPicture: false });
     this.engine?.unload();
     if (phase !== 'reconnecting') return;
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.retryCount++, MAX_RETRY_DELAY_MS);

@@ -13,6 +13,7 @@ import type { StoredVideo } from '../videos';
 import { revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
 import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
+import { isSessionFinishingBout } from './playback-status';
 import { insertPlaybackSessions, type SessionInserter } from './session-insertion';
 
 /** Native players refuse a live playlist that is shorter than three target durations. */
@@ -23,21 +24,25 @@ interface PlaybackRequest extends PlaybackOptions {
   session: Session | undefined;
 }
 
+interface PlaybackSource extends Pick<PlaybackOptions, 'isRewindable'> {
+  video: StoredVideo;
+  timeline: MediaTimeline;
+}
+
 export async function openPlaybackSession(
   { config, database }: ServerContext,
   catalog: MediaCatalog,
   insertSession: SessionInserter,
   request: PlaybackRequest,
 ): Promise<HandlerOutput<typeof createPlaybackSession>> {
-  const { videoId, session } = request;
+  const { videoId, session, previousSessionId, isRewindable } = request;
   const video = await catalog.findVideo(videoId);
   if (!video) throw createNotFoundError('video');
   if (!session && video.access !== 'free')
     throw new ApiError(401, 'unauthenticated', 'Sign in to watch this.');
 
   const id = randomUUID();
-  const grant = { subject: id, sourceId: videoId };
-  const timeline = await catalog.findTimeline(grant);
+  const timeline = await catalog.findTimeline({ subject: id, sourceId: videoId });
   const deviceLimit = config.PLAYBACK_DEVICE_LIMIT;
 
   const row = { id, videoId, sessionId: session?.id, userId: session?.userId };
@@ -45,9 +50,17 @@ export async function openPlaybackSession(
   const isEntitled = canAccessVideo(video, insertion);
   if (!isEntitled || !timeline || !hasPlayableMedia(timeline)) {
     await deletePlaybackSession(database, id);
-    throw isEntitled
-      ? new ApiError(409, 'not_started', 'This stream hasn’t started yet.')
-      : createNotEntitledError(video);
+    if (isEntitled) throw new ApiError(409, 'not_started', 'This stream hasn’t started yet.');
+    if (timeline && session && previousSessionId) {
+      const previousSession = { id: previousSessionId, videoId, sessionId: session.id };
+      if (await isSessionFinishingBout(database, previousSession))
+        return describePlaybackSession(config, previousSessionId, {
+          video,
+          timeline,
+          isRewindable,
+        });
+    }
+    throw createNotEntitledError(video);
   }
   if (session && !insertion.isInserted) {
     if (!request.shouldTakeOver) throw createDeviceLimitError(deviceLimit);
@@ -56,13 +69,21 @@ export async function openPlaybackSession(
       await insertPlaybackSessions(transaction, [row], deviceLimit);
     });
   }
+  return describePlaybackSession(config, id, { video, timeline, isRewindable });
+}
 
+function describePlaybackSession(
+  config: ServerContext['config'],
+  id: string,
+  { video, timeline, isRewindable }: PlaybackSource,
+): HandlerOutput<typeof createPlaybackSession> {
+  const grant = { subject: id, sourceId: video.id };
   const isLive = !timeline.isComplete && video.kind === 'live';
   const durationMs = getTimelineDurationMs(timeline);
   const lastSegment = timeline.segments.at(-1);
   return {
     id,
-    ...createHlsUrl(config, grant, isLive && !request.isRewindable ? 'live' : 'full'),
+    ...createHlsUrl(config, grant, isLive && !isRewindable ? 'live' : 'full'),
     durationSec: durationMs / SECOND_MS,
     liveOriginAt:
       isLive && lastSegment ? new Date(getMediaSegmentEndMs(lastSegment) - durationMs) : null,

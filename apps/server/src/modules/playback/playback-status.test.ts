@@ -1,4 +1,4 @@
-import { getPlaybackStatus } from '@combat/contract';
+import { createPlaybackSession, getPlaybackStatus } from '@combat/contract';
 import { MINUTE_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
 
@@ -44,6 +44,26 @@ test('after an expiry the bout in progress can be finished, but no new play star
 
   expect(await getStatus()).toBe('ended');
   expect(await playback.fetchStatus()).toBe(403);
+});
+
+test('only the device that is finishing a bout can reload its stream, and only until the bout ends', async () => {
+  const { bout, stream, subscriber, playback } = await watchLiveStream({ hasLiveBout: true });
+  const otherDevice = await server.createUser({ email: subscriber.email });
+  const otherStream = (await createStreamedEvent(server)).streams[2];
+  const reloadStream = (viewer: typeof subscriber, id: string) =>
+    viewer.call(createPlaybackSession, {
+      params: { id },
+      body: { previousSessionId: playback.id, isRewindable: true },
+    });
+  await setEntitlement(server, subscriber.id, 'expired');
+
+  const { id, hlsUrl } = await reloadStream(subscriber, stream.id);
+  expect([id, (await fetch(hlsUrl)).status]).toEqual([playback.id, 200]);
+  await expect(reloadStream(otherDevice, stream.id)).rejects.toMatchObject({ status: 403 });
+  await expect(reloadStream(subscriber, otherStream.id)).rejects.toMatchObject({ status: 403 });
+
+  await postResult(server, bout.id, { winnerId: bout.redFighterId, method: 'decision' });
+  await expect(reloadStream(subscriber, stream.id)).rejects.toMatchObject({ status: 403 });
 });
 
 test('a bout that staff never end extends playback by 40 minutes', async () => {

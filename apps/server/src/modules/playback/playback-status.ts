@@ -43,6 +43,20 @@ export async function checkPlaybackSession(
   return { status: isFinishingBout ? 'finishing_bout' : 'ended', userId };
 }
 
+/** False also when the playback session belongs to another video or another sign-in. */
+export async function isSessionFinishingBout(
+  database: Database,
+  playbackSession: { id: string; videoId: string; sessionId: string },
+): Promise<boolean> {
+  const row = await database
+    .selectFrom('playbackSessions')
+    .select('id')
+    .where((builder) => builder.and(playbackSession))
+    .executeTakeFirst();
+  if (!row) return false;
+  return (await checkPlaybackSession(database, row.id)).status === 'finishing_bout';
+}
+
 async function hasBoutToFinish(
   database: Database,
   { userId, eventId, entitledAt }: { userId: string; eventId: string; entitledAt: Date },

@@ -37,7 +37,7 @@ export function PlayerControls({
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const hasMedia = usePlayerState(
-    ({ sessionId, phase }) => sessionId !== undefined && phase !== 'ended',
+    ({ sessionId, phase }) => sessionId !== undefined && ['loaded', 'opening'].includes(phase),
   );
   const isPlaying = usePlayerState((state) => state.hasPicture && !state.isPaused);
   const { isVisible, showControls, hideControls } = useAutoHide(!hasMedia || !isPlaying);
