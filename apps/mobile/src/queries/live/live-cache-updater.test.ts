@@ -1,11 +1,11 @@
 import { type CacheTag, type FightEvent, getEvent, type LiveChange } from '@combat/contract';
-import { HOUR_MS, MINUTE_MS } from '@combat/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@combat/domain';
 import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { getQueryKey } from '../api';
 import { createQueryClient } from '../query-client';
-import { LiveCacheUpdater } from './live-cache-updater';
+import { LiveCacheUpdater, MAX_LIVE_PAGE_COUNT } from './live-cache-updater';
 
 const CARD_KEY = getQueryKey(getEvent, { params: { id: 'a' } }, null);
 const RESPONSE_DELAY_MS = 100;
@@ -45,7 +45,11 @@ function setUpCache() {
         },
       });
       observer.subscribe(() => undefined);
-      return { server, getData: () => observer.getCurrentResult().data };
+      return {
+        server,
+        getData: () => observer.getCurrentResult().data,
+        isStale: () => observer.getCurrentResult().isStale,
+      };
     },
   };
 }
@@ -105,6 +109,21 @@ test('changed queries are refetched once, each after the jitter for its kind of 
   expect(countRequests()).toEqual([2, 1, 1]);
   await vi.advanceTimersByTimeAsync(MINUTE_MS);
   expect(countRequests()).toEqual([2, 2, 1]);
+});
+
+test.each([
+  [MAX_LIVE_PAGE_COUNT, { requestCount: 2, isStale: false }],
+  [MAX_LIVE_PAGE_COUNT + 1, { requestCount: 1, isStale: true }],
+])('a change to a list with %i loaded pages gives %o', async (pageCount, expected) => {
+  const cache = setUpCache();
+  const pages = Array.from({ length: pageCount }, () => null);
+  const roster = cache.mountQuery(['roster'], 'fighters', { pages, pageParams: pages });
+  await vi.advanceTimersByTimeAsync(RESPONSE_DELAY_MS);
+
+  cache.applyChange({ tags: ['fighters'] });
+  await vi.advanceTimersByTimeAsync(SECOND_MS);
+
+  expect({ requestCount: roster.server.requestCount, isStale: roster.isStale() }).toEqual(expected);
 });
 
 test.each([

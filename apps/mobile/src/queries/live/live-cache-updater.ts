@@ -5,10 +5,18 @@ import {
   type LiveMessage,
   REQUEST_TIMEOUT_MS,
 } from '@combat/contract';
-import { type Query, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 
 import { getQueryKey } from '../api';
 import { invalidateQueries } from '../query-client';
+
+/** A refetch requests every loaded page, so a longer list waits for a refresh or the foreground. */
+export const MAX_LIVE_PAGE_COUNT = 5;
 
 /** Applies the messages of the live socket to the query cache. */
 export class LiveCacheUpdater {
@@ -39,8 +47,7 @@ export class LiveCacheUpdater {
     this.cardVersions.clear();
     const maxDisconnectedMs = Date.now() - this.synchronizedAtMs + REQUEST_TIMEOUT_MS;
     const mayHaveMissedChange = msSinceLastChange <= maxDisconnectedMs;
-    void invalidateQueries(
-      this.queryClient,
+    this.refetchQueries(
       (query) => hasChangedTag(query, 'all') && (mayHaveMissedChange || !isPublic(query)),
     );
   }
@@ -80,8 +87,16 @@ export class LiveCacheUpdater {
     for (const query of queries) this.delayedQueries.add(query);
     setTimeout(() => {
       for (const query of queries) this.delayedQueries.delete(query);
-      void invalidateQueries(this.queryClient, (query) => queries.includes(query));
+      this.refetchQueries((query) => queries.includes(query));
     }, Math.random() * maxJitterMs);
+  }
+
+  private refetchQueries(predicate: (query: Query) => boolean): void {
+    void this.queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+    void invalidateQueries(
+      this.queryClient,
+      (query) => predicate(query) && countLoadedPages(query) <= MAX_LIVE_PAGE_COUNT,
+    );
   }
 }
 
@@ -89,6 +104,10 @@ function hasChangedTag(query: Query, changedTags: LiveChange['tags']): boolean {
   return (
     query.meta?.tags.some((tag) => changedTags === 'all' || changedTags.includes(tag)) ?? false
   );
+}
+
+function countLoadedPages(query: Query): number {
+  return (query.state.data as Partial<InfiniteData<unknown>> | undefined)?.pageParams?.length ?? 1;
 }
 
 function isPublic(query: Query): boolean {
