@@ -24,6 +24,17 @@ test('a date without a time is the same day in every zone', () => {
   expect(auckland.formatDate('1993-11-12T12:00:00Z', 'UTC')).toBe('12 Nov 1993');
 });
 
+test('a time zone name that Intl refuses falls back to the runtime’s own zone', () => {
+  const formatInZone = (timeZone: string) =>
+    createDateFormatter({ locale: 'en-GB', timeZone, uses24HourClock: null }).formatDateTime(
+      '2020-01-01T12:00:00Z',
+    );
+
+  expect(formatInZone('Etc/Unknown')).toBe(
+    formatInZone(new Intl.DateTimeFormat().resolvedOptions().timeZone),
+  );
+});
+
 test.each([
   [-MINUTE_MS, 'Just now'],
   [4 * MINUTE_MS, '4 min ago'],

@@ -20,9 +20,10 @@ interface DateSettings {
 
 export function createDateFormatter({
   locale,
-  timeZone,
+  timeZone: deviceTimeZone,
   uses24HourClock,
 }: DateSettings): DateFormatter {
+  const timeZone = isTimeZoneSupported(deviceTimeZone) ? deviceTimeZone : undefined;
   // Constructing an Intl.DateTimeFormat takes far longer than using one.
   const formats = new Map<string, Intl.DateTimeFormat>();
 
@@ -33,7 +34,7 @@ export function createDateFormatter({
     return format.format(toEpochMs(instant));
   }
 
-  function formatDate(instant: Instant, dateTimeZone: string = timeZone): string {
+  function formatDate(instant: Instant, dateTimeZone = timeZone): string {
     const yearOptions = { timeZone: dateTimeZone, year: 'numeric' } as const;
     const isCurrentYear =
       formatInstant(instant, yearOptions) === formatInstant(Date.now(), yearOptions);
@@ -71,4 +72,14 @@ export function createDateFormatter({
     formatTimeAgo,
     formatDateTime: (instant) => `${formatDate(instant)} · ${formatTime(instant)}`,
   };
+}
+
+/** A device can report a name that `Intl` refuses, such as "GMT+05:30" or, in Hermes, an alias. */
+function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
 }
