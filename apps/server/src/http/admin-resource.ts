@@ -32,6 +32,7 @@ export interface AdminResourceOptions<Input, Table, Row> {
   afterWrite?(
     transaction: Transaction,
     rows: { before?: Selectable<Row>; after?: Selectable<Row> },
+    session: Session,
   ): Promise<void>;
 }
 
@@ -103,10 +104,10 @@ function createHandlers(
   }
 
   async function completeWrite(
-    transaction: Transaction,
+    { transaction, session }: ResourceRequest,
     rows: { before?: UntypedRow; after?: UntypedRow },
   ): Promise<UntypedRow | undefined> {
-    await options.afterWrite?.(transaction, rows);
+    await options.afterWrite?.(transaction, rows, session);
     await publishChange(transaction, resource.tags);
     return rows.after;
   }
@@ -131,7 +132,7 @@ function createHandlers(
         .values(columns)
         .returningAll()
         .executeTakeFirstOrThrow();
-      return completeWrite(request.transaction, { after });
+      return completeWrite(request, { after });
     },
     async update(request) {
       const { params, body, transaction } = request;
@@ -143,12 +144,13 @@ function createHandlers(
         .where('id', '=', params.id)
         .returningAll()
         .executeTakeFirstOrThrow();
-      return completeWrite(transaction, { before, after });
+      return completeWrite(request, { before, after });
     },
-    async delete({ params, transaction }) {
+    async delete(request) {
+      const { params, transaction } = request;
       const before = await selectRow(transaction, params.id);
       await eraseTypes(transaction).deleteFrom(table).where('id', '=', params.id).execute();
-      await completeWrite(transaction, { before });
+      await completeWrite(request, { before });
     },
   };
 }

@@ -90,6 +90,12 @@ create index on videos (event_id);
 create index on videos (stream_id) where stream_id is not null;
 create index on videos (asset_id) where asset_id is not null;
 
+-- Who could watch an asset at its latest use. The row outlives the videos that used the asset.
+create table asset_audiences (
+  asset_id uuid primary key references media_assets on delete cascade,
+  audience text not null
+);
+
 -- The first 1 to 8 letters of each word, after the year: '2026ok'. A GIN index has no order, so its
 -- keys are split by year, and a search reads the years from the newest until its page is full.
 create function get_video_search_keys(starts_at timestamptz, search_text text) returns text[]

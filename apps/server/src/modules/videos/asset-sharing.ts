@@ -1,58 +1,69 @@
+import { ApiError } from '@combat/contract';
+import type { StaffRole } from '@combat/domain';
 import type { Selectable } from 'kysely';
 
 import type { Transaction } from '../../database/connection';
 import type { Videos } from '../../database/generated-types';
 import { createFieldError } from '../../http/errors';
 
-// Without these two rules, choosing an asset would give away pay-per-view media at a lower access
-// level, also for an editor, who may not set access levels.
+type AssetUse = Pick<Selectable<Videos>, 'access' | 'eventId' | 'segmentId' | 'streamId'>;
 
-type AssetUse = Pick<Selectable<Videos>, 'title' | 'access' | 'eventId' | 'segmentId' | 'streamId'>;
+interface AssetAssignment {
+  assetId: string;
+  /** Equal for two videos exactly when they may share an asset. */
+  audience: string;
+}
 
 export function isStandaloneVideo(video: Pick<AssetUse, 'segmentId' | 'streamId'>): boolean {
   return video.segmentId === null && video.streamId === null;
 }
 
 /** An event's feed serves only the videos that are derived from that event's card. */
-export function assertFeedIsExclusive(
-  transaction: Transaction,
-  assetId: string,
-  eventId: string,
-): Promise<void> {
-  return assertEveryUse(
-    transaction,
-    assetId,
-    (other) => !isStandaloneVideo(other) && other.eventId === eventId,
-  );
+export function getFeedAudience(eventId: string | null): string {
+  return `feed:${eventId}`;
 }
 
 /** Standalone videos share an asset only when the same fans can watch all of them. */
-export function assertSameAudience(
-  transaction: Transaction,
-  assetId: string,
-  video: AssetUse,
-): Promise<void> {
-  return assertEveryUse(
-    transaction,
-    assetId,
-    (other) =>
-      isStandaloneVideo(other) &&
-      other.access === video.access &&
-      (video.access !== 'ppv' || other.eventId === video.eventId),
-  );
+export function getVideoAudience(video: AssetUse): string {
+  if (!isStandaloneVideo(video)) return getFeedAudience(video.eventId);
+  return video.access === 'ppv' ? `ppv:${video.eventId}` : video.access;
 }
 
-async function assertEveryUse(
+/**
+ * Call this for each new use of an asset. Changing its audience changes the access level of its
+ * media, so that takes an admin, also when no video uses the asset any more.
+ */
+export async function assignAsset(
   transaction: Transaction,
-  assetId: string,
-  isCompatible: (video: AssetUse) => boolean,
+  assignment: AssetAssignment,
+  staffRole?: StaffRole | null,
+): Promise<void> {
+  await assertSingleAudience(transaction, assignment);
+  const keptRow = staffRole === 'admin' ? 'excluded' : 'assetAudiences';
+  const { audience } = await transaction
+    .insertInto('assetAudiences')
+    .values(assignment)
+    .onConflict((conflict) =>
+      conflict
+        .column('assetId')
+        .doUpdateSet((builder) => ({ audience: builder.ref(`${keptRow}.audience`) })),
+    )
+    .returning('audience')
+    .executeTakeFirstOrThrow();
+  if (audience !== assignment.audience)
+    throw new ApiError(403, 'forbidden', 'Only an admin can give this media another audience.');
+}
+
+async function assertSingleAudience(
+  transaction: Transaction,
+  { assetId, audience }: AssetAssignment,
 ): Promise<void> {
   const videos = await transaction
     .selectFrom('videos')
     .select(['title', 'access', 'eventId', 'segmentId', 'streamId'])
     .where('assetId', '=', assetId)
     .execute();
-  const conflictingVideo = videos.find((video) => !isCompatible(video));
+  const conflictingVideo = videos.find((video) => getVideoAudience(video) !== audience);
   if (conflictingVideo) {
     throw createFieldError(
       'assetId',

@@ -1,8 +1,9 @@
 import { getVideo } from '@combat/contract';
-import { getVideoPreview } from '@combat/contract/admin';
+import { getAdminEvent, getVideoPreview, updateEvent } from '@combat/contract/admin';
 import { addMs, HOUR_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
 
+import { createEventWithCard } from '../../../../../test/support/factories/events';
 import {
   createPlayableVideo,
   createStreamedEvent,
@@ -35,6 +36,38 @@ test('a free video cannot be pointed at an event’s feed or at a paid upload', 
 
   for (const { assetId } of [event, await createPlayableVideo(server)])
     await expectFieldError(await editVideo(server, 'editor', freeVideo.id, { assetId }), 'assetId');
+});
+
+test('only an admin gives the media of a pay-per-view video to other fans, also after its deletion', async () => {
+  const { id, assetId } = await createPlayableVideo(server, { access: 'ppv', eventId: event.id });
+  const freeVideo = await createPlayableVideo(server, { access: 'free' });
+  const otherEvent = await createEventWithCard(server);
+  expect((await editVideo(server, 'editor', id, { eventId: otherEvent.id })).status).toBe(403);
+
+  const { token } = await server.createUser({ staffRole: 'editor' });
+  await server.fetch(`/v1/admin/videos/${id}`, { token, method: 'DELETE' });
+
+  expect((await editVideo(server, 'editor', freeVideo.id, { assetId })).status).toBe(403);
+  expect((await editVideo(server, 'admin', freeVideo.id, { assetId })).status).toBe(200);
+});
+
+test('an editor who detaches an event’s feed can attach it to that event only', async () => {
+  const { id, assetId } = await createStreamedEvent(server);
+  const freeVideo = await createPlayableVideo(server, { access: 'free' });
+  const otherEvent = await createEventWithCard(server);
+  const editor = await server.createUser({ staffRole: 'editor' });
+  async function setStreams(eventId: string, streamAssetId: string | null) {
+    const params = { id: eventId };
+    const saved = await editor.call(getAdminEvent, { params });
+    const segments = saved.segments.map((segment) => ({ ...segment, streamAssetId }));
+    return editor.call(updateEvent, { params, body: { ...saved, segments } });
+  }
+
+  await setStreams(id, null);
+
+  expect((await editVideo(server, 'editor', freeVideo.id, { assetId })).status).toBe(403);
+  await expect(setStreams(otherEvent.id, assetId)).rejects.toMatchObject({ status: 403 });
+  expect((await setStreams(id, assetId)).segments[2]?.streamAssetId).toBe(assetId);
 });
 
 test('a stream’s access level and range follow the card, also for an admin', async () => {

@@ -2,8 +2,9 @@ import { ApiError } from '@combat/contract';
 import { isEqual } from 'es-toolkit';
 
 import type { Transaction } from '../../database/connection';
+import type { Session } from '../../http/access-control';
 import { createFieldError } from '../../http/errors';
-import { assertSameAudience, isStandaloneVideo } from './asset-sharing';
+import { assignAsset, getVideoAudience, isStandaloneVideo } from './asset-sharing';
 import { syncStandaloneVideo } from './standalone-videos';
 import { syncEventVideos } from './sync-event-videos';
 import type { StoredVideo } from './video-details';
@@ -24,14 +25,18 @@ const DERIVED_FIELDS = [
 export async function completeVideoWrite(
   transaction: Transaction,
   { before, after }: { before?: StoredVideo; after?: StoredVideo },
+  { staffRole }: Session,
 ): Promise<void> {
   if (before?.eventId && !isStandaloneVideo(before)) {
     assertDerivedFieldsKept(before, after);
     await syncEventVideos(transaction, before.eventId);
   } else if (after) {
     await assertBoutIsOnCard(transaction, after);
-    if (after.assetId !== null && after.assetId !== before?.assetId)
-      await assertSameAudience(transaction, after.assetId, after);
+    const { assetId } = after;
+    const audience = getVideoAudience(after);
+    const isSameUse = before?.assetId === assetId && getVideoAudience(before) === audience;
+    if (assetId !== null && !isSameUse)
+      await assignAsset(transaction, { assetId, audience }, staffRole);
     await syncStandaloneVideo(transaction, after.id);
   }
 }

@@ -6,6 +6,7 @@ import type { Transaction } from '../../database/connection';
 import type { Videos } from '../../database/generated-types';
 import { createFieldError } from '../../http/errors';
 import { measureRecordings } from '../media';
+import { assignAsset, getVideoAudience } from './asset-sharing';
 import { getMediaColumns, getVideoSearchText } from './video-columns';
 
 type NewVideo = Pick<Insertable<Videos>, 'title' | 'kind'> & Partial<Insertable<Videos>>;
@@ -13,11 +14,13 @@ type NewVideo = Pick<Insertable<Videos>, 'title' | 'kind'> & Partial<Insertable<
 /** Creates a standalone video and returns its id. It defaults to now and to the brand's promotion. */
 export async function createVideo(transaction: Transaction, video: NewVideo): Promise<string> {
   const promotionId = video.promotionId ?? (await getDefaultPromotionId(transaction));
-  const { id } = await transaction
+  const { id, assetId, ...columns } = await transaction
     .insertInto('videos')
     .values({ startsAt: new Date(), ...video, promotionId })
-    .returning('id')
+    .returningAll()
     .executeTakeFirstOrThrow();
+  if (assetId !== null)
+    await assignAsset(transaction, { assetId, audience: getVideoAudience(columns) });
   await syncStandaloneVideo(transaction, id);
   return id;
 }

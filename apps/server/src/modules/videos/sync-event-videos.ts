@@ -1,3 +1,4 @@
+import type { StaffRole } from '@combat/domain';
 import { partition } from 'es-toolkit';
 import { type Insertable, sql } from 'kysely';
 
@@ -6,7 +7,7 @@ import type { Transaction } from '../../database/connection';
 import type { Videos } from '../../database/generated-types';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { measureRecordings } from '../media';
-import { assertFeedIsExclusive } from './asset-sharing';
+import { assignAsset, getFeedAudience } from './asset-sharing';
 import { deriveEventVideos } from './derive-event-videos';
 import { type EventCard, lockEventCard } from './event-card';
 import { getMediaColumns, getVideoSearchText } from './video-columns';
@@ -16,12 +17,15 @@ export async function setSegmentStream(
   transaction: Transaction,
   segmentId: string,
   assetId: string | null,
+  staffRole: StaffRole | null,
 ): Promise<void> {
   const { eventId } = await transaction
     .selectFrom('segments')
     .select('eventId')
     .where('id', '=', segmentId)
     .executeTakeFirstOrThrow();
+  if (assetId !== null)
+    await assignAsset(transaction, { assetId, audience: getFeedAudience(eventId) }, staffRole);
   await setFeed(transaction, eventId, assetId, (segment) => segment.id === segmentId);
 }
 
@@ -31,6 +35,7 @@ export async function setEventStream(
   eventId: string,
   assetId: string,
 ): Promise<void> {
+  await assignAsset(transaction, { assetId, audience: getFeedAudience(eventId) });
   await setFeed(transaction, eventId, assetId, (segment) => !segment.durationSec);
 }
 
@@ -48,7 +53,6 @@ async function setFeed(
 ): Promise<void> {
   const card = await lockEventCard(transaction, eventId);
   if (!card) return;
-  if (assetId !== null) await assertFeedIsExclusive(transaction, assetId, eventId);
   const asset = await transaction
     .selectFrom('mediaAssets')
     .select('endedAt')

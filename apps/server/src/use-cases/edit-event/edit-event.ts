@@ -17,7 +17,7 @@ export async function createEvent(
 ): Promise<string> {
   checkAdminOnlyFields(session, input);
   const eventId = await events.insertEvent(transaction, input);
-  await changeEvent(transaction, eventId, (event) => saveEvent(transaction, event, input));
+  await changeEvent(transaction, eventId, (event) => saveEvent(transaction, session, event, input));
   return eventId;
 }
 
@@ -34,7 +34,7 @@ export function updateEvent(
       !(await hasPicks(transaction, events.getRemovedBouts(event, input))),
       'Fans have picked a bout that you removed. Cancel it instead, so that they see why.',
     );
-    await saveEvent(transaction, event, input);
+    await saveEvent(transaction, session, event, input);
     // Purchases belong to a product, so a new product changes who owns the event.
     if (input.ppvProductId !== event.ppvProductId) await publishChange(transaction, ['my-billing']);
   });
@@ -53,13 +53,14 @@ export async function deleteEvent(transaction: Transaction, eventId: string): Pr
 
 async function saveEvent(
   transaction: Transaction,
+  { staffRole }: Session,
   event: events.LockedEvent,
   input: EventInput,
 ): Promise<void> {
   const segments = await events.replaceEvent(transaction, event, input);
   for (const [index, segment] of segments.entries()) {
     const assetId = input.segments[index]?.streamAssetId;
-    if (assetId !== undefined) await setSegmentStream(transaction, segment.id, assetId);
+    if (assetId !== undefined) await setSegmentStream(transaction, segment.id, assetId, staffRole);
   }
 }
 
