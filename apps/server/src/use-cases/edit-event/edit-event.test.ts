@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getMyEventPicks } from '@combat/contract';
 import * as api from '@combat/contract/admin';
+import { addMs, HOUR_MS, MINUTE_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
 
 import { grantPpv } from '../../../../../test/support/factories/billing';
@@ -169,6 +170,25 @@ test.each<[string, string, GetChanges]>([
   const input = { params, body: { ...event, ...getChanges(event) } };
   await expect(editor.call(api.updateEvent, input)).rejects.toThrow(`${field}: Only an admin`);
   await expect(admin.call(api.updateEvent, input)).resolves.toMatchObject({ rowVersion: 2 });
+});
+
+test('an editor delays a pay-per-view for an overrun, but cannot move one that has aired', async () => {
+  const startsAt = addMs(Date.now(), -4 * HOUR_MS - 10 * MINUTE_MS);
+  const params = { id: (await createEventWithCard(server, { startsAt })).id };
+  async function delayMainCard(staffRole: 'editor' | 'admin', delayMs: number) {
+    const user = await server.createUser({ staffRole });
+    const event = await user.call(api.getAdminEvent, { params });
+    const mainCard = event.segments[2]!;
+    mainCard.broadcastAt = addMs(mainCard.broadcastAt, delayMs).toISOString();
+    return user.call(api.updateEvent, { params, body: event });
+  }
+  expect(await delayMainCard('editor', 20 * MINUTE_MS)).toMatchObject({ rowVersion: 2 });
+
+  await delayMainCard('admin', -41 * MINUTE_MS);
+
+  await expect(delayMainCard('editor', HOUR_MS)).rejects.toThrow('broadcastAt: Only an admin');
+  expect(await delayMainCard('editor', 0)).toMatchObject({ rowVersion: 4 });
+  expect(await delayMainCard('admin', HOUR_MS)).toMatchObject({ rowVersion: 5 });
 });
 
 test.each<[string, GetChanges]>([
