@@ -12,7 +12,7 @@ import {
 export const photoSchema = z.object({ url: z.string(), caption: z.string().nullable() });
 export type Photo = z.output<typeof photoSchema>;
 
-const gallerySummarySchema = z.object({
+const gallerySchema = z.object({
   id: idSchema,
   title: z.string(),
   eventId: idSchema.nullable(),
@@ -21,10 +21,8 @@ const gallerySummarySchema = z.object({
   publishedAt: timestampSchema,
   coverUrl: z.string().nullable(),
   photoCount: z.int(),
+  photos: z.array(photoSchema),
 });
-export type GallerySummary = z.output<typeof gallerySummarySchema>;
-
-const gallerySchema = gallerySummarySchema.extend({ photos: z.array(photoSchema) });
 export type Gallery = z.output<typeof gallerySchema>;
 
 export const presenterSchema = z.object({
@@ -43,7 +41,7 @@ export const listGalleries = defineEndpoint({
   summary: 'List photo galleries, newest first',
   access: 'public',
   query: pageQuerySchema,
-  response: createPageSchema(gallerySummarySchema),
+  response: createPageSchema(gallerySchema),
   tags: ['galleries'],
 });
 

@@ -4,8 +4,14 @@ import { useApiPagedQuery, useApiQuery } from './api';
 import type { PagedQueryResult, QueryResult } from './results';
 import type { Masked } from './spoilers';
 
-export function useGalleries(): PagedQueryResult<Masked<endpoints.GallerySummary>> {
-  return useApiPagedQuery(endpoints.listGalleries, { query: {} }, { isPersisted: true });
+const GALLERIES_PER_PAGE = 12;
+
+export function useGalleries(): PagedQueryResult<Masked<endpoints.Gallery>> {
+  return useApiPagedQuery(
+    endpoints.listGalleries,
+    { query: { limit: GALLERIES_PER_PAGE } },
+    { isPersisted: true },
+  );
 }
 
 export function useGallery(id: string): QueryResult<Masked<endpoints.Gallery>> {

@@ -2,7 +2,6 @@ import type {
   Article,
   ArticleDetail,
   Gallery,
-  GallerySummary,
   LibraryRow,
   Video,
   VideoDetails,
@@ -35,19 +34,11 @@ export function maskArticleDetail(
   return { ...article, fighters: fighters.map((fighter) => maskFighter(fighter, hidden)) };
 }
 
-export function maskGallerySummary(
-  gallery: GallerySummary,
-  hidden: HiddenOutcomes,
-): Masked<GallerySummary> {
+export function maskGallery(gallery: Gallery, hidden: HiddenOutcomes): Masked<Gallery> {
   const eventName = findHiddenEventName(gallery, hidden);
   if (eventName === undefined) return gallery;
   const title = `Photos from ${eventName}`;
-  return { ...gallery, title, coverUrl: null, photoCount: 0, isHidden: true };
-}
-
-export function maskGallery(gallery: Gallery, hidden: HiddenOutcomes): Masked<Gallery> {
-  const summary = maskGallerySummary(gallery, hidden);
-  return { ...summary, photos: summary.isHidden ? [] : gallery.photos };
+  return { ...gallery, title, coverUrl: null, photoCount: 0, photos: [], isHidden: true };
 }
 
 /** The length of a fight or a broadcast tells whether its bouts ended early. */
@@ -72,7 +63,7 @@ export function maskLibraryRow(row: LibraryRow, hidden: HiddenOutcomes): Library
 
 /** Undefined when the article or gallery is visible. */
 function findHiddenEventName(
-  { eventId, containsResults }: Article | GallerySummary,
+  { eventId, containsResults }: Article | Gallery,
   hidden: HiddenOutcomes,
 ): string | undefined {
   if (!containsResults || !hidden.includes({ eventId })) return undefined;

@@ -18,7 +18,7 @@ const MASKS = new Map([
   defineMask(api.getArticle, content.maskArticleDetail),
   defineMask(api.listArticles, maskItems(content.maskArticle)),
   defineMask(api.getGallery, content.maskGallery),
-  defineMask(api.listGalleries, maskItems(content.maskGallerySummary)),
+  defineMask(api.listGalleries, maskItems(content.maskGallery)),
   defineMask(api.getVideo, content.maskVideoDetails),
   defineMask(api.listVideos, maskItems<api.Video>(content.maskVideo)),
   defineMask(api.listLibraryRows, maskItems(content.maskLibraryRow)),

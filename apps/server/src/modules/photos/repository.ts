@@ -1,5 +1,5 @@
 import {
-  type GallerySummary,
+  type Gallery,
   idSchema,
   type Page,
   type PageQuery,
@@ -15,7 +15,7 @@ import type { DB } from '../../database/generated-types';
 import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 
-type GalleryRow = Omit<GallerySummary, 'publishedAt'> & { publishedAt: Date };
+type GalleryRow = Omit<Gallery, 'publishedAt'> & { publishedAt: Date };
 
 export function listGalleries(database: Database, query: PageQuery): Promise<Page<GalleryRow>> {
   return selectPage(selectPublishedGalleries(database), query, 'desc', {
@@ -24,12 +24,8 @@ export function listGalleries(database: Database, query: PageQuery): Promise<Pag
   });
 }
 
-export function getGallery(
-  database: Database,
-  id: string,
-): Promise<GalleryRow & { photos: Photo[] }> {
+export function getGallery(database: Database, id: string): Promise<GalleryRow> {
   return selectPublishedGalleries(database)
-    .select(sql<Photo[]>`photos`.as('photos'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => createNotFoundError('gallery'));
 }
@@ -60,6 +56,7 @@ function selectPublishedGalleries(
       'eventId',
       'containsResults',
       'publishedAt',
+      sql<Photo[]>`photos`.as('photos'),
       sql<string | null>`photos -> 0 ->> 'url'`.as('coverUrl'),
       sql<number>`jsonb_array_length(photos)`.as('photoCount'),
     ])
