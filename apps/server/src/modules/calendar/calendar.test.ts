@@ -6,19 +6,25 @@ import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 
 import { createEventWithCard, editEvent } from '../../../../../test/support/factories/events';
+import { createPromotion } from '../../../../../test/support/factories/videos';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
+import { FEED_BATCH_SIZE } from './calendar';
 
 const server = await setUpTestServer();
 
-/** Parses the calendar at `path` with ical.js, and returns its only entry for the event. */
-async function readEntry(eventId: string, path = CALENDAR_FEED_PATH) {
+async function readEntries(path: string) {
   const response = await server.fetch(path);
   expect(response.headers.get('content-type')).toBe('text/calendar; charset=utf-8');
-  const components = ICAL.Component.fromString(await response.text())
+  return ICAL.Component.fromString(await response.text())
     .getAllSubcomponents('vevent')
-    .filter((component) => component.getFirstPropertyValue('uid') === eventId);
-  expect(components).toHaveLength(1);
-  return new ICAL.Event(components[0]);
+    .map((component) => new ICAL.Event(component));
+}
+
+/** Parses the calendar at `path` with ical.js, and returns its only entry for the event. */
+async function readEntry(eventId: string, path = CALENDAR_FEED_PATH) {
+  const entries = (await readEntries(path)).filter(({ uid }) => uid === eventId);
+  expect(entries).toHaveLength(1);
+  return entries[0]!;
 }
 
 test.each([
@@ -74,6 +80,26 @@ test('a renamed, moved or cancelled event updates its entry', async () => {
   const cancelled = await readEntry(id);
   expect(cancelled.component.getFirstPropertyValue('status')).toBe('CANCELLED');
   expect(cancelled.sequence).toBeGreaterThan(moved.sequence);
+});
+
+test('the feed has every event once, however old', async () => {
+  const { id: promotionId } = await createPromotion(server);
+  const oldEvents = Array.from({ length: 3 * FEED_BATCH_SIZE }, (_, index) => ({
+    name: `Night ${index}`,
+    promotionId,
+    startsAt: new Date('1999-01-01T20:00:00Z'),
+  }));
+  await server.database.insertInto('events').values(oldEvents).execute();
+  await createEventWithCard(server);
+
+  const events = await server.database.selectFrom('events').select('id').execute();
+  const entries = await readEntries(CALENDAR_FEED_PATH);
+  expect(entries.map(({ uid }) => uid).sort()).toEqual(events.map(({ id }) => id).sort());
+});
+
+test('a query string redirects to the cached feed', async () => {
+  const { url } = await server.fetch(`${CALENDAR_FEED_PATH}?nocache=1`);
+  expect(new URL(url)).toMatchObject({ pathname: CALENDAR_FEED_PATH, search: '' });
 });
 
 test('an unknown or malformed event id is refused', async () => {

@@ -4,7 +4,7 @@ import { HOUR_MS } from '@combat/domain';
 import type { CachePolicy } from '../../http/response-cache';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { renderCalendarFeed, renderEventCalendar } from './calendar';
+import { createFeedRenderer, renderEventCalendar } from './calendar';
 
 const CACHE_POLICY: CachePolicy = {
   tags: ['events', 'fighters'],
@@ -13,13 +13,15 @@ const CACHE_POLICY: CachePolicy = {
 };
 
 export function registerCalendarRoutes(router: Router, { database, config }: ServerContext): void {
+  const renderFeed = createFeedRenderer(database, config.PUBLIC_URL);
   router.app.get(
     CALENDAR_FEED_PATH,
     { config: { access: 'public' }, schema: { summary: 'Get the iCalendar feed of all events' } },
+    // The cache is keyed by URL, so each query string would read all events again.
     (request, reply) =>
-      router.sendCached(request, reply, CACHE_POLICY, () =>
-        renderCalendarFeed(database, config.PUBLIC_URL),
-      ),
+      request.url === CALENDAR_FEED_PATH
+        ? router.sendCached(request, reply, CACHE_POLICY, renderFeed)
+        : reply.redirect(CALENDAR_FEED_PATH, 301),
   );
   router.app.get<{ Params: { id: string } }>(
     getEventCalendarPath(':id'),
