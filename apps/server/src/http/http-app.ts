@@ -40,6 +40,13 @@ export async function createHttpApp(
       void sendApiError(reply, createFieldError('url', 'Malformed URL')),
   });
 
+  // Many HTTP clients send this content type on every request, also on one without a body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
+  );
   app.setValidatorCompiler(compileRequestValidator);
   // The router serializes responses itself; a route's response schema is for OpenAPI only.
   app.setSerializerCompiler(() => JSON.stringify);
