@@ -1,16 +1,19 @@
 import { ApiError, type Endpoint } from '@combat/contract';
 import { FAN_REQUESTS_PER_MINUTE } from '@combat/server/http/access-control';
 import { MAX_BODY_BYTES } from '@combat/server/http/http-app';
+import { merge, sortBy } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import { expect, test } from 'vitest';
 
 import { seedDemoData } from '../../dev/server/demo';
 import { runConcurrently } from '../support/concurrency';
 import { listContractEndpoints } from '../support/contract-endpoints';
+import { loadExampleOverrides } from '../support/example-overrides';
 import {
   createExampleRequest,
   type ExampleRequest,
   loadExampleIds,
+  REQUEST_PARTS,
 } from '../support/example-requests';
 import { setUpTestServer } from '../support/server-fixture';
 
@@ -47,6 +50,13 @@ const server = await setUpTestServer();
 const { pool } = server.context;
 await seedDemoData(server.context);
 const getId = await loadExampleIds(pool);
+const overrides = await loadExampleOverrides(server);
+
+/** Deletions come last, so that the other endpoints find their rows. */
+const endpoints = sortBy(
+  listContractEndpoints().filter(({ params, query, body }) => params ?? query ?? body),
+  [({ method }) => Number(method === 'DELETE')],
+);
 
 // Counts committed writes. A refused sign-in is counted on purpose, and staff activity is recorded.
 await pool.query(`
@@ -68,15 +78,26 @@ function listFieldPaths(value: unknown, path: string[]): string[][] {
   ]);
 }
 
-test.each(listContractEndpoints().filter(({ params, query, body }) => params ?? query ?? body))(
+/** Without the new version, every edit after an accepted one would be refused as a conflict. */
+function updateRowVersion({ body }: ExampleRequest, response: unknown) {
+  if (body?.rowVersion) body.rowVersion = (response as { rowVersion: number }).rowVersion;
+}
+
+test.each(endpoints)(
   '$method $path refuses bad input with a 4xx and stores nothing',
   async (endpoint) => {
     const admin = await server.createUser({ staffRole: 'admin' });
-    const example = createExampleRequest(endpoint, getId);
+    const example = merge(
+      createExampleRequest(endpoint, getId),
+      overrides[`${endpoint.method} ${endpoint.path}`] ?? {},
+    );
+    // An invalid example would stop each variation of it before the handler.
+    for (const part of REQUEST_PARTS)
+      expect(endpoint[part]?.safeParse(example[part]).error, part).toBeUndefined();
 
     async function sendRequest(input: ExampleRequest, description: string) {
       const error = await admin.call<Endpoint>(endpoint, input).then(
-        () => undefined,
+        (response) => updateRowVersion(example, response),
         (cause) => cause,
       );
       const writeCount =
@@ -113,6 +134,7 @@ test.each(listContractEndpoints().filter(({ params, query, body }) => params ?? 
 );
 
 test.each([
+  ['a missing body', '', 400],
   ['malformed JSON', '{"email":', 400],
   ['a body over the size limit', JSON.stringify({ email: 'x'.repeat(MAX_BODY_BYTES) }), 413],
   ['a deeply nested body', `{"email":${'['.repeat(50_000)}${']'.repeat(50_000)}}`, 400],
@@ -126,6 +148,13 @@ test.each([
   });
 
   expect([response.statusCode, response.json().error.code]).toEqual([status, 'invalid_request']);
+});
+
+test('a JSON content type without a body is accepted where no body is needed', async () => {
+  const { token } = await server.createUser();
+  const headers = { 'content-type': 'application/json' };
+
+  expect((await server.fetch('/v1/me', { method: 'DELETE', token, headers })).status).toBe(204);
 });
 
 test('an account over its rate limit is refused, and others at the same address are not', async () => {

@@ -67,9 +67,14 @@ export function createExampleRequest(
     }
   }
 
-  function createString({ format, pattern, minLength = 0 }: JsonSchema, name: string) {
+  function createString(
+    { format, pattern, minLength = 0, maxLength = Infinity }: JsonSchema,
+    name: string,
+  ) {
     if (name === 'cursor') return undefined;
-    if (format === 'uuid') return getId(name === 'id' ? collectionName : name);
+    if (format === 'uuid' || (!pattern && /(Fighter|promotion)Id$/.test(name)))
+      return getId(name === 'id' ? collectionName : name);
+    if (/^is[A-Z]/.test(name)) return 'false';
     if (format?.startsWith('date'))
       return new Date().toISOString().slice(0, format === 'date' ? 10 : undefined);
     const candidates = [
@@ -77,6 +82,7 @@ export function createExampleRequest(
       '123456',
       '1:23',
       'a'.repeat(Math.max(minLength, 8)),
+      'a'.repeat(64),
     ];
     const valuesByName: Record<string, string> = {
       email: `${randomUUID()}@example.com`,
@@ -85,7 +91,7 @@ export function createExampleRequest(
     return (
       valuesByName[name] ??
       (pattern
-        ? candidates.find((text) => new RegExp(pattern, 'u').test(text))
+        ? candidates.find((text) => text.length <= maxLength && new RegExp(pattern, 'u').test(text))
         : 'an'.padEnd(minLength, 'a'))
     );
   }
