@@ -9,7 +9,13 @@ To create such a role: createuser --createdb --pwprompt USER`;
 
 /** The development database. Tests and benchmarks create their own on the same server. */
 export function getDevDatabaseUrl(): string {
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  const url = URL.parse(databaseUrl);
+  if (!url?.protocol.startsWith('postgres') || !getDatabaseName(databaseUrl))
+    throw new Error(
+      `DATABASE_URL is not a postgres:// URL with a database name.\n${CONNECTION_HELP}`,
+    );
+  return databaseUrl;
 }
 
 export function getDatabaseUrl(databaseName: string): string {
