@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { describeError } from '@combat/server/process';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import which from 'which';
@@ -23,13 +24,16 @@ interface MediaMtxOptions {
   onLog?: (line: string) => void;
 }
 
-/** Resolves to undefined when MediaMTX is not on PATH. */
+/** Resolves to undefined when MediaMTX is not on PATH or fails to start: the demo does not need it. */
 export async function startDevMediaMtx(serverPort: number): Promise<MediaMtx | undefined> {
   if (!(await which('mediamtx', { nothrow: true }))) return undefined;
   return startMediaMtx({
     serverPort,
     controlPort: await getPort({ host: HOST }),
     ingestPort: await getPort({ host: HOST, port: 1935 }),
+  }).catch((error: unknown) => {
+    console.warn(`Live ingest is disabled. ${describeError(error)}`);
+    return undefined;
   });
 }
 
@@ -54,7 +58,7 @@ export async function startMediaMtx(options: MediaMtxOptions): Promise<MediaMtx>
       lastLine = line;
       options.onLog?.(line);
       // The control API is the last listener to open.
-      if (line.includes('[API] listener opened')) resolve();
+      if (/\[API\].*listener/.test(line)) resolve();
     });
     void subprocess.then(({ shortMessage }) =>
       reject(new Error(`MediaMTX exited during start-up: ${lastLine ?? shortMessage}`)),
