@@ -153,6 +153,8 @@ function useSharedOptions<E extends Endpoint>(
   return {
     ...timing,
     ...(keepsPreviousData && { placeholderData: keepPreviousData }),
+    // A search has a query for each keystroke, which would otherwise stay in memory.
+    ...(keepsPreviousData && !isPersisted && { gcTime: 0 }),
     queryKey: getQueryKey(endpoint, input, userId),
     enabled: enabled && (endpoint.access !== 'user' || userId !== null),
     meta: {
