@@ -10,9 +10,9 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordPicker } from '../../components/record-picker';
-import { createChoices } from './choices';
+import { createChoices } from '../../components/choices';
 import type { BoutDraft, EventDraft } from './event-draft';
-import { InputRow } from './form-section';
+import { InputRow } from '../../components/input-row';
 import { ItemAction, ItemGroup } from './item-group';
 
 interface BoutInputsProps {

@@ -11,15 +11,15 @@ import type { ReactNode } from 'react';
 import { SelectInput, TextInput } from 'react-admin';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
-import { RecordPicker } from '../../components/record-picker';
+import { MediaPicker } from '../../components/media-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import { createChoices } from './choices';
+import { createChoices } from '../../components/choices';
 import type { EventDraft } from './event-draft';
-import { FormSection, InputRow } from './form-section';
+import { InputRow } from '../../components/input-row';
+import { SectionCard } from '../../components/section-card';
 import { ItemAction, ItemGroup } from './item-group';
 
-const NEWEST_FIRST = { field: 'createdAt', order: 'DESC' } as const;
 const CHANNEL_CHOICES = createChoices(SEGMENT_CHANNELS, SEGMENT_CHANNEL_LABELS);
 
 export function BroadcastInputs(): ReactNode {
@@ -48,7 +48,7 @@ export function BroadcastInputs(): ReactNode {
   }
 
   return (
-    <FormSection title="Broadcast">
+    <SectionCard title="Broadcast">
       <InputRow>
         <TextInput
           source="ppvProductId"
@@ -91,7 +91,7 @@ export function BroadcastInputs(): ReactNode {
           </Button>
         ))}
       </Stack>
-    </FormSection>
+    </SectionCard>
   );
 }
 
@@ -118,13 +118,7 @@ function SegmentInputs({ index, timeZone, isChannelFixed }: SegmentInputsProps):
         readOnly={isChannelFixed}
         isRequired
       />
-      <RecordPicker
-        source={`segments.${index}.streamAssetId`}
-        reference="media-assets"
-        label="Stream"
-        optionText="name"
-        sort={NEWEST_FIRST}
-      />
+      <MediaPicker source={`segments.${index}.streamAssetId`} label="Stream" />
       {channel === 'tv' && (
         <TextInput source={`segments.${index}.broadcasterName`} label="Broadcaster" />
       )}

@@ -5,7 +5,7 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 
 import { BoutInputs } from './bout-inputs';
 import type { EventDraft } from './event-draft';
-import { FormSection } from './form-section';
+import { SectionCard } from '../../components/section-card';
 import { ItemAction } from './item-group';
 
 export function CardInputs(): ReactNode {
@@ -33,7 +33,7 @@ export function CardInputs(): ReactNode {
   }
 
   return (
-    <FormSection title="Fight card">
+    <SectionCard title="Fight card">
       <Typography variant="body2" color="textSecondary">
         Bout 1 is the main event, which is fought last.
       </Typography>
@@ -56,6 +56,6 @@ export function CardInputs(): ReactNode {
       <Button startIcon={<Plus size={16} />} onClick={addBout} sx={{ alignSelf: 'start' }}>
         Add bout
       </Button>
-    </FormSection>
+    </SectionCard>
   );
 }

@@ -1,25 +1,24 @@
-import { DISCIPLINE_LABELS, DISCIPLINES, getDateOnlyInstant } from '@combat/domain';
+import { getDateOnlyInstant } from '@combat/domain';
 import { uniq } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
-import { AutocompleteInput, BooleanInput, SelectInput, TextInput } from 'react-admin';
+import { AutocompleteInput, BooleanInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
 import { ImageUploadInput } from '../../components/image-upload-input';
 import { RecordPicker } from '../../components/record-picker';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import { createChoices } from './choices';
+import { DisciplineInput } from '../../components/discipline-input';
 import type { EventDraft } from './event-draft';
-import { FormSection, InputRow } from './form-section';
-
-const DISCIPLINE_CHOICES = createChoices(DISCIPLINES, DISCIPLINE_LABELS);
+import { InputRow } from '../../components/input-row';
+import { SectionCard } from '../../components/section-card';
 
 export function DetailInputs(): ReactNode {
   return (
-    <FormSection title="Details">
+    <SectionCard title="Details">
       <TextInput source="name" isRequired />
       <InputRow>
         <RecordPicker source="promotionId" reference="promotions" label="Promotion" />
-        <SelectInput source="discipline" choices={DISCIPLINE_CHOICES} isRequired />
+        <DisciplineInput />
       </InputRow>
       <InputRow>
         <TextInput source="venue" />
@@ -27,7 +26,7 @@ export function DetailInputs(): ReactNode {
       </InputRow>
       <StartInputs />
       <ImageUploadInput source="imageUrl" label="poster" />
-    </FormSection>
+    </SectionCard>
   );
 }
 

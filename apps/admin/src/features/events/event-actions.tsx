@@ -11,7 +11,7 @@ import { ConfirmButton } from '../../components/confirm-button';
 import { useStaffRole } from '../../components/use-staff-role';
 import { EventRefundButton } from '../tickets/event-refund-button';
 import { EventStatusChip } from './event-status-chip';
-import { FormSection } from './form-section';
+import { SectionCard } from '../../components/section-card';
 import { VoidedPicks } from './voided-picks';
 
 export function EventActions({ event }: { event: AdminEvent }): ReactNode {
@@ -25,7 +25,7 @@ export function EventActions({ event }: { event: AdminEvent }): ReactNode {
   }
 
   return (
-    <FormSection title="Status">
+    <SectionCard title="Status">
       <EventStatusChip status={event.status} />
       {event.status !== 'cancelled' && (
         <Button variant="outlined" component={Link} to={`/fight-night/${event.id}`}>
@@ -59,6 +59,6 @@ export function EventActions({ event }: { event: AdminEvent }): ReactNode {
           <DeleteButton label="Delete event" mutationMode="pessimistic" />
         </>
       )}
-    </FormSection>
+    </SectionCard>
   );
 }

@@ -4,18 +4,18 @@ import { useWatch } from 'react-hook-form';
 
 import { listOpenTasks } from './checklist';
 import type { EventDraft } from './event-draft';
-import { FormSection } from './form-section';
+import { SectionCard } from '../../components/section-card';
 
 export function EventChecklist(): ReactNode {
   const tasks = listOpenTasks(useWatch() as EventDraft);
   return (
-    <FormSection title="Checklist">
+    <SectionCard title="Checklist">
       {tasks.map((task) => (
         <Alert key={task} role="note" severity="warning" sx={{ py: 0 }}>
           {task}
         </Alert>
       ))}
       {tasks.length === 0 && <Alert role="note">The event is ready to air.</Alert>}
-    </FormSection>
+    </SectionCard>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
-import { createChoices } from './choices';
+import { createChoices } from '../../components/choices';
 import { EventStatusChip } from './event-status-chip';
 import { formatEventStart } from './format-event-start';
 

@@ -20,7 +20,7 @@ import {
 import { capitalize, lowerCase } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { ImportSection } from './import-section';
+import { SectionCard } from '../../components/section-card';
 
 const FIELD_LABELS: Partial<Record<ImportField, string>> = {
   externalId: 'External ID',
@@ -58,7 +58,7 @@ export function ColumnMapping({ kind, layout, options, onChange }: ColumnMapping
   }
 
   return (
-    <ImportSection title="Columns">
+    <SectionCard gap={2} title="Columns">
       <Box
         sx={{
           display: 'grid',
@@ -107,7 +107,7 @@ export function ColumnMapping({ kind, layout, options, onChange }: ColumnMapping
         )}
       </Box>
       <SampleRows layout={layout} />
-    </ImportSection>
+    </SectionCard>
   );
 }
 

@@ -21,7 +21,7 @@ import { type ReactNode, useState } from 'react';
 import { Link } from 'react-router-dom';
 
 import { useApiMutation } from '../../api/queries';
-import { ImportSection } from './import-section';
+import { SectionCard } from '../../components/section-card';
 
 /** The progress or the outcome of the latest step, and the button that applies the import. */
 export function ImportSummary({ fileImport }: { fileImport: FileImport }): ReactNode {
@@ -31,7 +31,7 @@ export function ImportSummary({ fileImport }: { fileImport: FileImport }): React
   const invalidCount = report?.invalidCount ?? 0;
 
   return (
-    <ImportSection title={`${capitalize(kind)} from ${fileName}`}>
+    <SectionCard gap={2} title={`${capitalize(kind)} from ${fileName}`}>
       <Box sx={{ minHeight: 48 }}>
         {(status === 'previewing' || status === 'applying') && <ProgressBar progress={progress} />}
         {status === 'failed' && <Alert severity="error">{errorMessage}</Alert>}
@@ -71,7 +71,7 @@ export function ImportSummary({ fileImport }: { fileImport: FileImport }): React
           Import another file
         </Button>
       </Stack>
-    </ImportSection>
+    </SectionCard>
   );
 }
 

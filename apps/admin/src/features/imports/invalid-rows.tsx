@@ -13,7 +13,7 @@ import {
 import { type ReactNode, useState } from 'react';
 
 import { FighterChoice } from './fighter-choice';
-import { ImportSection } from './import-section';
+import { SectionCard } from '../../components/section-card';
 
 const ROWS_PER_PAGE = 10;
 
@@ -33,7 +33,7 @@ export function InvalidRows({
   const page = Math.min(requestedPage, Math.ceil(invalidRows.length / ROWS_PER_PAGE) - 1);
 
   return (
-    <ImportSection title="Invalid rows">
+    <SectionCard gap={2} title="Invalid rows">
       {invalidCount > invalidRows.length && (
         <Typography color="textSecondary">
           Only the first {invalidRows.length} are listed.
@@ -90,6 +90,6 @@ export function InvalidRows({
         rowsPerPageOptions={[]}
         onPageChange={(_event, newPage) => setPage(newPage)}
       />
-    </ImportSection>
+    </SectionCard>
   );
 }

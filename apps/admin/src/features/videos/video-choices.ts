@@ -1,6 +1,6 @@
 import { VIDEO_ACCESS_LEVELS, VIDEO_KINDS } from '@combat/domain';
 
-import { createChoices } from '../events/choices';
+import { createChoices } from '../../components/choices';
 
 export const KIND_CHOICES = createChoices(VIDEO_KINDS, {
   live: 'Live stream',

@@ -1,7 +1,7 @@
 import { getEvent } from '@combat/contract';
 import { getVideoPreview, type VideoRecord } from '@combat/contract/admin';
-import { DISCIPLINE_LABELS, DISCIPLINES, formatMatchup } from '@combat/domain';
-import { Alert, Box, Stack } from '@mui/material';
+import { formatMatchup } from '@combat/domain';
+import { Alert, Box } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
   BooleanInput,
@@ -19,11 +19,10 @@ import { PreviewPlayer } from '../../components/preview-player';
 import { RecordPicker } from '../../components/record-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import { createChoices } from '../events/choices';
+import { DisciplineInput } from '../../components/discipline-input';
+import { InputRow } from '../../components/input-row';
+import { MediaPicker } from '../../components/media-picker';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
-
-const DISCIPLINE_CHOICES = createChoices(DISCIPLINES, DISCIPLINE_LABELS);
-const NEWEST_FIRST = { field: 'createdAt', order: 'DESC' } as const;
 
 export function VideoInputs(): ReactNode {
   const video = useRecordContext<VideoRecord>();
@@ -66,12 +65,9 @@ function StandaloneInputs(): ReactNode {
         )}
         <ZonedTimeInput source="startsAt" label="Published or live at" validate={required()} />
       </InputRow>
-      <RecordPicker
+      <MediaPicker
         source="assetId"
         label="Media"
-        reference="media-assets"
-        optionText="name"
-        sort={NEWEST_FIRST}
         helperText="An upload, or a broadcast for a live stream"
       />
       <InputRow>
@@ -81,12 +77,7 @@ function StandaloneInputs(): ReactNode {
           reference="promotions"
           validate={required()}
         />
-        <SelectInput
-          source="discipline"
-          label="Sport"
-          choices={DISCIPLINE_CHOICES}
-          validate={required()}
-        />
+        <DisciplineInput />
       </InputRow>
       <InputRow>
         <RecordPicker source="eventId" label="Event" reference="events" />
@@ -132,13 +123,5 @@ function VideoPreview({ videoId }: { videoId: string }): ReactNode {
     <Box sx={{ mb: 2, width: '100%', maxWidth: 560, aspectRatio: '16 / 9' }}>
       {data && isFetchedAfterMount && <PreviewPlayer url={data.hlsUrl} />}
     </Box>
-  );
-}
-
-function InputRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Stack direction={{ sm: 'row' }} sx={{ columnGap: 2, width: '100%' }}>
-      {children}
-    </Stack>
   );
 }

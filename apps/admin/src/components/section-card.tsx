@@ -1,17 +1,18 @@
 import { Card, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 
-export function ImportSection({
-  title,
-  children,
-}: {
+interface SectionCardProps {
   title: string;
+  /** Between the children, in the theme's spacing units. */
+  gap?: number;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function SectionCard({ title, gap = 1, children }: SectionCardProps): ReactNode {
   return (
     <Card component="section" aria-label={title} sx={{ p: 2 }}>
-      <Stack sx={{ gap: 2 }}>
-        <Typography variant="h6" component="h2">
+      <Stack sx={{ gap }}>
+        <Typography component="h2" variant="h6">
           {title}
         </Typography>
         {children}
