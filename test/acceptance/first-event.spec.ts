@@ -15,8 +15,7 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function createNamedRecord(staffPage: Page, resourceName: string, name: string) {
-  await staffPage.goto(`/admin/#/${resourceName}/create`);
+async function saveNamedRecord(staffPage: Page, name: string) {
   await staffPage.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
   await pressButton(staffPage, 'Save');
   await expect(staffPage.getByRole('cell', { name })).toBeVisible();
@@ -47,9 +46,15 @@ test('from an empty database, staff run a first event in the console while a fan
 
   const eventEditorUrl =
     await test.step('staff create fighters, an event and tickets', async () => {
-      await createNamedRecord(staffPage, 'promotions', 'Northern Lights');
-      for (const name of ['Irina Volkova', 'Lucia Reyes', 'Mei Chen'])
-        await createNamedRecord(staffPage, 'fighters', name);
+      await staffPage.goto('/admin/#/events/create');
+      const promotionLink = staffPage.getByRole('link', { name: 'Add your promotion first' });
+      await promotionLink.click();
+      await expect(promotionLink).toBeHidden();
+      await saveNamedRecord(staffPage, 'Northern Lights');
+      for (const name of ['Irina Volkova', 'Lucia Reyes', 'Mei Chen']) {
+        await staffPage.goto('/admin/#/fighters/create');
+        await saveNamedRecord(staffPage, name);
+      }
 
       await staffPage.goto('/admin/#/events/create');
       await staffPage.getByRole('textbox', { name: 'Name' }).fill(EVENT_NAME);

@@ -5,7 +5,7 @@ import { AutocompleteInput, BooleanInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
 import { ImageUploadInput } from '../../components/image-upload-input';
-import { RecordPicker } from '../../components/record-picker';
+import { PromotionPicker } from '../../components/promotion-picker';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { DisciplineInput } from '../../components/discipline-input';
 import type { EventDraft } from './event-draft';
@@ -17,7 +17,7 @@ export function DetailInputs(): ReactNode {
     <SectionCard title="Details">
       <TextInput source="name" isRequired />
       <InputRow>
-        <RecordPicker source="promotionId" reference="promotions" label="Promotion" />
+        <PromotionPicker />
         <DisciplineInput />
       </InputRow>
       <InputRow>

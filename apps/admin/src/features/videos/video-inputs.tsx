@@ -16,6 +16,7 @@ import {
 import { useApiQuery } from '../../api/queries';
 import { ImageUploadInput } from '../../components/image-upload-input';
 import { PreviewPlayer } from '../../components/preview-player';
+import { PromotionPicker } from '../../components/promotion-picker';
 import { RecordPicker } from '../../components/record-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
@@ -71,12 +72,7 @@ function StandaloneInputs(): ReactNode {
         helperText="An upload, or a broadcast for a live stream"
       />
       <InputRow>
-        <RecordPicker
-          source="promotionId"
-          label="Promotion"
-          reference="promotions"
-          validate={required()}
-        />
+        <PromotionPicker validate={required()} />
         <DisciplineInput />
       </InputRow>
       <InputRow>
