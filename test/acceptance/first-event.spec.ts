@@ -83,7 +83,14 @@ test('from an empty database, staff run a first event in the console while a fan
       await staffPage.goto('/admin/#/ticket-tiers/create');
       await chooseOption(staffPage, staffPage, 'Event', EVENT_NAME);
       await staffPage.getByRole('textbox', { name: 'Name' }).fill('Floor');
-      await staffPage.getByRole('spinbutton', { name: 'Price' }).fill('49.50');
+      const priceField = staffPage.getByRole('spinbutton', { name: 'Price' });
+      await priceField.fill('5000');
+      for (const currency of ['JPY', 'EUR']) {
+        await staffPage.getByRole('combobox', { name: 'Currency' }).click();
+        await staffPage.getByRole('option', { name: currency }).click();
+        await expect(priceField).toHaveValue('5000');
+      }
+      await priceField.fill('49.50');
       await staffPage.getByRole('spinbutton', { name: 'Capacity' }).fill('100');
       await pressButton(staffPage, 'Save');
       await expect(

@@ -1,41 +1,19 @@
 import { type AdminTicketTier, ticketTierResource } from '@combat/contract/admin';
-import { formatMinorAmount, getMinorUnitsPerUnit, TICKET_CURRENCIES } from '@combat/domain';
+import { formatMinorAmount } from '@combat/domain';
 import { Armchair } from 'lucide-react';
-import type { ReactNode } from 'react';
 import {
   DataTable,
   DateField,
   NumberInput,
   ReferenceField,
   required,
-  SelectInput,
   TextInput,
 } from 'react-admin';
-import { useWatch } from 'react-hook-form';
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-
-/** Staff type the price as it is printed; the API takes minor units. */
-function PriceInput(): ReactNode {
-  const minorUnitsPerUnit = getMinorUnitsPerUnit(
-    useWatch<AdminTicketTier, 'currency'>({ name: 'currency' }),
-  );
-  return (
-    <NumberInput
-      source="priceMinor"
-      label="Price"
-      validate={required()}
-      format={(priceMinor: number | null) =>
-        priceMinor ? String(priceMinor / minorUnitsPerUnit) : ''
-      }
-      parse={(price: string) =>
-        price === '' ? null : Math.round(Number(price) * minorUnitsPerUnit)
-      }
-    />
-  );
-}
+import { PriceInputs } from './price-inputs';
 
 export const tierPage = createResourcePage({
   resource: ticketTierResource,
@@ -70,13 +48,7 @@ export const tierPage = createResourcePage({
     <>
       <RecordPicker source="eventId" reference="events" label="Event" validate={required()} />
       <TextInput source="name" validate={required()} />
-      <SelectInput
-        source="currency"
-        choices={TICKET_CURRENCIES}
-        translateChoice={false}
-        validate={required()}
-      />
-      <PriceInput />
+      <PriceInputs />
       <NumberInput source="capacity" validate={required()} />
       <ZonedTimeInput source="onSaleAt" label="On sale from" validate={required()} />
     </>
