@@ -29,6 +29,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       statusBarTranslucent
       animationType="fade"
       aria-label="Photo viewer"
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.viewer}>
