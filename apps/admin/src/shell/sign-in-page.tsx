@@ -1,13 +1,13 @@
 import { requestSignInCode, signInCodeSchema } from '@combat/contract';
 import { brand } from '@combat/domain';
-import { Alert, Box, Button, Paper, Stack, TextField, Typography } from '@mui/material';
+import { Box, Button, Paper, Stack, TextField, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
 import { useLogin } from 'react-admin';
 import { useSearchParams } from 'react-router-dom';
 
 import { api } from '../api/client';
-import { getErrorMessage } from '../api/queries';
+import { ErrorAlert } from '../components/error-alert';
 
 export function SignInPage(): ReactNode {
   const logIn = useLogin();
@@ -76,7 +76,7 @@ export function SignInPage(): ReactNode {
               autoFocus
             />
           )}
-          {submission.error && <Alert severity="error">{getErrorMessage(submission.error)}</Alert>}
+          <ErrorAlert error={submission.error} />
           <Button type="submit" variant="contained" size="large" loading={submission.isPending}>
             {challengeId ? 'Sign in' : 'Send code'}
           </Button>

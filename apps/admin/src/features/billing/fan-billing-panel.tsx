@@ -5,7 +5,8 @@ import { Alert, Button, Skeleton, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Link } from 'react-admin';
 
-import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
+import { useApiMutation, useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { formatStore, formatTimestamp, PurchaseStatusChip } from './billing-labels';
 
 /** A refresh finishes in a background job. */
@@ -21,7 +22,7 @@ export function FanBillingPanel({ userId }: { userId: string }): ReactNode {
       <Typography component="h2" variant="h5">
         Subscription and purchases
       </Typography>
-      {error && <Alert severity="error">{getErrorMessage(error)}</Alert>}
+      <ErrorAlert error={error} />
       {!billing && !error && <Skeleton width={280} />}
       {billing && (
         <>

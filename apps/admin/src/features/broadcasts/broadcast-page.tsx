@@ -5,12 +5,13 @@ import {
   getBroadcastPreview,
 } from '@combat/contract/admin';
 import { SECOND_MS } from '@combat/domain';
-import { Alert, Box, Button, Card, Stack, Typography } from '@mui/material';
+import { Box, Button, Card, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Loading, Title } from 'react-admin';
 import { useParams } from 'react-router-dom';
 
 import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { ConfirmButton } from '../../components/confirm-button';
 import { PreviewPlayer } from '../../components/preview-player';
 import { BroadcastStatusChip } from './broadcast-status-chip';
@@ -25,7 +26,7 @@ export function BroadcastPage(): ReactNode {
     { refetchInterval: SECOND_MS },
   );
   const ending = useApiMutation(endBroadcast, 'Broadcast ended');
-  const errorAlert = error && <Alert severity="error">{getErrorMessage(error)}</Alert>;
+  const errorAlert = error && <ErrorAlert error={error} />;
   if (!broadcast) return errorAlert ?? <Loading />;
 
   return (

@@ -1,12 +1,13 @@
 import { type FightEvent, getEvent } from '@combat/contract';
 import { setEventStatus } from '@combat/contract/admin';
 import { type EventStatus, findLiveBout, findNextBout, SECOND_MS } from '@combat/domain';
-import { Alert, Button, Stack, Typography } from '@mui/material';
+import { Button, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Loading, Title } from 'react-admin';
 import { Link, useParams } from 'react-router-dom';
 
-import { getErrorMessage, useApiQuery } from '../../api/queries';
+import { useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { AlertDeliveryChart } from '../alerts/alert-delivery-chart';
 import { PurchaseChart } from '../billing/purchase-chart';
 import { EventStatusChip } from '../events/event-status-chip';
@@ -28,7 +29,7 @@ export function FightNightPage(): ReactNode {
   return (
     <Stack sx={{ gap: 2, pt: 2 }}>
       <Title title="Fight night" />
-      {error && <Alert severity="error">{getErrorMessage(error)}</Alert>}
+      <ErrorAlert error={error} />
       {!event && !error && <Loading />}
       {event && (
         <>

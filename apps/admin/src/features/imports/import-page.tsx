@@ -10,7 +10,8 @@ import type { ReactNode } from 'react';
 import { Loading, Title } from 'react-admin';
 import { useParams } from 'react-router-dom';
 
-import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
+import { useApiMutation, useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { ColumnMapping } from './column-mapping';
 import { ImportSummary } from './import-summary';
 import { InvalidRows } from './invalid-rows';
@@ -32,7 +33,7 @@ export function ImportPage(): ReactNode {
     // Containment makes a wide file scroll in its table instead of widening the page.
     <Box sx={{ display: 'grid', gap: 2, my: 2, contain: 'inline-size' }}>
       <Title title="Import" />
-      {error && <Alert severity="error">{getErrorMessage(error)}</Alert>}
+      <ErrorAlert error={error} />
       {data ? <ImportSteps fileImport={data} /> : !error && <Loading />}
     </Box>
   );

@@ -5,7 +5,6 @@ import {
   type ImportKind,
 } from '@combat/contract/admin';
 import {
-  Alert,
   Card,
   FormControlLabel,
   ListItemText,
@@ -20,7 +19,7 @@ import { type ReactNode, useState } from 'react';
 import { Title, useRedirect } from 'react-admin';
 
 import { uploadFile } from '../../api/client';
-import { getErrorMessage } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { FileButton } from '../../components/file-button';
 
 const KIND_DESCRIPTIONS: Record<ImportKind, string> = {
@@ -79,7 +78,7 @@ export function UploadPage(): ReactNode {
           loading={upload.isPending}
           onFiles={([file]) => upload.mutate(file)}
         />
-        {upload.error && <Alert severity="error">{getErrorMessage(upload.error)}</Alert>}
+        <ErrorAlert error={upload.error} />
         <Typography variant="body2" color="textSecondary">
           CSV (UTF-8) or xlsx with a header row, up to {maxMegabytes} MB and{' '}
           {maxRowCount.toLocaleString('en-US')} rows. You see a preview before anything is saved.

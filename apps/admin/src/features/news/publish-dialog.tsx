@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { BooleanInput, Form } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
-import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
+import { useApiMutation, useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { getArticleStatus } from './article-status';
 
@@ -65,9 +66,7 @@ function PublishInputs({ article, onClose }: PublishDialogProps): ReactNode {
             {formatCount(recipients.data.recipientCount, 'device')}. An alert cannot be recalled.
           </Alert>
         )}
-        {willSendAlert && recipients.error && (
-          <Alert severity="error">{getErrorMessage(recipients.error)}</Alert>
-        )}
+        {willSendAlert && <ErrorAlert error={recipients.error} />}
       </DialogContent>
       <DialogActions>
         <Button onClick={onClose}>Cancel</Button>

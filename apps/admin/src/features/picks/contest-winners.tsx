@@ -2,14 +2,15 @@ import { getContestWinners } from '@combat/contract/admin';
 import { Alert, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
 import type { ReactNode } from 'react';
 
-import { getErrorMessage, useApiQuery } from '../../api/queries';
+import { useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { DownloadButton } from '../../components/download-button';
 
 const COLUMN_LABELS = ['Place', 'Prize', 'Winner', 'Email', 'Points', 'Correct methods'];
 
 export function ContestWinners({ contestId }: { contestId: string }): ReactNode {
   const { data, error } = useApiQuery(getContestWinners, { params: { id: contestId } });
-  if (error) return <Alert severity="error">{getErrorMessage(error)}</Alert>;
+  if (error) return <ErrorAlert error={error} />;
   if (data?.winners.length === 0)
     return <Alert severity="info">No eligible fan scored a point.</Alert>;
   return (

@@ -2,9 +2,10 @@ import { type CheckInResult, checkInTicketOrder, listCheckInEvents } from '@comb
 import { Alert, AlertTitle, Button, MenuItem, Stack, TextField } from '@mui/material';
 import { Camera } from 'lucide-react';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
-import { Title, useStore } from 'react-admin';
+import { Loading, Title, useStore } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
+import { ErrorAlert } from '../../components/error-alert';
 import { CameraScanner } from './camera-scanner';
 
 const OUTCOME_TEXTS: Record<
@@ -25,7 +26,8 @@ const OUTCOME_TEXTS: Record<
 
 /** A handheld scanner types the code and presses Enter, so the field keeps the focus. */
 export function CheckInPage(): ReactNode {
-  const events = useApiQuery(listCheckInEvents, {}).data?.items;
+  const { data, error, refetch } = useApiQuery(listCheckInEvents, {});
+  const events = data?.items;
   const checkIn = useApiMutation(checkInTicketOrder);
   const [savedEventId, setSavedEventId] = useStore<string>('check-in.eventId');
   const [code, setCode] = useState('');
@@ -43,7 +45,8 @@ export function CheckInPage(): ReactNode {
     submitCode(code);
   }
 
-  if (!events) return null;
+  if (!events)
+    return error ? <ErrorAlert error={error} onRetry={() => void refetch()} /> : <Loading />;
   return (
     <Stack component="form" onSubmit={submitForm} spacing={2} sx={{ maxWidth: 520, p: 2 }}>
       <Title title="Check-in" />
