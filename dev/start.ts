@@ -2,7 +2,7 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { exitWithError, loadEnvironmentFile } from '@combat/server/process';
+import { describeError, exitWithError, loadEnvironmentFile } from '@combat/server/process';
 import concurrently from 'concurrently';
 import getPort from 'get-port';
 import qrcode from 'qrcode';
@@ -31,6 +31,12 @@ async function waitUntilLoaded(serverUrl: string): Promise<void> {
   }
 }
 
+async function printLanInstructions(publicUrl: string, metroUrl: string): Promise<void> {
+  console.log(`${await qrcode.toString(publicUrl, { type: 'terminal', small: true })}
+  Scan the code to open the app in a phone's browser. In the sandbox app, enter ${metroUrl}
+  Anyone on this network can read sign-in codes at /dev.`);
+}
+
 async function main(): Promise<void> {
   const { values: options } = parseArgs({
     options: { lan: { type: 'boolean' }, reset: { type: 'boolean' } },
@@ -39,9 +45,10 @@ async function main(): Promise<void> {
   const port = process.env.PORT || String(await getPort({ port: 4000 }));
   const metroPort = await getPort({ port: 8081 });
   const vitePort = await getPort({ port: 5173 });
-  const publicUrl = `http://${options.lan ? getLanAddress() : 'localhost'}:${port}`;
+  const host = options.lan ? getLanAddress() : 'localhost';
+  const publicUrl = `http://${host}:${port}`;
 
-  const { result } = concurrently(
+  const { commands, result } = concurrently(
     [
       {
         name: 'server',
@@ -62,12 +69,20 @@ async function main(): Promise<void> {
     { killOthersOn: ['failure', 'success'], prefixColors: ['red', 'blue', 'yellow'] },
   );
   result.then(
-    () => process.exit(0),
+    () => process.exit(),
     () => process.exit(1),
   );
 
-  await waitUntilLoaded(`http://127.0.0.1:${port}`);
-  if (options.lan) console.log(await qrcode.toString(publicUrl, { type: 'terminal', small: true }));
+  try {
+    await waitUntilLoaded(`http://127.0.0.1:${port}`);
+  } catch (cause) {
+    // Exiting here would leave the child processes running.
+    console.error(describeError(new Error('Start-up did not finish.', { cause })));
+    process.exitCode = 1;
+    for (const command of commands) command.kill();
+    return;
+  }
+  if (options.lan) await printLanInstructions(publicUrl, `http://${host}:${metroPort}`);
   console.log(`
   App       ${publicUrl}
   Console   ${publicUrl}/admin/  (sign in as ${DEMO_ADMIN_EMAIL})
