@@ -2,7 +2,6 @@ import { isOutcomeHidden } from '@combat/domain';
 
 import type { Database } from '../../database/connection';
 import type { JobPayloads } from '../../jobs/job-payloads';
-import { findPublishedArticle } from '../news';
 import { getSpoilerSettings } from '../spoilers';
 import { listAlertOutcomes } from './alert-outcomes';
 import { enqueueAlert, getAlertWindow } from './alert-queue';
@@ -10,10 +9,15 @@ import { createNewsMessage, createPrizeMessage } from './messages';
 
 /** Does nothing if the article has been withdrawn since the job was enqueued. */
 export async function enqueueNewsAlert(database: Database, articleId: string): Promise<void> {
-  const article = await findPublishedArticle(database, articleId);
+  const article = await database
+    .selectFrom('articles')
+    .select(['id', 'title', 'alertSentAt'])
+    .where('id', '=', articleId)
+    .where('publishedAt', '<=', new Date())
+    .executeTakeFirst();
   if (!article) return;
   await enqueueAlert(database, {
-    ...getAlertWindow('news', Date.now()),
+    ...getAlertWindow('news', article.alertSentAt ?? Date.now()),
     ...createNewsMessage(article),
     subjectId: articleId,
   });

@@ -128,6 +128,22 @@ test('an alert that an outage delays past its lifetime is counted as expired and
   });
 });
 
+test('breaking news that no worker handled within its lifetime expires unsent', async () => {
+  await insertGuestDevices(server.database, 'news', 3);
+  const articleId = await publishBreakingNews(server);
+
+  await server.advanceTime(6 * HOUR_MS);
+
+  expect(acceptedMessages).toEqual([]);
+  expect(
+    await server.database
+      .selectFrom('alerts')
+      .select(['status', 'recipientCount'])
+      .where('subjectId', '=', articleId)
+      .execute(),
+  ).toEqual([{ status: 'expired', recipientCount: 3 }]);
+});
+
 test('a token that a ticket or a receipt reports as invalid is cleared, unless it was replaced', async () => {
   const guestPreferences = { results: true };
   const [refusedDevice, uninstalledDevice, renewedDevice] = await Promise.all(

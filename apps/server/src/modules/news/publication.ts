@@ -35,7 +35,7 @@ export async function publishArticle(
     .where('id', '=', articleId)
     .execute();
 
-  await announceArticle(transaction, articleId);
+  await announceArticle(transaction, articleId, now);
   if (!hasPassed(publishedAt, now)) {
     const options = { runAt: publishedAt, jobKey: `announceArticle:${articleId}` };
     await enqueueJob(transaction, 'announceArticle', { articleId }, options);
@@ -52,14 +52,20 @@ export async function unpublishArticle(transaction: Transaction, articleId: stri
   await publishChange(transaction, ['articles']);
 }
 
-/** Refreshes the feed, and enqueues the requested alert if the article is public and has had none. */
-export async function announceArticle(transaction: Transaction, articleId: string): Promise<void> {
-  const now = new Date();
+/**
+ * Refreshes the feed, and enqueues the requested alert if the article is public and has had none.
+ * The alert's lifetime starts at `requestedAt`, or without it at the scheduled publication time.
+ */
+export async function announceArticle(
+  transaction: Transaction,
+  articleId: string,
+  requestedAt?: Date,
+): Promise<void> {
   const { numUpdatedRows } = await transaction
     .updateTable('articles')
-    .set({ alertSentAt: now })
+    .set((builder) => ({ alertSentAt: requestedAt ?? builder.ref('publishedAt') }))
     .where('id', '=', articleId)
-    .where('publishedAt', '<=', now)
+    .where('publishedAt', '<=', new Date())
     .where('isAlertRequested', '=', true)
     .where('alertSentAt', 'is', null)
     .executeTakeFirst();
