@@ -1,5 +1,5 @@
 import { addFavourites, updateAlertPreferences } from '@combat/contract';
-import { removeBoutResult, setEventStatus, startBout } from '@combat/contract/admin';
+import { mergeFighters, removeBoutResult, setEventStatus, startBout } from '@combat/contract/admin';
 import { addMs, DAY_MS, type EventStatus, HOUR_MS, MINUTE_MS } from '@combat/domain';
 import { describe, expect, test } from 'vitest';
 
@@ -78,6 +78,22 @@ describe('results', () => {
 
     const titlePrefixes = (await device.listPushes()).map(({ title }) => title.split(':')[0]);
     expect(titlePrefixes).toEqual(['Result', 'Correction', 'Correction']);
+  });
+
+  test('merging the winner into another record sends no correction', async () => {
+    const [bout] = (await createEventWithCard(server)).bouts;
+    const device = await registerDevice(server, { guestPreferences: { results: true } });
+    const editor = await server.createUser({ staffRole: 'editor' });
+    await postResult(server, bout.id, { winnerId: bout.redFighterId });
+    await server.runDueJobs();
+
+    await editor.call(mergeFighters, {
+      params: await createFighter(server),
+      body: { duplicateId: bout.redFighterId },
+    });
+    await syncAlerts(bout.eventId);
+
+    expect(await device.listPushes()).toHaveLength(1);
   });
 
   test('imported results, and results entered for a past event, send nothing', async () => {

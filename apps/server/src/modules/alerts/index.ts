@@ -7,6 +7,8 @@ import { readPushReceipts } from './push-batches';
 import { registerAlertRoutes } from './routes';
 import { syncEventAlerts } from './sync-event-alerts';
 
+export { mergeAnnouncedWinners } from './sync-event-alerts';
+
 export const alertsModule: ServerModule = {
   registerRoutes: registerAlertRoutes,
   jobs: {

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { Database, Transaction } from '../../database/connection';
 import { loadFightEvent } from '../events';
+import type { FighterMerge } from '../fighters';
 import {
   type Alert,
   enqueueAlert,
@@ -41,6 +42,18 @@ export async function syncEventAlerts(database: Database, eventId: string): Prom
       if (!hasStarted) await enqueueAlert(transaction, plannedAlert);
     }
   });
+}
+
+/** A result's revision contains its winner's id, so a merge would otherwise read as a correction. */
+export async function mergeAnnouncedWinners(
+  transaction: Transaction,
+  { duplicateId, survivorId }: FighterMerge,
+): Promise<void> {
+  await transaction
+    .updateTable('alerts')
+    .set({ revision: sql`replace(revision, ${duplicateId}, ${survivorId})` })
+    .where('revision', 'like', `${duplicateId}:%`)
+    .execute();
 }
 
 type AlertIdentity = Pick<Alert, 'type' | 'subjectId' | 'revision'>;

@@ -2,6 +2,7 @@ import { publishChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
+import { mergeAnnouncedWinners } from '../../modules/alerts';
 import { listFighterEventIds, lockEvent, mergeBoutFighters } from '../../modules/events';
 import { type FighterMerge, mergeFighterRows } from '../../modules/fighters';
 import { mergeArticleFighters } from '../../modules/news';
@@ -20,6 +21,7 @@ export async function mergeFighters(transaction: Transaction, merge: FighterMerg
 
   await mergeBoutFighters(transaction, merge);
   await replacePickedFighter(transaction, duplicateId, survivorId);
+  await mergeAnnouncedWinners(transaction, merge);
   await mergeRankingEntries(transaction, merge);
   await mergeArticleFighters(transaction, merge);
   await mergeFighterRows(transaction, merge);
