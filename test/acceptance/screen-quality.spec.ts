@@ -25,6 +25,7 @@ async function checkScreen(page: Page, name: string) {
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: 844 });
     await expect
+      .configure({ soft: true })
       .poll(
         () => page.evaluate(() => document.documentElement.scrollWidth),
         `${name} fits ${width} px`,
@@ -73,17 +74,20 @@ test('every page of the console fits each width, with no serious axe violation o
   const errors = collectConsoleErrors(page);
   await signInToConsole(page, server);
   await expect(page.getByRole('menuitem', { name: 'Audit log' })).toBeVisible();
-  const pagePaths = await page
+  const menuItems = await page
     .getByRole('menuitem')
-    .evaluateAll((items) => items.map((item) => item.getAttribute('href')));
+    .evaluateAll((items) =>
+      items.map((item) => ({ href: item.getAttribute('href'), label: item.textContent })),
+    );
 
-  for (const pagePath of pagePaths) {
-    const response = page.waitForResponse('**/v1/admin/**');
-    await page.goto(`/admin/${pagePath}`);
-    await page.getByRole('button', { name: 'Refresh', exact: true }).click();
-    await response;
-    await expect(page.getByRole('progressbar')).toBeHidden();
-    await checkScreen(page, `console ${pagePath}`);
+  // In a narrow window an open menu is a drawer that covers the page.
+  await page.getByRole('button', { name: 'Close menu' }).click();
+
+  for (const { href, label } of menuItems) {
+    await page.goto(`/admin/${href}`);
+    await expect(page.getByRole('banner')).toContainText(label);
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await checkScreen(page, `console ${label}`);
   }
   expect(errors).toEqual([]);
 });
