@@ -240,10 +240,8 @@ test('a payment that succeeds after the account was deleted is refunded', async 
   const tier = await createTier(database);
   const { buyer, clientSecret, getProviderState } = await startCheckout(tier.id, 2);
   await buyer.call(api.deleteMe);
-
   await provider.submitCard(clientSecret, APPROVED_CARD_NUMBER);
   await server.runDueJobs();
-
   expect(await getProviderState()).toMatchObject({ status: 'succeeded', is_refunded: true });
   expect(await getAvailableCount(database, tier.id)).toBe(10);
 });
