@@ -4,6 +4,7 @@ import type { Browser, Page } from '@playwright/test';
 import { once } from 'es-toolkit';
 import { buildSync } from 'esbuild';
 
+import { createStorageState, type SignedInUser } from '../storage-state';
 import type { FrameReport } from './frame-clock';
 
 const buildFrameProbe = once(() => {
@@ -12,21 +13,11 @@ const buildFrameProbe = once(() => {
 });
 
 /** Opens `url` in a new phone-sized profile that accepts the test certificate. */
-export async function openViewerPage(
-  browser: Browser,
-  url: string,
-  user?: { id: string; token: string },
-) {
-  const session = user && { userId: user.id, token: user.token };
-  const localStorage = session && [
-    { name: 'session', value: JSON.stringify({ state: { session }, version: 1 }) },
-    { name: 'console-token', value: session.token },
-  ];
-  const origins = localStorage ? [{ origin: new URL(url).origin, localStorage }] : [];
+export async function openViewerPage(browser: Browser, url: string, user?: SignedInUser) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 844 },
     ignoreHTTPSErrors: true,
-    storageState: { cookies: [], origins },
+    storageState: user && createStorageState(new URL(url).origin, user),
   });
   await page.addInitScript(buildFrameProbe());
   await page.goto(url);

@@ -22,6 +22,8 @@ create table broadcasts (
   ended_at timestamptz
 );
 create index on broadcasts (event_id);
+create index on broadcasts (created_at, id);
+create index on broadcasts using gin (name gin_trgm_ops);
 create unique index on broadcasts (event_id) where ended_at is null;
 
 create table uploads (
@@ -40,5 +42,6 @@ create table uploads (
   created_at timestamptz not null
 );
 create index on uploads (created_at, id);
+create index on uploads using gin (file_name gin_trgm_ops);
 create unique index on uploads (file_name, size_bytes, modified_at) where status <> 'failed';
 `;

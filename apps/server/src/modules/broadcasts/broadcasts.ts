@@ -5,7 +5,7 @@ import { type Selectable, sql } from 'kysely';
 import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
 import type { Broadcasts } from '../../database/generated-types';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { createMediaAsset, endMediaAsset } from '../media';
@@ -40,7 +40,7 @@ export function selectBroadcasts(
   const selection = database
     .selectFrom('broadcasts')
     .selectAll()
-    .where('name', 'ilike', `%${escapeLikePattern(query.q ?? '')}%`);
+    .where(matchSubstring('name', query.q));
   return selectAdminList(database, selection.$castTo<BroadcastRow>(), query);
 }
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { EncoderMonitor, IDLE_TIMEOUT_MS } from './encoder-monitor';
 
 function createConnection(id: string, receivedBytes: number) {
-  return { id, receivedBytes, protocol: 'srt', tracks: '[]' };
+  return { id, receivedBytes, protocol: 'srt', tracks: '[]', trackCount: 0 };
 }
 
 test('a connection is active while bytes arrive', () => {

@@ -18,9 +18,6 @@ import type { Recording } from './recording';
 const START_TIMEOUT_MS = 30 * SECOND_MS;
 const SEGMENT_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Upper limits, in microseconds and bytes: the analysis ends at the first keyframe. */
-const ANALYSIS_LIMITS = { analyzeduration: 12_000_000, probesize: 50_000_000 };
-
 interface FeedSegment {
   segment: EncodedMediaSegment;
   /** The wall-clock time at which its first frame arrived. */
@@ -29,7 +26,7 @@ interface FeedSegment {
 
 /** Runs and supervises ffmpeg on a broadcast's feed, for one encoder connection at a time. */
 export class FeedTranscoder {
-  private readonly inputArguments: string[];
+  private readonly feedUrl: string;
   private probed: Pick<LeasedBroadcast, 'feedTracks' | 'feedFormat'>;
   private current: { connectionId: string; controller: AbortController } | undefined;
 
@@ -39,8 +36,7 @@ export class FeedTranscoder {
     private readonly recording: Recording,
     private readonly signal: AbortSignal,
   ) {
-    const feedUrl = getFeedUrl(config, broadcast.id);
-    this.inputArguments = formatOptions({ ...ANALYSIS_LIMITS, f: 'flv', i: feedUrl });
+    this.feedUrl = getFeedUrl(config, broadcast.id);
     this.probed = broadcast;
     signal.addEventListener('abort', () => this.current?.controller.abort());
   }
@@ -60,7 +56,7 @@ export class FeedTranscoder {
       const options = {
         ...(await this.getEncodingPlan(connection, signal)),
         // The frame rate is known, so ffmpeg need not buffer frames to measure it.
-        inputArguments: ['-fpsprobesize', '0', ...this.inputArguments],
+        inputArguments: ['-fpsprobesize', '0', ...this.getInputArguments(connection)],
         isLive: true,
       };
       let startMs = Date.now();
@@ -81,16 +77,26 @@ export class FeedTranscoder {
     if (this.current?.connectionId !== connection?.id) this.current?.controller.abort();
   }
 
+  /**
+   * With audio, the analysis ends at the first keyframe. Without it, the feed starts at a keyframe
+   * and the analysis waits for audio until `analyzeduration`, in microseconds, has passed.
+   */
+  private getInputArguments({ trackCount }: EncoderConnection): string[] {
+    const analyzeduration = trackCount > 1 ? 12_000_000 : 1_000_000;
+    return formatOptions({ analyzeduration, probesize: '50M', f: 'flv', i: this.feedUrl });
+  }
+
   /** Probing costs a keyframe interval, so a feed with unchanged tracks is not probed again. */
   private async getEncodingPlan(
-    { tracks }: EncoderConnection,
+    connection: EncoderConnection,
     signal: AbortSignal,
   ): Promise<{ source: SourceFormat; ladder: LadderRendition[] }> {
+    const { tracks } = connection;
     const { feedTracks, feedFormat } = this.probed;
     if (feedTracks === tracks && feedFormat && this.recording.ladder) {
       return { source: feedFormat, ladder: this.recording.ladder };
     }
-    const source = await probeSource(this.config, this.inputArguments, signal);
+    const source = await probeSource(this.config, this.getInputArguments(connection), signal);
     if (!source) throw new Error('The feed has no H.264 video track');
     const ladder = await this.recording.saveFeedFormat(tracks, source);
     this.probed = { feedTracks: tracks, feedFormat: source };

@@ -23,6 +23,7 @@ export interface EncoderConnection {
   protocol: string;
   /** Changes with the codecs, the picture size or the audio format. */
   tracks: string;
+  trackCount: number;
   receivedBytes: number;
 }
 
@@ -39,6 +40,7 @@ export async function findEncoderConnection(
     id: path.source.id,
     protocol: path.source.type.replace(/Conn$/, ''),
     tracks: JSON.stringify(path.tracks2),
+    trackCount: path.tracks2.length,
     receivedBytes: path.inboundBytes,
   };
 }

@@ -9,7 +9,7 @@ import type { BroadcastConfig } from '../../config/broadcast-config';
 import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
 import type { Uploads } from '../../database/generated-types';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { getUploadFilePath, openFileStore } from './upload-files';
@@ -38,7 +38,7 @@ export function selectUploads(
     .selectFrom('uploads')
     .selectAll()
     .select(CAPTION_LABELS)
-    .where('fileName', 'ilike', `%${escapeLikePattern(query.q ?? '')}%`);
+    .where(matchSubstring('fileName', query.q));
   return selectAdminList(database, selection, query);
 }
 
