@@ -1,26 +1,9 @@
-import { isSafeArticleImage, isSafeArticleLink } from '@combat/contract';
 import type { AdminArticle } from '@combat/contract/admin';
+import { renderMarkdown } from '@combat/contract/markdown';
 import { brand, getImageVariantUrl } from '@combat/domain';
 import { Box, Paper, Typography } from '@mui/material';
-import { escape } from 'es-toolkit';
-import { Marked } from 'marked';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-
-/** Applies the app's rules. A renderer that returns false leaves the token to the default one. */
-const markdown = new Marked({
-  // Without these two rules no HTML is recognized, so all of it is escaped as text.
-  tokenizer: { html: () => undefined, tag: () => undefined },
-  renderer: {
-    link({ href, tokens }) {
-      return !isSafeArticleLink(href) && this.parser.parseInline(tokens);
-    },
-    image: ({ href, text }) =>
-      isSafeArticleImage(href)
-        ? `<img alt="" src="${getImageVariantUrl(href, 'medium')}"><small>${escape(text)}</small>`
-        : escape(text),
-  },
-});
 
 const BODY_STYLE = {
   fontSize: 17,
@@ -67,10 +50,7 @@ export function ArticlePreview(): ReactNode {
         <Typography component="h2" variant="h5">
           {title ?? 'Preview'}
         </Typography>
-        <Box
-          sx={BODY_STYLE}
-          dangerouslySetInnerHTML={{ __html: markdown.parse(body ?? '', { async: false }) }}
-        />
+        <Box sx={BODY_STYLE} dangerouslySetInnerHTML={{ __html: renderMarkdown(body ?? '') }} />
       </Box>
     </Paper>
   );

@@ -1,22 +1,9 @@
-import { isSafeArticleLink } from '@combat/contract';
+import { renderMarkdown } from '@combat/contract/markdown';
 import { brand } from '@combat/domain';
-import escapeHtml from 'escape-html';
-import { Marked } from 'marked';
 
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/errors';
 import { Html, html } from '../../http/html';
-
-/** Raw HTML, an image and an unsafe link all stay text. Returning false selects the default. */
-const markdown = new Marked({
-  renderer: {
-    html: ({ text }) => escapeHtml(text),
-    image: ({ text }) => escapeHtml(text),
-    link: ({ href, text }) => !isSafeArticleLink(href) && escapeHtml(text),
-    // After a raw <pre> or <script> tag, marked would pass the following text through.
-    text: (token) => token.type === 'text' && token.escaped === true && escapeHtml(token.text),
-  },
-});
 
 export async function renderSitePage(database: Database, slug: string): Promise<string> {
   const { title, body } = await database
@@ -54,11 +41,15 @@ export async function renderSitePage(database: Database, slug: string): Promise<
         a {
           color: inherit;
         }
+        img {
+          display: block;
+          max-width: 100%;
+        }
       </style>
       <main>
         <a href="/">${brand.name}</a>
         <h1>${title}</h1>
-        ${new Html(markdown.parse(body, { async: false }))}
+        ${new Html(renderMarkdown(body))}
       </main>
     </html>`.markup;
 }
