@@ -15,6 +15,7 @@ function loadSource() {
     status: 'idle',
     currentTime: 0,
     play: vi.fn(),
+    pause: vi.fn(),
     replaceAsync: vi.fn(async () => undefined),
   });
   const listener = {
@@ -27,9 +28,10 @@ function loadSource() {
     player.status = status;
     player.emit('statusChange', { status });
   }
-  createNativeEngine(player as unknown as VideoPlayer, listener).load(SOURCE);
+  const engine = createNativeEngine(player as unknown as VideoPlayer, listener);
+  engine.load(SOURCE);
   setStatus('loading');
-  return { player, listener, setStatus };
+  return { engine, player, listener, setStatus };
 }
 
 test('the start position is applied once, when the source becomes ready', () => {
@@ -59,5 +61,25 @@ test('buffering is not reported as a pause, and becomes an error when it does no
   vi.advanceTimersByTime(STALL_TIMEOUT_MS);
 
   expect(listener.onStatusChange).not.toHaveBeenCalledWith({ isPaused: true });
+  expect(listener.onError).toHaveBeenCalledOnce();
+});
+
+test('a seek and a pause while the source loads apply when it becomes ready', () => {
+  const { engine, player, setStatus } = loadSource();
+  engine.seekTo(300);
+  engine.pause();
+
+  setStatus('readyToPlay');
+
+  expect(player.currentTime).toBe(300);
+  expect(player.play).not.toHaveBeenCalled();
+});
+
+test('a source that replaces a buffering one also becomes an error when it does not load', () => {
+  const { engine, listener } = loadSource();
+  engine.load(SOURCE);
+
+  vi.advanceTimersByTime(STALL_TIMEOUT_MS);
+
   expect(listener.onError).toHaveBeenCalledOnce();
 });

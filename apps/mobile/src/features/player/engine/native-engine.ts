@@ -23,7 +23,14 @@ export function createNativeEngine(
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   player.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_SEC };
 
+  function resetStallTimer(isBuffering: boolean): void {
+    clearTimeout(stallTimer);
+    if (isBuffering)
+      stallTimer = setTimeout(() => listener.onError({ description: 'Stall' }), STALL_TIMEOUT_MS);
+  }
+
   function setPaused(isPaused: boolean): void {
+    if (pendingSource) pendingSource = { ...pendingSource, shouldPlay: !isPaused };
     if (isPaused) player.pause();
     else player.play();
     listener.onStatusChange({ isPaused });
@@ -40,7 +47,8 @@ export function createNativeEngine(
 
   function replaceSource(source: MediaSource | undefined): void {
     pendingSource = source;
-    clearTimeout(stallTimer);
+    // A player that is already loading emits no `statusChange` for the new source.
+    resetStallTimer(source !== undefined);
     player.replaceAsync(source ? { uri: source.url, contentType: 'hls' } : null).catch((error) => {
       if (source) listener.onError({ description: String(error) });
     });
@@ -48,12 +56,10 @@ export function createNativeEngine(
 
   const subscriptions = [
     player.addListener('statusChange', ({ status, error }) => {
-      clearTimeout(stallTimer);
+      resetStallTimer(status === 'loading');
       listener.onStatusChange({ isBuffering: status === 'loading' });
       if (status === 'readyToPlay') startPendingSource();
       if (status === 'error') listener.onError({ description: error?.message ?? 'Unknown error' });
-      if (status === 'loading')
-        stallTimer = setTimeout(() => listener.onError({ description: 'Stall' }), STALL_TIMEOUT_MS);
     }),
     player.addListener('playingChange', ({ isPlaying }) => {
       // `isPlaying` is also false while the player buffers.
@@ -81,7 +87,10 @@ export function createNativeEngine(
     unload: () => replaceSource(undefined),
     play: () => setPaused(false),
     pause: () => setPaused(true),
-    seekTo: (positionSec) => void (player.currentTime = positionSec),
+    seekTo(positionSec) {
+      if (pendingSource) pendingSource = { ...pendingSource, startPositionSec: positionSec };
+      else player.currentTime = positionSec;
+    },
     setMuted: (isMuted) => void (player.muted = isMuted),
     setCaptionLanguage(language) {
       player.subtitleTrack =
