@@ -6,6 +6,7 @@ import type { Database } from '../../database/connection';
 import { escapeLikePattern } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
+import { isInPeriod } from './queries';
 
 export function listAdminEvents(
   database: Database,
@@ -14,6 +15,7 @@ export function listAdminEvents(
   let selection = database.selectFrom('events').selectAll();
   if (query.q) selection = selection.where('name', 'ilike', `%${escapeLikePattern(query.q)}%`);
   if (query.status) selection = selection.where('status', '=', query.status);
+  if (query.period) selection = selection.where(isInPeriod(query.period));
   return selectAdminList(database, selection, query);
 }
 

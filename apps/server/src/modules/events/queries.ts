@@ -10,7 +10,7 @@ import {
   timestampInputSchema,
 } from '@combat/contract';
 import { addMs, DAY_MS, type EventPeriod } from '@combat/domain';
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 
 import type { Database } from '../../database/connection';
@@ -63,31 +63,30 @@ export function selectEventSummaries(
     ]);
 }
 
+export function isInPeriod(period: EventPeriod): Expression<boolean> {
+  const isUpcoming = sql<boolean>`(
+    status = 'live' or (status <> 'completed' and starts_at >= ${getUpcomingCutoff()})
+  )`;
+  return period === 'upcoming' ? isUpcoming : sql`not ${isUpcoming}`;
+}
+
+function getUpcomingCutoff(): Date {
+  return addMs(Date.now(), -UPCOMING_GRACE_MS);
+}
+
 export function listEvents(
   database: Database,
   query: PageQuery & { period: EventPeriod },
 ): Promise<Page<EventSummaryRow>> {
-  const cutoff = addMs(Date.now(), -UPCOMING_GRACE_MS);
-  const isUpcoming = sql<boolean>`(status = 'live' or (status <> 'completed' and starts_at >= ${cutoff}))`;
   // Redundant, but it lets the index scan skip the whole history.
   const earliestStart = sql<Date>`least(
-    ${cutoff}, (select min(starts_at) from events where status = 'live')
+    ${getUpcomingCutoff()}, (select min(starts_at) from events where status = 'live')
   )`;
-  const events = selectEventSummaries(database);
+  const events = selectEventSummaries(database).where(isInPeriod(query.period));
   const sortColumns = { startsAt: timestampInputSchema, id: idSchema };
   return query.period === 'upcoming'
-    ? selectPage(
-        events.where(isUpcoming).where('startsAt', '>=', earliestStart),
-        query,
-        'asc',
-        sortColumns,
-      )
-    : selectPage(
-        events.where((builder) => builder.not(isUpcoming)),
-        query,
-        'desc',
-        sortColumns,
-      );
+    ? selectPage(events.where('startsAt', '>=', earliestStart), query, 'asc', sortColumns)
+    : selectPage(events, query, 'desc', sortColumns);
 }
 
 export async function listEventBouts(

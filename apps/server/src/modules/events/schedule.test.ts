@@ -1,4 +1,5 @@
 import { listEvents } from '@combat/contract';
+import { listAdminEvents } from '@combat/contract/admin';
 import { addMs, DAY_MS, type EventPeriod, type EventStatus, HOUR_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
 
@@ -37,6 +38,13 @@ test('each event is in one period, in order and across pages', async () => {
   const names = events.map(([name]) => name);
   expect(await listEventNames('upcoming')).toEqual(names.slice(0, 5));
   expect(await listEventNames('past')).toEqual(names.slice(5));
+
+  const editor = await server.createUser({ staffRole: 'editor' });
+  const query = { period: 'upcoming', sort: 'startsAt', perPage: 2 } as const;
+  expect(await editor.call(listAdminEvents, { query })).toMatchObject({
+    items: [{ name: 'still live' }, { name: 'delayed' }],
+    total: 5,
+  });
 });
 
 test('a TV segment has no stream, and a cancelled main event gives way to the next bout', async () => {

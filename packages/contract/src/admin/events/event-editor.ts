@@ -1,6 +1,7 @@
 import {
   BOUT_STATUSES,
   DISCIPLINES,
+  EVENT_PERIODS,
   EVENT_STATUSES,
   SEGMENT_CHANNELS,
   SEGMENT_KINDS,
@@ -176,6 +177,7 @@ export const listAdminEvents = defineEndpoint({
   query: adminListQuerySchema.extend({
     sort: z.enum(['id', 'name', 'startsAt', 'status', 'city']).default('id'),
     status: z.enum(EVENT_STATUSES).optional(),
+    period: z.enum(EVENT_PERIODS).optional(),
   }),
   response: createAdminListSchema(adminEventSummarySchema),
 });
