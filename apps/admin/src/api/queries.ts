@@ -20,7 +20,7 @@ import { api } from './client';
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      // A refetch would give an open form the newer rowVersion, and hide an edit conflict.
+      // react-admin resets an open form to a refetched record, which discards unsaved changes.
       refetchOnWindowFocus: false,
       refetchOnReconnect: false,
       retry: (failureCount, error) =>
