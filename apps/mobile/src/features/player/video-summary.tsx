@@ -44,6 +44,8 @@ export function RelatedVideos({ video, eventId, columnCount }: RelatedVideosProp
   const { nextVideo } = video;
   const otherVideos = (useEventVideos(eventId).data ?? [])
     .filter(({ id }) => id !== video.id && id !== nextVideo?.id)
+    // A fight's video would tell a viewer who is behind live that the bout has ended.
+    .filter(({ boutId }) => video.kind !== 'live' || boutId === null)
     .slice(0, MAX_RELATED_VIDEO_COUNT);
   const sections = { 'Up next': nextVideo ? [nextVideo] : [], 'More from this event': otherVideos };
   return Object.entries(sections)

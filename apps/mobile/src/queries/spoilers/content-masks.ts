@@ -18,7 +18,7 @@ export function maskArticle(article: Article, hidden: HiddenOutcomes): Masked<Ar
     title: `A story from ${eventName}`,
     body: '',
     imageUrl: null,
-    tags: ['Hidden · open to reveal'],
+    tags: ['Hidden until you reveal it'],
     fighterIds: [],
     isBreaking: false,
     isHidden: true,
