@@ -128,6 +128,17 @@ test('an alert that an outage delays past its lifetime is counted as expired and
   });
 });
 
+test('a result that no worker handled within its lifetime is counted as expired, once', async () => {
+  await insertGuestDevices(server.database, 'results', 3);
+  const { id: eventId, bouts } = await createEventWithCard(server);
+  for (const winnerId of [bouts[0].redFighterId, bouts[0].blueFighterId])
+    await postResult(server, bouts[0].id, { winnerId });
+
+  await server.advanceTime(6 * HOUR_MS);
+
+  expect(await getDeliveryTotals(eventId)).toMatchObject({ sentCount: 0, expiredCount: 3 });
+});
+
 test('breaking news that no worker handled within its lifetime expires unsent', async () => {
   await insertGuestDevices(server.database, 'news', 3);
   const articleId = await publishBreakingNews(server);

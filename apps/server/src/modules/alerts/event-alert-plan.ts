@@ -29,11 +29,14 @@ export interface EventState {
 
 export type PlannedAlert = NewAlert & { revision: string };
 
-/** The alerts that the event's current state calls for, now or later. */
+/**
+ * The alerts that the event's current state calls for, now or later. A result that no worker saw in
+ * time is included, so that it is counted as expired.
+ */
 export function planEventAlerts(state: EventState): PlannedAlert[] {
   return [planTuneIn, planFighterNext, planResults, planTickets, planTimeChanges]
     .flatMap((planAlerts) => planAlerts(state))
-    .filter((alert) => !hasPassed(alert.expiresAt, state.now))
+    .filter((alert) => alert.type === 'results' || !hasPassed(alert.expiresAt, state.now))
     .map((alert) => ({ ...alert, eventId: state.event.id }));
 }
 

@@ -62,7 +62,7 @@ function isSameRevision(left: AlertIdentity, right: AlertIdentity): boolean {
   return getAlertKey(left) === getAlertKey(right) && left.revision === right.revision;
 }
 
-/** They are planned anew. An expired one stays, for the delivery job to count. */
+/** They are planned anew. An expired one that the plan omits stays, to be counted. */
 async function deleteUnstartedAlerts(
   transaction: Transaction,
   eventId: string,
@@ -72,7 +72,7 @@ async function deleteUnstartedAlerts(
     .deleteFrom('alerts')
     .where('eventId', '=', eventId)
     .where('startedAt', 'is', null)
-    .where('expiresAt', '>', now)
+    .where((expression) => expression('expiresAt', '>', now).or('type', '=', 'results'))
     .execute();
 }
 
