@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS } from '@combat/contract';
+import { SECOND_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser-fixtures';
@@ -84,20 +84,20 @@ test('news, schedule, fighters and rankings survive a failed refetch and an offl
 
 test('a request that gets no answer fails after 10 seconds, and Retry loads it', async ({
   page,
-  advanceTime,
 }) => {
+  // A message on the live socket would restart the request.
+  await page.routeWebSocket(/\/v1\//, () => undefined);
   await page.route('**/v1/presenters*', () => undefined);
-  const request = page.waitForRequest('**/v1/presenters*');
-  await page.goto('/presenters');
-  await request;
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.clock.install();
+  const [request] = await Promise.all([
+    page.waitForRequest('**/v1/presenters*', { timeout: 0 }),
+    page.goto('/presenters'),
+  ]);
 
-  await expect(async () => {
-    await advanceTime(REQUEST_TIMEOUT_MS);
-    await expect(page.getByRole('heading', { name: 'Couldn’t load this' })).toBeVisible({
-      timeout: 2000,
-    });
-  }).toPass({ timeout: REQUEST_TIMEOUT_MS - 1000 });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10 * SECOND_MS);
+  await expect.poll(() => request.failure()).not.toBeNull();
+  await page.clock.resume();
+  await expect(page.getByRole('heading', { name: 'Couldn’t load this' })).toBeVisible();
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.getByRole('button', { name: 'Retry' }).click();
