@@ -1,9 +1,10 @@
 import type { AuditEntry } from '@combat/contract/admin';
 import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable, DateField, useRecordContext } from 'react-admin';
+import { DataTable, useRecordContext } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
+import { TimeField } from '../../components/time-field';
 
 export function AuditList(): ReactNode {
   return (
@@ -14,7 +15,7 @@ export function AuditList(): ReactNode {
       empty={false}
     >
       <DataTable.Col source="id" label="Time">
-        <DateField source="createdAt" showTime />
+        <TimeField source="createdAt" />
       </DataTable.Col>
       <DataTable.Col<AuditEntry>
         label="Staff member"

@@ -26,7 +26,3 @@ export function BuyerLink(buyer: { userId: string | null; email: string | null }
 export function formatStore(store: string): string {
   return store === 'rc_billing' ? 'Web' : startCase(store);
 }
-
-export function formatTimestamp(timestamp: string): string {
-  return new Date(timestamp).toLocaleString([], { dateStyle: 'medium', timeStyle: 'short' });
-}

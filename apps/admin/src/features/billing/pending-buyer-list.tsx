@@ -12,7 +12,8 @@ import { DataTable } from 'react-admin';
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordList } from '../../components/record-list';
-import { BuyerLink, formatTimestamp } from './billing-labels';
+import { BuyerLink } from './billing-labels';
+import { formatTimestamp } from '../../components/time-field';
 
 const Column = DataTable.Col<PendingBuyer>;
 

@@ -5,7 +5,8 @@ import { DataTable } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
-import { BuyerLink, formatStore, formatTimestamp, PurchaseStatusChip } from './billing-labels';
+import { BuyerLink, formatStore, PurchaseStatusChip } from './billing-labels';
+import { formatTimestamp } from '../../components/time-field';
 
 const Column = DataTable.Col<AdminPurchase>;
 

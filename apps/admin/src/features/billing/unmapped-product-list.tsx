@@ -14,7 +14,7 @@ import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
-import { formatTimestamp } from './billing-labels';
+import { formatTimestamp } from '../../components/time-field';
 
 const Column = DataTable.Col<UnmappedProduct>;
 

@@ -1,12 +1,13 @@
 import type { Broadcast } from '@combat/contract/admin';
 import { Button, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
-import { Create, DataTable, DateField, Form, TextInput } from 'react-admin';
+import { Create, DataTable, Form, TextInput } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
 import { BroadcastStatusChip } from './broadcast-status-chip';
 import { PipelineGate } from './pipeline-gate';
+import { TimeField } from '../../components/time-field';
 
 const REFETCH_INTERVAL_MS = 5000;
 
@@ -27,7 +28,7 @@ export function BroadcastList(): ReactNode {
           render={({ status }) => <BroadcastStatusChip status={status} />}
         />
         <DataTable.Col source="createdAt" label="Created">
-          <DateField source="createdAt" showTime />
+          <TimeField source="createdAt" />
         </DataTable.Col>
       </RecordList>
     </>

@@ -1,7 +1,7 @@
 import { deleteUpload, type VideoUpload } from '@combat/contract/admin';
 import { Box, Button, Card, LinearProgress, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable, DateField } from 'react-admin';
+import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import { useApiMutation } from '../../api/queries';
@@ -11,6 +11,7 @@ import { RecordList } from '../../components/record-list';
 import { CaptionsButton } from './captions-button';
 import { PipelineGate } from './pipeline-gate';
 import { useFileTransfers, useTransferPercent } from './use-file-transfers';
+import { TimeField } from '../../components/time-field';
 
 const REFETCH_INTERVAL_MS = 2000;
 const VIDEO_FILE_TYPES = 'video/*,.mkv,.mxf,.ts,.mts,.m2ts,.flv,.vob,.dv';
@@ -61,7 +62,7 @@ export function UploadList(): ReactNode {
           render={({ sizeBytes }) => megabyteFormat.format(sizeBytes / 1e6)}
         />
         <DataTable.Col source="createdAt" label="Added">
-          <DateField source="createdAt" />
+          <TimeField source="createdAt" />
         </DataTable.Col>
         <DataTable.Col<VideoUpload>
           label="Status"

@@ -1,11 +1,12 @@
 import { type AdminArticle, articleResource } from '@combat/contract/admin';
 import { Newspaper } from 'lucide-react';
-import { Create, DataTable, DateField, Edit } from 'react-admin';
+import { Create, DataTable, Edit } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
 import type { ConsolePage } from '../../console-page';
 import { ArticleForm } from './article-form';
 import { ArticleStatus } from './article-status';
+import { TimeField } from '../../components/time-field';
 
 export const articlePage: ConsolePage = {
   name: articleResource.name,
@@ -22,11 +23,7 @@ export const articlePage: ConsolePage = {
           render={(article) => <ArticleStatus article={article} />}
         />
         <DataTable.Col source="publishedAt" label="Publication time">
-          <DateField
-            source="publishedAt"
-            showTime
-            options={{ dateStyle: 'medium', timeStyle: 'short' }}
-          />
+          <TimeField source="publishedAt" />
         </DataTable.Col>
       </RecordList>
     ),

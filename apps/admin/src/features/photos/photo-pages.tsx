@@ -4,7 +4,6 @@ import {
   ArrayInput,
   BooleanInput,
   DataTable,
-  DateField,
   NumberInput,
   ReferenceField,
   required,
@@ -16,6 +15,7 @@ import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { PhotoListInput } from './photo-list-input';
+import { TimeField } from '../../components/time-field';
 
 export const galleryPage = createResourcePage({
   resource: galleryResource,
@@ -31,7 +31,7 @@ export const galleryPage = createResourcePage({
         <ReferenceField source="eventId" reference="events" />
       </DataTable.Col>
       <DataTable.Col source="photos.length" label="Photos" disableSort />
-      <DataTable.Col source="publishedAt" label="Published" field={DateField} />
+      <DataTable.Col source="publishedAt" label="Published" field={TimeField} />
     </>
   ),
   inputs: (

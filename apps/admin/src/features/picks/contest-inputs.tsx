@@ -1,14 +1,7 @@
 import { type AdminContest, closeContest } from '@combat/contract/admin';
 import { Alert, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
-import {
-  ArrayInput,
-  DateField,
-  required,
-  SimpleFormIterator,
-  TextInput,
-  useRecordContext,
-} from 'react-admin';
+import { ArrayInput, required, SimpleFormIterator, TextInput, useRecordContext } from 'react-admin';
 import { useFormState } from 'react-hook-form';
 
 import { useApiMutation } from '../../api/queries';
@@ -16,6 +9,7 @@ import { ConfirmButton } from '../../components/confirm-button';
 import { RecordPicker } from '../../components/record-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ContestWinners } from './contest-winners';
+import { TimeField } from '../../components/time-field';
 
 export function ContestInputs(): ReactNode {
   const contest = useRecordContext<AdminContest>();
@@ -73,7 +67,7 @@ function ClosedContest({ contestId }: { contestId: string }): ReactNode {
   return (
     <Stack sx={{ gap: 2, width: '100%' }}>
       <Alert severity="success">
-        Closed on <DateField source="closedAt" showTime />.
+        Closed on <TimeField source="closedAt" />.
         {!isAdmin && ' An admin can see and export the winners.'}
       </Alert>
       {isAdmin && <ContestWinners contestId={contestId} />}

@@ -1,9 +1,10 @@
 import { type AdminContest, contestResource, seasonResource } from '@combat/contract/admin';
 import { CalendarRange, Gift } from 'lucide-react';
-import { DataTable, DateField, DateInput, ReferenceField, required, TextInput } from 'react-admin';
+import { DataTable, DateInput, ReferenceField, required, TextInput } from 'react-admin';
 
 import { createResourcePage } from '../../components/resource-page';
 import { ContestInputs } from './contest-inputs';
+import { TimeField } from '../../components/time-field';
 
 export const seasonPage = createResourcePage({
   resource: seasonResource,
@@ -14,8 +15,8 @@ export const seasonPage = createResourcePage({
   columns: (
     <>
       <DataTable.Col source="name" />
-      <DataTable.Col source="startsOn" label="First day" field={DateField} />
-      <DataTable.Col source="endsOn" label="Last day" field={DateField} />
+      <DataTable.Col source="startsOn" label="First day" field={TimeField} />
+      <DataTable.Col source="endsOn" label="Last day" field={TimeField} />
     </>
   ),
   inputs: (
@@ -50,7 +51,7 @@ export const contestPage = createResourcePage({
         render={(contest) => contest.prizeTitles[0]}
       />
       <DataTable.Col source="closedAt" label="Closed">
-        <DateField source="closedAt" emptyText="Open" />
+        <TimeField source="closedAt" emptyText="Open" />
       </DataTable.Col>
     </>
   ),

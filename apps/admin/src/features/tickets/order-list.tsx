@@ -5,13 +5,14 @@ import {
 } from '@combat/contract/admin';
 import { formatMinorAmount, TICKET_ORDER_STATUSES } from '@combat/domain';
 import type { ReactNode } from 'react';
-import { DataTable, DateField, SelectInput, TopToolbar, useListContext } from 'react-admin';
+import { DataTable, SelectInput, TopToolbar, useListContext } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { DownloadButton } from '../../components/download-button';
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
+import { TimeField } from '../../components/time-field';
 
 const FILTERS = [
   <RecordPicker key="event" source="eventId" reference="events" label="Event" alwaysOn />,
@@ -43,7 +44,7 @@ export function OrderList({ userId }: { userId?: string }): ReactNode {
       {...listProps}
     >
       <DataTable.Col source="createdAt" label="Ordered">
-        <DateField source="createdAt" showTime />
+        <TimeField source="createdAt" />
       </DataTable.Col>
       <DataTable.Col source="code" disableSort sx={{ whiteSpace: 'nowrap' }} />
       <DataTable.Col<AdminTicketOrder>

@@ -1,19 +1,13 @@
 import { type AdminTicketTier, ticketTierResource } from '@combat/contract/admin';
 import { formatMinorAmount } from '@combat/domain';
 import { Armchair } from 'lucide-react';
-import {
-  DataTable,
-  DateField,
-  NumberInput,
-  ReferenceField,
-  required,
-  TextInput,
-} from 'react-admin';
+import { DataTable, NumberInput, ReferenceField, required, TextInput } from 'react-admin';
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { PriceInputs } from './price-inputs';
+import { TimeField } from '../../components/time-field';
 
 export const tierPage = createResourcePage({
   resource: ticketTierResource,
@@ -40,7 +34,7 @@ export const tierPage = createResourcePage({
       <DataTable.NumberCol source="capacity" />
       <DataTable.NumberCol source="availableCount" label="Available" />
       <DataTable.Col source="onSaleAt" label="On sale">
-        <DateField source="onSaleAt" showTime />
+        <TimeField source="onSaleAt" />
       </DataTable.Col>
     </>
   ),

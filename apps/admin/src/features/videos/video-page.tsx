@@ -1,12 +1,13 @@
 import { type VideoRecord, videoResource } from '@combat/contract/admin';
 import { formatRoundTime, hasPassed } from '@combat/domain';
 import { Clapperboard } from 'lucide-react';
-import { DataTable, DateField, ReferenceField, SelectField, SelectInput } from 'react-admin';
+import { DataTable, ReferenceField, SelectField, SelectInput } from 'react-admin';
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
 import { VideoInputs } from './video-inputs';
+import { TimeField } from '../../components/time-field';
 
 function describeVisibility({ isHidden, isListed, assetId, startsAt }: VideoRecord): string {
   if (isHidden) return 'Hidden';
@@ -40,11 +41,7 @@ export const videoPage = createResourcePage({
         <SelectField source="access" choices={ACCESS_CHOICES} />
       </DataTable.Col>
       <DataTable.Col source="startsAt" label="Date">
-        <DateField
-          source="startsAt"
-          showTime
-          options={{ dateStyle: 'medium', timeStyle: 'short' }}
-        />
+        <TimeField source="startsAt" />
       </DataTable.Col>
       <DataTable.Col<VideoRecord>
         label="Length"
