@@ -118,3 +118,15 @@ test('an open fight card follows the sandbox’s fight night and a cancellation'
   await expect(page.getByRole('button', { name: 'Buy tickets' })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Make picks' })).toBeDisabled();
 });
+
+test.describe('without events', () => {
+  test.use({ hasDemoData: false });
+
+  test('Upcoming and Past each say that they are empty', async ({ page }) => {
+    await page.goto('/schedule');
+    await expect(page.getByRole('heading', { name: 'No upcoming events' })).toBeVisible();
+
+    await page.getByRole('tab', { name: 'Past' }).click();
+    await expect(page.getByRole('heading', { name: 'No past events' })).toBeVisible();
+  });
+});
