@@ -1,5 +1,10 @@
 import type { AdminEvent } from '@combat/contract/admin';
-import { isOpponentReplaced, SEGMENT_CHANNEL_LABELS, SEGMENT_KIND_LABELS } from '@combat/domain';
+import {
+  isOpponentReplaced,
+  SEGMENT_CHANNEL_LABELS,
+  SEGMENT_KIND_LABELS,
+  toEpochMs,
+} from '@combat/domain';
 import { compact } from 'es-toolkit';
 
 import type { EventDraft, SegmentDraft } from './event-draft';
@@ -25,6 +30,9 @@ export function findConsequences(saved: AdminEvent, draft: EventDraft): Conseque
     saved.ppvProductId !== null &&
       saved.ppvProductId !== draft.ppvProductId &&
       `Purchases of ${saved.ppvProductId} stop unlocking this event.`,
+    draft.libraryReleaseAt !== null &&
+      draft.libraryReleaseAt !== saved.libraryReleaseAt &&
+      'From the library release, every subscriber can watch the pay-per-view and TV recordings.',
     ...saved.segments.flatMap((before) =>
       describeSegmentChanges(
         before,
@@ -42,6 +50,9 @@ function describeSegmentChanges(before: SegmentDraft, after: SegmentDraft | unde
     ? compact([
         before.broadcastAt !== after.broadcastAt &&
           'reminders, alerts and open picks follow the new time. Locked picks stay locked.',
+        before.channel !== 'subscription' &&
+          toEpochMs(after.broadcastAt ?? 0) > toEpochMs(before.broadcastAt ?? 0) &&
+          'viewers of the previous segment get the feed until the new time, also in its replay.',
         before.channel !== after.channel &&
           `moves to the ${SEGMENT_CHANNEL_LABELS[after.channel]} channel, which changes who can watch.`,
         before.streamAssetId !== null &&

@@ -10,7 +10,10 @@ export type BoutDraft = Omit<AdminEvent['bouts'][number], 'id' | 'redFighterId'>
 };
 
 /** The editor's form values, in which a required field can still be empty. */
-export type EventDraft = Pick<AdminEvent, 'hasStartTime' | 'timeZone' | 'ppvProductId'> & {
+export type EventDraft = Pick<
+  AdminEvent,
+  'hasStartTime' | 'timeZone' | 'ppvProductId' | 'libraryReleaseAt'
+> & {
   startsAt: string | null;
   segments: SegmentDraft[];
   bouts: BoutDraft[];
