@@ -1,6 +1,6 @@
-import type { ServerModule } from '../../server-module';
 import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
 import { deleteFailedJobs } from '../../jobs/retention';
+import type { ServerModule } from '../../server-module';
 
 export const statusModule: ServerModule = {
   registerRoutes({ app }, { changes }) {
