@@ -1,10 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import { addMs, DAY_MS, hasPassed } from '@combat/domain';
+import { sql } from 'kysely';
 
+import { createBatchedQuery } from '../../database/batched-query';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
-import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session, SessionReader } from '../../http/access-control';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -29,22 +30,21 @@ export async function createSession(database: Database, userId: string): Promise
 }
 
 export function createSessionReader(database: Database): SessionReader {
-  const findSessions = createQueryBatcher((tokenHashes: Buffer[]) =>
-    database
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt', 'tokenHash'])
-      .where('tokenHash', '=', (builder) => builder.fn.any(builder.val(tokenHashes)))
-      .where('expiresAt', '>', new Date())
-      .execute(),
+  const findSessions = createBatchedQuery(
+    database,
+    { tokenHash: 'text', now: 'timestamptz' },
+    ({ tokenHash, now }) =>
+      database
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt'])
+        .where('tokenHash', '=', sql<Buffer>`decode(${tokenHash}, 'hex')`)
+        .where('expiresAt', '>', now),
   );
   return {
     async findSession(token) {
       const now = new Date();
-      const tokenHash = hashToken(token);
-      const session = (await findSessions(tokenHash)).find((row) =>
-        row.tokenHash.equals(tokenHash),
-      );
+      const [session] = await findSessions({ tokenHash: hashToken(token).toString('hex'), now });
       if (
         session &&
         hasPassed(addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS), now)

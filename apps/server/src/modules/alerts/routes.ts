@@ -8,9 +8,12 @@ import { listDeliveryTotals } from './delivery-totals';
 import { registerDevice } from './devices';
 import { getPreferences, updatePreferences } from './preferences';
 
-export function registerAlertRoutes(router: Router, { database }: ServerContext): void {
+export function registerAlertRoutes(
+  router: Router,
+  { database, preparedDatabase }: ServerContext,
+): void {
   router.register(api.registerAlertDevice, ({ body, session }) =>
-    registerDevice(database, body, session),
+    registerDevice(preparedDatabase, body, session),
   );
   router.register(api.getAlertPreferences, ({ session }) =>
     getPreferences(database, session.userId),

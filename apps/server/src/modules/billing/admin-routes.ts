@@ -9,13 +9,14 @@ import {
   listPurchases,
 } from './admin-queries';
 import { requireBillingProvider } from './availability';
-import { getBillingSummary } from './billing-summary';
+import { createBillingSummaryReader } from './billing-summary';
 import { grantTemporaryAccess } from './checkouts';
 import { requestRefreshes } from './customer-refreshes';
 import { listUnmappedProducts, setProductMapping } from './product-mappings';
 
 export function registerAdminRoutes(router: Router, context: ServerContext): void {
-  const { database, billingProvider } = context;
+  const { database, preparedDatabase, billingProvider } = context;
+  const getBillingSummary = createBillingSummaryReader(preparedDatabase);
 
   router.register(api.listPurchases, ({ query }) => listPurchases(database, query));
   router.register(api.getPurchaseCounts, ({ params }) => getPurchaseCounts(database, params.id));
@@ -37,7 +38,7 @@ export function registerAdminRoutes(router: Router, context: ServerContext): voi
     setProductMapping(transaction, body),
   );
 
-  router.register(api.getUserBilling, ({ params }) => getBillingSummary(database, params.id));
+  router.register(api.getUserBilling, ({ params }) => getBillingSummary(params.id));
   router.register(api.refreshUserBilling, ({ transaction, params }) => {
     requireBillingProvider(context);
     return requestRefreshes(transaction, [params.id]);

@@ -4,7 +4,7 @@ import { createRateLimit } from '../../http/rate-limit';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { requireBillingProvider, UNAVAILABLE_MESSAGE } from './availability';
-import { getBillingSummary } from './billing-summary';
+import { createBillingSummaryReader } from './billing-summary';
 import { assertPurchasable, saveCheckout } from './checkouts';
 import { requestRefreshes } from './customer-refreshes';
 import { createWebhookRecorder } from './webhooks';
@@ -16,6 +16,7 @@ const ACCOUNT_REFRESHES_PER_MINUTE = 5;
 
 export function registerBillingRoutes(router: Router, context: ServerContext): void {
   const { database, preparedDatabase, billingProvider } = context;
+  const getBillingSummary = createBillingSummaryReader(preparedDatabase);
   const recordWebhook = createWebhookRecorder(context);
   const limitRefreshes = createRateLimit(ACCOUNT_REFRESHES_PER_MINUTE);
 
@@ -34,9 +35,7 @@ export function registerBillingRoutes(router: Router, context: ServerContext): v
   router.register(api.getBillingAvailability, () => ({
     unavailableMessage: billingProvider ? null : UNAVAILABLE_MESSAGE,
   }));
-  router.register(api.getMyBilling, ({ session }) =>
-    getBillingSummary(preparedDatabase, session.userId),
-  );
+  router.register(api.getMyBilling, ({ session }) => getBillingSummary(session.userId));
   router.register(api.checkPurchase, ({ session, body }) => {
     requireBillingProvider(context);
     return assertPurchasable(preparedDatabase, session.userId, body.eventId);

@@ -1,18 +1,28 @@
 import { ApiError, FAVOURITE_LIMIT_MESSAGE, MAX_FAVOURITE_COUNT } from '@combat/contract';
 import { difference } from 'es-toolkit';
-import { sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
+import { createBatchedQuery } from '../../database/batched-query';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
+import type { DB } from '../../database/generated-types';
 
-export async function listFavouriteIds(database: Database, userId: string): Promise<string[]> {
-  const rows = await database
+function selectFavourites(
+  database: Database,
+  userId: string | Expression<string>,
+): SelectQueryBuilder<DB, 'favourites', { fighterId: string }> {
+  return database
     .selectFrom('favourites')
     .select('fighterId')
     .where('userId', '=', userId)
-    .orderBy('fighterId')
-    .execute();
-  return rows.map((row) => row.fighterId);
+    .orderBy('fighterId');
+}
+
+export function createFavouritesReader(database: Database): (userId: string) => Promise<string[]> {
+  const listFavourites = createBatchedQuery(database, { userId: 'uuid' }, ({ userId }) =>
+    selectFavourites(database, userId),
+  );
+  return async (userId) => (await listFavourites({ userId })).map((row) => row.fighterId);
 }
 
 /** Adds as many of `fighterIds` as fit, so that a guest's list can merge into a long one. */
@@ -29,7 +39,8 @@ export async function addFavourites(
       .where('id', '=', userId)
       .forNoKeyUpdate()
       .execute();
-    const currentIds = await listFavouriteIds(transaction, userId);
+    const favourites = await selectFavourites(transaction, userId).execute();
+    const currentIds = favourites.map((row) => row.fighterId);
     const newIds = difference(fighterIds, currentIds);
     if (newIds.length === 0) return;
     if (currentIds.length >= MAX_FAVOURITE_COUNT) {

@@ -9,12 +9,14 @@ import { getStanding, listLeaderboardEntries } from './leaderboards';
 import { getPickCard } from './pick-card';
 import { getPickGame } from './pick-game';
 import { savePick } from './save-pick';
-import { getPick, getPoints, listEventPicks, listPickHistory } from './user-picks';
+import { createEventPicksReader, getPick, getPoints, listPickHistory } from './user-picks';
 
 export function registerPickRoutes(
   router: Router,
   { database, preparedDatabase }: ServerContext,
 ): void {
+  const listEventPicks = createEventPicksReader(preparedDatabase);
+
   router.register(api.getPickGame, () => getPickGame(database));
   router.register(api.getPickCard, ({ params }) => getPickCard(database, params.id));
   router.register(api.savePick, async ({ session, params, body }) => {
@@ -22,7 +24,7 @@ export function registerPickRoutes(
     return getPick(preparedDatabase, session.userId, params.id);
   });
   router.register(api.getMyEventPicks, async ({ session, params }) => ({
-    picks: await listEventPicks(preparedDatabase, session.userId, [params.id]),
+    picks: await listEventPicks(session.userId, params.id),
   }));
   router.register(api.getMyPoints, ({ session }) => getPoints(preparedDatabase, session.userId));
   router.register(api.listMyPickHistory, ({ session, query }) =>

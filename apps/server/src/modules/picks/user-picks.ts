@@ -7,24 +7,27 @@ import {
 } from '@combat/contract';
 import { getPickWindow, scorePick } from '@combat/domain';
 import { countBy, sumBy } from 'es-toolkit';
-import { type Expression, sql } from 'kysely';
+import { type Expression, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
+import { createBatchedQuery } from '../../database/batched-query';
 import type { Database } from '../../database/connection';
+import type { DB, Picks } from '../../database/generated-types';
 import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
-import { selectPickableBouts } from './pickable-bouts';
+import { type PickableBout, selectPickableBouts } from './pickable-bouts';
 
 type PickHistory = HandlerOutput<typeof listMyPickHistory>;
 type ScoredPick = PickHistory['items'][number]['picks'][number];
 
-/** Derives points from the bouts as they are now, so they never wait for the scoring job. */
-async function listScoredPicks(
+type PickRow = PickableBout &
+  Selectable<Picks> & { pickedVersion: number; winnerName: string; opponentName: string | null };
+
+function selectPicks(
   database: Database,
-  userId: string,
-  boutFilter: Expression<boolean> = sql`true`,
-): Promise<ScoredPick[]> {
-  const rows = await selectPickableBouts(database)
+  userId: string | Expression<string>,
+): SelectQueryBuilder<DB, 'bouts' | 'events' | 'picks' | 'fighters', PickRow> {
+  return selectPickableBouts(database)
     .innerJoin('picks', 'picks.boutId', 'bouts.id')
     .innerJoin('fighters', 'fighters.id', 'picks.winnerId')
     .select([
@@ -42,20 +45,27 @@ async function listScoredPicks(
       )`.as('opponentName'),
     ])
     .where('picks.userId', '=', userId)
-    .where(boutFilter)
-    .orderBy('bouts.cardOrder')
-    .execute();
-  const now = new Date();
-  return rows.map((row) => {
-    const pick = { ...row, matchupVersion: row.pickedVersion };
-    const { status, locksAt } = getPickWindow(row, now);
-    return {
-      ...pick,
-      ...scorePick(pick, row),
-      lockedAt: status === 'locked' ? locksAt : null,
-      resultMethod: row.result?.method ?? null,
-    };
-  });
+    .orderBy('bouts.cardOrder');
+}
+
+/** Derives points from the bout as it is now, so they never wait for the scoring job. */
+function toScoredPick(row: PickRow): ScoredPick {
+  const pick = { ...row, matchupVersion: row.pickedVersion };
+  const { status, locksAt } = getPickWindow(row, new Date());
+  return {
+    ...pick,
+    ...scorePick(pick, row),
+    lockedAt: status === 'locked' ? locksAt : null,
+    resultMethod: row.result?.method ?? null,
+  };
+}
+
+async function listScoredPicks(
+  database: Database,
+  userId: string,
+  boutFilter: Expression<boolean> = sql`true`,
+): Promise<ScoredPick[]> {
+  return (await selectPicks(database, userId).where(boutFilter).execute()).map(toScoredPick);
 }
 
 export async function getPick(
@@ -68,12 +78,15 @@ export async function getPick(
   return pick;
 }
 
-export function listEventPicks(
+export function createEventPicksReader(
   database: Database,
-  userId: string,
-  eventIds: string[],
-): Promise<ScoredPick[]> {
-  return listScoredPicks(database, userId, sql`bouts.event_id = any(${eventIds})`);
+): (userId: string, eventId: string) => Promise<ScoredPick[]> {
+  const listPicks = createBatchedQuery(
+    database,
+    { userId: 'uuid', eventId: 'uuid' },
+    ({ userId, eventId }) => selectPicks(database, userId).where('bouts.eventId', '=', eventId),
+  );
+  return async (userId, eventId) => (await listPicks({ userId, eventId })).map(toScoredPick);
 }
 
 export async function getPoints(
@@ -110,7 +123,7 @@ export async function listPickHistory(
     'events.id': idSchema,
   });
   const eventIds = page.items.map((event) => event.id);
-  const picks = await listEventPicks(database, userId, eventIds);
+  const picks = await listScoredPicks(database, userId, sql`bouts.event_id = any(${eventIds})`);
   const items = page.items.map(({ id: eventId, ...event }) => ({
     ...event,
     eventId,

@@ -1,6 +1,7 @@
 import { canAccessVideo, canFinishBout, type PlaybackStatus } from '@combat/domain';
 import { sql } from 'kysely';
 
+import { createBatchedQuery } from '../../database/batched-query';
 import type { Database } from '../../database/connection';
 import { getEntitlement, selectEntitlement, selectPpvEventIds } from '../billing';
 
@@ -10,37 +11,43 @@ export interface PlaybackCheck {
   userId: string | null;
 }
 
-/** Decides whether the viewer's payments still cover the playback session. */
-export async function checkPlaybackSession(
+/** Returns a function that decides whether the viewer's payments still cover a playback session. */
+export function createPlaybackChecker(
   database: Database,
-  playbackSessionId: string,
-): Promise<PlaybackCheck> {
-  const now = new Date();
+): (playbackSessionId: string) => Promise<PlaybackCheck> {
   const viewerId = sql.ref<string>('sessions.userId');
-  const row = await database
-    .selectFrom('playbackSessions')
-    .innerJoin('videos', 'videos.id', 'videoId')
-    .leftJoin('sessions', 'sessions.id', 'sessionId')
-    .select(['sessions.userId', 'entitledAt', 'kind', 'access', 'eventId', 'isIncludedInPpv'])
-    .select([
-      selectEntitlement(viewerId, now).as('entitlement'),
-      selectPpvEventIds(viewerId, now).as('ppvEventIds'),
-    ])
-    .where('playbackSessions.id', '=', playbackSessionId)
-    .where('isListed', '=', true)
-    .executeTakeFirst();
-  if (!row) return { status: 'ended', userId: null };
+  const findSessions = createBatchedQuery(
+    database,
+    { id: 'uuid', now: 'timestamptz' },
+    ({ id, now }) =>
+      database
+        .selectFrom('playbackSessions')
+        .innerJoin('videos', 'videos.id', 'videoId')
+        .leftJoin('sessions', 'sessions.id', 'sessionId')
+        .select(['sessions.userId', 'entitledAt', 'kind', 'access', 'eventId', 'isIncludedInPpv'])
+        .select([
+          selectEntitlement(viewerId, now).as('entitlement'),
+          selectPpvEventIds(viewerId, now).as('ppvEventIds'),
+        ])
+        .where('playbackSessions.id', '=', id)
+        .where('isListed', '=', true),
+  );
 
-  const { userId, eventId, entitledAt } = row;
-  if (canAccessVideo(row, row)) return { status: 'active', userId };
-  const hasExpiredMidStream =
-    row.kind === 'live' && row.access === 'subscription' && row.entitlement === 'expired';
-  const isFinishingBout =
-    hasExpiredMidStream &&
-    userId !== null &&
-    eventId !== null &&
-    (await hasBoutToFinish(database, { userId, eventId, entitledAt }));
-  return { status: isFinishingBout ? 'finishing_bout' : 'ended', userId };
+  return async (id) => {
+    const [row] = await findSessions({ id, now: new Date() });
+    if (!row) return { status: 'ended', userId: null };
+
+    const { userId, eventId, entitledAt } = row;
+    if (canAccessVideo(row, row)) return { status: 'active', userId };
+    const hasExpiredMidStream =
+      row.kind === 'live' && row.access === 'subscription' && row.entitlement === 'expired';
+    const isFinishingBout =
+      hasExpiredMidStream &&
+      userId !== null &&
+      eventId !== null &&
+      (await hasBoutToFinish(database, { userId, eventId, entitledAt }));
+    return { status: isFinishingBout ? 'finishing_bout' : 'ended', userId };
+  };
 }
 
 /** False also when the playback session belongs to another video or another sign-in. */
@@ -54,7 +61,8 @@ export async function isSessionFinishingBout(
     .where((builder) => builder.and(playbackSession))
     .executeTakeFirst();
   if (!row) return false;
-  return (await checkPlaybackSession(database, row.id)).status === 'finishing_bout';
+  const checkPlaybackSession = createPlaybackChecker(database);
+  return (await checkPlaybackSession(row.id)).status === 'finishing_bout';
 }
 
 async function hasBoutToFinish(

@@ -7,7 +7,7 @@ import type { MediaCatalog } from './media-catalog';
 import { createPreviewUrl } from './media-tokens';
 import { listProgress, saveProgress } from './playback-progress';
 import { openPlaybackSession } from './playback-sessions';
-import { checkPlaybackSession } from './playback-status';
+import { createPlaybackChecker } from './playback-status';
 import { createSessionInserter } from './session-insertion';
 import { listViewerCounts } from './viewer-counts';
 
@@ -17,13 +17,14 @@ export function registerPlaybackRoutes(
   catalog: MediaCatalog,
 ): void {
   const { config, database, preparedDatabase } = context;
+  const checkPlaybackSession = createPlaybackChecker(preparedDatabase);
   const insertSession = createSessionInserter(preparedDatabase, config.PLAYBACK_DEVICE_LIMIT);
 
   router.register(api.createPlaybackSession, ({ params, body, session }) =>
     openPlaybackSession(context, catalog, insertSession, { ...body, videoId: params.id, session }),
   );
   router.register(api.getPlaybackStatus, async ({ params, session }) => {
-    const { status, userId } = await checkPlaybackSession(preparedDatabase, params.id);
+    const { status, userId } = await checkPlaybackSession(params.id);
     return { status: userId === (session?.userId ?? null) ? status : 'ended' };
   });
   router.register(api.listPlaybackProgress, ({ session, query }) =>

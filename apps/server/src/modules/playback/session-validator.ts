@@ -10,7 +10,7 @@ import { publishUserChange } from '../../database/changes';
 import type { ServerContext } from '../../server-context';
 import { getActivityCutoff, isWithinDeviceLimit } from './device-limit';
 import { deletePlaybackSession } from './playback-sessions';
-import { checkPlaybackSession } from './playback-status';
+import { createPlaybackChecker } from './playback-status';
 import { RefreshingCache } from './refreshing-cache';
 
 export const REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
@@ -30,6 +30,7 @@ export type SessionValidator = (
 
 export function createSessionValidator(context: ServerContext): SessionValidator {
   const { changes, config, logger, preparedDatabase: database } = context;
+  const checkPlaybackSession = createPlaybackChecker(database);
   const networkKey = deriveKey(config.SECRET_KEY, 'playback-network');
   const logFailure = (error: unknown): void =>
     logger.warn({ err: error }, 'Could not revalidate a playback session');
@@ -51,7 +52,7 @@ export function createSessionValidator(context: ServerContext): SessionValidator
   }
 
   async function validateSession(id: string, networkHash: string): Promise<Validation> {
-    const { status, userId } = await checkPlaybackSession(database, id);
+    const { status, userId } = await checkPlaybackSession(id);
     if (status === 'ended') return endSession(id, userId);
     const activity = await recordActivity(context, id, networkHash, status === 'active');
     if (activity && activity.networkCount > MAX_NETWORK_COUNT) return endSession(id, userId);

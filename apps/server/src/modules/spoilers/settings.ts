@@ -3,21 +3,41 @@ import {
   mergeSpoilerSettings,
   type SpoilerSettings,
 } from '@combat/domain';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 
+import { createBatchedQuery } from '../../database/batched-query';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
+import type { DB } from '../../database/generated-types';
+
+function selectSettings(
+  database: Database,
+  userId: string | Expression<string>,
+): SelectQueryBuilder<DB, 'spoilerSettings', { settings: SpoilerSettings }> {
+  return database
+    .selectFrom('spoilerSettings')
+    .select('settings')
+    .where('userId', '=', userId)
+    .$castTo();
+}
 
 export async function getSpoilerSettings(
   database: Database,
   userId: string,
 ): Promise<SpoilerSettings> {
-  const row = await database
-    .selectFrom('spoilerSettings')
-    .select('settings')
-    .where('userId', '=', userId)
-    .$castTo<{ settings: SpoilerSettings }>()
-    .executeTakeFirst();
+  const row = await selectSettings(database, userId).executeTakeFirst();
   return row?.settings ?? DEFAULT_SPOILER_SETTINGS;
+}
+
+/** The form of `getSpoilerSettings` for the request that every start of the app makes. */
+export function createSpoilerSettingsReader(
+  database: Database,
+): (userId: string) => Promise<SpoilerSettings> {
+  const findSettings = createBatchedQuery(database, { userId: 'uuid' }, ({ userId }) =>
+    selectSettings(database, userId),
+  );
+  return async (userId) =>
+    (await findSettings({ userId }))[0]?.settings ?? DEFAULT_SPOILER_SETTINGS;
 }
 
 export function updateSpoilerSettings(
