@@ -1,27 +1,32 @@
 import type { AdminListQuery } from '@combat/contract/admin';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from './connection';
 
 /** Counting stops this many rows after the requested page, so its cost does not grow with the table. */
 const MAX_COUNTED_ROWS = 10_000;
 
-/** Sorts and pages `selection`, which must have an `id` output column and one named `query.sort`. */
+/**
+ * Sorts and pages `selection`, which must have an `id` output column and one named `query.sort`.
+ * `countedRows` selects the same rows without the joins that make counting them slow.
+ */
 export async function selectAdminList<Tables, Table extends keyof Tables, Row>(
   database: Database,
   selection: SelectQueryBuilder<Tables, Table, Row>,
   { page, perPage, sort, order, ids }: AdminListQuery,
+  countedRows: Expression<unknown> = selection,
 ): Promise<{ items: Row[]; total: number }> {
   const offset = (page - 1) * perPage;
-  const source = sql`${selection} as records ${ids ? sql`where id = any(${ids})` : sql``}`;
+  const idFilter = ids ? sql`where id = any(${ids})` : sql``;
   const direction = order === 'asc' ? sql`asc` : sql`desc`;
   const [pageResult, countResult] = await Promise.all([
     sql<Row>`
-      select * from ${source}
+      select * from ${selection} as records ${idFilter}
       order by ${sql.ref(sort)} ${direction}, id ${direction} limit ${perPage} offset ${offset}
     `.execute(database),
     sql<{ total: number }>`
-      select count(*) as total from (select from ${source} limit ${offset + MAX_COUNTED_ROWS}) as counted
+      select count(*) as total
+      from (select from ${countedRows} as records ${idFilter} limit ${offset + MAX_COUNTED_ROWS}) as counted
     `.execute(database),
   ]);
   return { items: pageResult.rows, total: countResult.rows[0]?.total ?? 0 };

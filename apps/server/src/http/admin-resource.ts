@@ -6,14 +6,14 @@ import {
 } from '@combat/contract/admin';
 import { foldText } from '@combat/domain';
 import { isEqual, omit } from 'es-toolkit';
-import { type Kysely, type Selectable, sql, type Updateable } from 'kysely';
+import { type Expression, type Kysely, type Selectable, sql, type Updateable } from 'kysely';
 import type { z } from 'zod';
 
 import { selectAdminList } from '../database/admin-list';
 import { publishChange } from '../database/changes';
 import type { Database, Transaction } from '../database/connection';
 import type { DB } from '../database/generated-types';
-import { escapeLikePattern } from '../database/like-pattern';
+import { matchSubstring } from '../database/like-pattern';
 import type { Session } from './access-control';
 import { createEditConflictError, createNotFoundError } from './errors';
 import type { Router } from './router';
@@ -26,6 +26,8 @@ export interface AdminResourceOptions<Input, Table, Row> {
   table: Table;
   /** The column that `q` searches. For a column named `searchText`, `q` is folded first. */
   searchColumn: keyof Row & string;
+  /** Replaces the substring match, for a column that has another kind of index. */
+  matchText?: (column: string, text: string) => Expression<boolean>;
   /** Converts the input to columns. Without it, each input field is the column of that name. */
   toColumns?(input: Input, transaction: Transaction): Updateable<Row> | Promise<Updateable<Row>>;
   /** Runs in the write's transaction. `before` is absent on creation, `after` on deletion. */
@@ -72,7 +74,7 @@ function createHandlers(
   keyof ReturnType<typeof getResourceEndpoints>,
   (request: ResourceRequest) => Promise<unknown>
 > {
-  const { table, searchColumn } = options;
+  const { table, searchColumn, matchText = matchSubstring } = options;
 
   function selectRow(source: Database, id: string): Promise<UntypedRow> {
     return eraseTypes(source)
@@ -117,7 +119,7 @@ function createHandlers(
       let selection = eraseTypes(database).selectFrom(table).selectAll();
       if (query.q) {
         const text = searchColumn === 'searchText' ? foldText(query.q) : query.q;
-        selection = selection.where(searchColumn, 'ilike', `%${escapeLikePattern(text)}%`);
+        selection = selection.where(matchText(searchColumn, text));
       }
       for (const field of Object.keys(resource.filters?.shape ?? {})) {
         if (query[field] !== undefined) selection = selection.where(field, '=', query[field]);

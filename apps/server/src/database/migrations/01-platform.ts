@@ -53,6 +53,7 @@ create table audit_entries (
   created_at timestamptz not null
 );
 create index on audit_entries (actor_id);
+create index on audit_entries using gin (action gin_trgm_ops, target_id gin_trgm_ops);
 
 create table worker_heartbeats (
   pool_id text primary key,

@@ -31,6 +31,9 @@ create index on store_transactions (user_id);
 create index on store_transactions (reported_user_id);
 create index on store_transactions (purchased_at, id) where expires_at is null;
 create index on store_transactions (product_id, purchased_at) where expires_at is null;
+-- Lets the sales chart count without reading the table.
+create index on store_transactions (product_id, purchased_at)
+  where expires_at is null and not (is_refunded or is_sandbox or is_provisional);
 create index on store_transactions (expires_at) where will_renew;
 
 -- Omits a period that a later one follows, and a provisional row whose identified row has arrived.

@@ -15,6 +15,7 @@ create table media_assets (
   ended_at timestamptz
 );
 create index on media_assets (created_at, id);
+create index on media_assets using gin (name gin_trgm_ops);
 
 create table media_renditions (
   asset_id uuid not null references media_assets on delete cascade,
@@ -89,6 +90,7 @@ create index on videos (discipline, promotion_id, starts_at, id);
 create index on videos (event_id);
 create index on videos (stream_id) where stream_id is not null;
 create index on videos (asset_id) where asset_id is not null;
+create index on videos using gin (search_text gin_trgm_ops);
 
 -- Who could watch an asset at its latest use. The row outlives the videos that used the asset.
 create table asset_audiences (

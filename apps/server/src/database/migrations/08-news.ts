@@ -19,5 +19,6 @@ create table articles (
 );
 create index on articles (published_at, id);
 create index on articles (event_id);
+create index on articles using gin (title gin_trgm_ops);
 create index on articles using gin (fighter_ids) with (fastupdate = off);
 `;

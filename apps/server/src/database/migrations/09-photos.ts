@@ -11,6 +11,7 @@ create table galleries (
 );
 create index on galleries (published_at, id);
 create index on galleries (event_id);
+create index on galleries using gin (title gin_trgm_ops);
 
 create table presenters (
   id uuid primary key default gen_random_uuid(),

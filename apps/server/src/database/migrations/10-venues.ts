@@ -26,6 +26,7 @@ create table venues (
 create index on venues using gist (get_sphere_point(lat, lng));
 create index on venues (postcode_key);
 create index on venues (name, id);
+create index on venues using gin (search_text gin_trgm_ops);
 
 -- Cities and postcodes. The id is a city's GeoNames id, or a country code and a postcode.
 create table locations (

@@ -41,5 +41,6 @@ create unique index one_pending_order_per_event on ticket_orders (user_id, event
   where status = 'pending';
 create unique index on ticket_orders (payment_id) where payment_id is not null;
 create index on ticket_orders (event_id);
+create index on ticket_orders (tier_id);
 create index on ticket_orders (created_at);
 `;

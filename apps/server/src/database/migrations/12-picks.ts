@@ -12,7 +12,7 @@ create table picks (
   picked_at timestamptz not null,
   primary key (user_id, bout_id)
 );
-create index on picks (bout_id, winner_id);
+create index on picks (bout_id, matchup_version, winner_id);
 create index on picks (winner_id);
 
 -- Keeps a bout locked after its time, segment or result changes. Reopening deletes the row.

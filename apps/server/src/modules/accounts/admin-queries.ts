@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { escapeLikePattern, matchSubstring } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
 
@@ -35,21 +35,32 @@ export function listUsers(
   return selectAdminList(database, selection, query);
 }
 
-export function listAuditEntries(
+export async function listAuditEntries(
   database: Database,
   query: api.AdminListQuery,
 ): Promise<HandlerOutput<typeof api.listAuditEntries>> {
-  const selection = database
+  let selection = database
     .selectFrom('auditEntries')
     .leftJoin('users', 'users.id', 'actorId')
     .selectAll('auditEntries')
-    .select('users.email as actorEmail')
-    .$if(Boolean(query.q), (entries) =>
-      entries.where(
-        sql`concat_ws(' ', action, target_id, users.email)`,
-        'ilike',
-        `%${escapeLikePattern(query.q ?? '')}%`,
-      ),
-    );
+    .select('users.email as actorEmail');
+  if (query.q) {
+    selection = selection.where(sql<boolean>`
+      ${matchSubstring('action', query.q)} or ${matchSubstring('targetId', query.q)}
+      or actor_id = any(${await listActorIds(database, query.q)})
+    `);
+  }
   return selectAdminList(database, selection, query);
+}
+
+/** A former staff member is found by the whole address. */
+async function listActorIds(database: Database, text: string): Promise<string[]> {
+  const actors = await database
+    .selectFrom('users')
+    .select('id')
+    .where(
+      sql<boolean>`email = ${text.toLowerCase()} or staff_role is not null and ${matchSubstring('email', text)}`,
+    )
+    .execute();
+  return actors.map(({ id }) => id);
 }

@@ -1,5 +1,6 @@
 import type * as api from '@combat/contract/admin';
 import { addMs, HOUR_MS } from '@combat/domain';
+import { sumBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
@@ -19,21 +20,30 @@ export function listPurchases(
   database: Database,
   query: HandlerInput<typeof api.listPurchases>['query'],
 ): Promise<HandlerOutput<typeof api.listPurchases>> {
-  const { q = '', eventId = '' } = query;
+  const { q, eventId } = query;
+  const isMatch = sql<boolean>`
+    ${eventId ? isProductOfEvent(eventId) : sql`true`} and ${q ? matchIdOrBuyer(q) : sql`true`}
+  `;
   const selection = database
     .selectFrom(PURCHASES)
     .leftJoin('users', 'users.id', 'userId')
     .selectAll('purchases')
     .select('email')
-    .$if(eventId !== '', (purchases) => purchases.where(isProductOfEvent(eventId)))
-    .$if(q !== '', (purchases) =>
-      purchases.where(sql<boolean>`(
-        purchases.id = ${q} or user_id = any(array(
-          select id from users where ${hasEmailPrefix(q)} order by email limit ${MAX_MATCHED_ACCOUNTS}
-        ))
-      )`),
-    );
-  return selectAdminList(database, selection, query);
+    .where(isMatch);
+  const countedRows = sql`(
+    select from store_transactions as purchases
+    where expires_at is null and ${isMatch}
+      and (not is_provisional or (select true from current_transactions where id = purchases.id))
+  )`;
+  return selectAdminList(database, selection, query, countedRows);
+}
+
+function matchIdOrBuyer(text: string): RawBuilder<boolean> {
+  return sql`(
+    purchases.id = ${text} or user_id = any(array(
+      select id from users where ${hasEmailPrefix(text)} order by email limit ${MAX_MATCHED_ACCOUNTS}
+    ))
+  )`;
 }
 
 export function listPendingBuyers(
@@ -69,30 +79,31 @@ export async function getPurchaseCounts(
   database: Database,
   eventId: string,
 ): Promise<HandlerOutput<typeof api.getPurchaseCounts>> {
-  const sales = sql`
-    store_transactions where expires_at is null and ${isProductOfEvent(eventId)}
-      and not (is_refunded or is_sandbox or is_provisional)
-  `;
-  const { startsAt, totalCount } = await database
+  const { startsAt } = await database
     .selectFrom('events')
-    .select(['startsAt', sql<number>`(select count(*) from ${sales})`.as('totalCount')])
+    .select('startsAt')
     .where('id', '=', eventId)
     .executeTakeFirstOrThrow(() => createNotFoundError('event'));
   const endsAt = new Date(Math.min(Date.now(), startsAt.getTime() + EVENT_DURATION_MS));
-  const binTime = (time: unknown): RawBuilder<Date> =>
-    sql`date_bin('5 minutes', ${time}::timestamptz, 'epoch')`;
-  const firstBin = binTime(addMs(endsAt, -8 * HOUR_MS));
-  const { rows: points } = await sql<{ time: Date; purchaseCount: number }>`
-    select time, coalesce(purchase_count, 0) as purchase_count
-    from generate_series(${firstBin}, ${endsAt}, '5 minutes') as time
-    left join (
-      select ${binTime(sql`purchased_at`)} as time, count(*) as purchase_count
-      from ${sales} and purchased_at >= ${firstBin}
-      group by time
-    ) as bins using (time)
+  const firstBin = sql`date_bin('5 minutes', ${addMs(endsAt, -8 * HOUR_MS)}::timestamptz, 'epoch')`;
+  // The first and the last bin are unbounded, so one pass over the index also gives the total.
+  const { rows: bins } = await sql<{ time: Date; purchaseCount: number }>`
+    select time, (
+      select count(*) from store_transactions
+      where expires_at is null and not (is_refunded or is_sandbox or is_provisional)
+        and ${isProductOfEvent(eventId)} and purchased_at >= time and purchased_at < end_time
+    ) as purchase_count
+    from (
+      select time, lead(time, 1, 'infinity') over (order by time) as end_time
+      from (
+        select '-infinity'::timestamptz
+        union all
+        select generate_series(${firstBin}, ${endsAt}::timestamptz + '5 minutes', '5 minutes')
+      ) as times (time)
+    ) as bins
     order by time
   `.execute(database);
-  return { totalCount, points };
+  return { totalCount: sumBy(bins, (bin) => bin.purchaseCount), points: bins.slice(1, -1) };
 }
 
 function isProductOfEvent(eventId: string): RawBuilder<boolean> {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import { createFieldError } from '../../http/errors';
 import type { HandlerOutput } from '../../http/router';
 import { BILLING_CHANGE } from './billing-change';
@@ -40,7 +40,7 @@ export function listUnmappedProducts(
   const selection = database
     .selectFrom(UNMAPPED_PRODUCTS)
     .selectAll()
-    .where('id', 'ilike', `%${escapeLikePattern(query.q ?? '')}%`);
+    .where(matchSubstring('id', query.q));
   return selectAdminList(database, selection, query);
 }
 

@@ -2,15 +2,17 @@ import * as api from '@combat/contract';
 import { divisionResource, fighterResource } from '@combat/contract/admin';
 import { getFighterSearchText } from '@combat/domain';
 
+import { matchSearchText } from '../../database/text-search';
 import { registerAdminResource } from '../../http/admin-resource';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { addFavourites, listFavouriteIds, removeFavourite } from './favourites';
+import { addFavourites, createFavouritesReader, removeFavourite } from './favourites';
 import { listFighterBouts } from './fighter-bouts';
 import { getFighterProfile, listFighters, listWeightClasses } from './fighter-queries';
 
 export function registerFighterRoutes(router: Router, context: ServerContext): void {
   const { database, preparedDatabase } = context;
+  const listFavouriteIds = createFavouritesReader(preparedDatabase);
 
   router.register(api.listFighters, ({ query }) => listFighters(context, query));
   router.register(api.getFighter, ({ params }) => getFighterProfile(preparedDatabase, params.id));
@@ -20,7 +22,7 @@ export function registerFighterRoutes(router: Router, context: ServerContext): v
   router.register(api.listWeightClasses, () => listWeightClasses(database));
 
   router.register(api.getFavourites, async ({ session }) => ({
-    fighterIds: await listFavouriteIds(database, session.userId),
+    fighterIds: await listFavouriteIds(session.userId),
   }));
   router.register(api.addFavourites, ({ session, body }) =>
     addFavourites(database, session.userId, body.fighterIds),
@@ -36,6 +38,7 @@ export function registerFighterRoutes(router: Router, context: ServerContext): v
   registerAdminResource(router, database, fighterResource, {
     table: 'fighters',
     searchColumn: 'searchText',
+    matchText: matchSearchText,
     toColumns: (fighter) => ({ ...fighter, searchText: getFighterSearchText(fighter) }),
   });
 }

@@ -6,7 +6,7 @@ import type { Selectable } from 'kysely';
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
 import type { MediaAssets, MediaSource } from '../../database/generated-types';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import type { MediaStore } from '../../interfaces/media-store';
 import { enqueueJob } from '../../jobs/enqueue-job';
 
@@ -145,8 +145,10 @@ export function listMediaAssets(
   database: Database,
   query: AdminListQuery & { source?: MediaSource },
 ): Promise<{ items: Selectable<MediaAssets>[]; total: number }> {
-  let selection = database.selectFrom('mediaAssets').selectAll();
-  if (query.q) selection = selection.where('name', 'ilike', `%${escapeLikePattern(query.q)}%`);
+  let selection = database
+    .selectFrom('mediaAssets')
+    .selectAll()
+    .where(matchSubstring('name', query.q));
   if (query.source) selection = selection.where('source', '=', query.source);
   return selectAdminList(database, selection, query);
 }

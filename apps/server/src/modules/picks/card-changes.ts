@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
@@ -8,15 +9,17 @@ export async function countActivePicks(
   database: Database,
   boutIds: readonly string[],
 ): Promise<number> {
-  const { pickCount } = await database
-    .selectFrom('picks')
-    .innerJoin('bouts', 'bouts.id', 'picks.boutId')
-    .select(({ fn }) => fn.countAll<number>().as('pickCount'))
-    .where('picks.boutId', '=', sql<string>`any(${boutIds})`)
-    .where('bouts.status', '<>', 'cancelled')
-    .whereRef('picks.matchupVersion', '=', 'bouts.matchupVersion')
-    .executeTakeFirstOrThrow();
-  return pickCount;
+  const bouts = await database
+    .selectFrom('bouts')
+    .select(
+      sql<number>`(
+        select count(*) from picks where bout_id = bouts.id and matchup_version = bouts.matchup_version
+      )`.as('pickCount'),
+    )
+    .where('id', '=', sql<string>`any(${boutIds})`)
+    .where('status', '<>', 'cancelled')
+    .execute();
+  return sumBy(bouts, (bout) => bout.pickCount);
 }
 
 /** A bulk write needs `recordPickLocks` and the `scoreEvent` job only for these events. */

@@ -7,16 +7,24 @@ import { selectAdminList } from '../../database/admin-list';
 import { publishChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import { createEditConflictError, createFieldError, createNotFoundError } from '../../http/errors';
 import type { FighterMerge } from '../fighters';
 
-export function listRankingLists(
+export async function listRankingLists(
   database: Database,
   query: AdminListQuery,
 ): Promise<{ items: AdminRankingList[]; total: number }> {
-  const pattern = `%${escapeLikePattern(query.q ?? '')}%`;
-  const selection = selectRankingLists(database).where('divisions.name', 'ilike', pattern);
+  let selection = selectRankingLists(database);
+  if (query.q) {
+    // With the ids as constants, the planner knows how many lists match.
+    const divisions = await database
+      .selectFrom('divisions')
+      .select('id')
+      .where(matchSubstring('name', query.q))
+      .execute();
+    selection = selection.where(sql<boolean>`division_id = any(${divisions.map(({ id }) => id)})`);
+  }
   return selectAdminList(database, selection, query);
 }
 

@@ -1,10 +1,17 @@
 import { ApiError } from '@combat/contract';
-import type { ticketOrderFilterSchema } from '@combat/contract/admin';
+import type { AdminListQuery, ticketOrderFilterSchema } from '@combat/contract/admin';
 import { getMinorUnitsPerUnit, normalizeOrderCode } from '@combat/domain';
 import { omitBy } from 'es-toolkit';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import type { z } from 'zod';
 
+import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
 import { escapeLikePattern } from '../../database/like-pattern';
@@ -30,12 +37,19 @@ const EXPORT_COLUMNS: Record<string, (order: AdminOrder) => unknown> = {
   'Payment id': (order) => order.paymentId,
 };
 
-export function selectAdminOrders(
+export function listAdminOrders(
   database: Database,
-  { q, eventId, userId, status }: OrderFilter,
+  query: AdminListQuery & OrderFilter,
+): Promise<{ items: AdminOrder[]; total: number }> {
+  const countedRows = database.selectFrom('ticketOrders').select('id').where(matchFilter(query));
+  return selectAdminList(database, selectAdminOrders(database, query), query, countedRows);
+}
+
+function selectAdminOrders(
+  database: Database,
+  filter: OrderFilter,
 ): SelectQueryBuilder<DB, 'ticketOrders' | 'ticketTiers' | 'events', AdminOrder> {
-  const columnValues = { 'ticketOrders.eventId': eventId, 'ticketOrders.status': status, userId };
-  const selection = selectOrders(database)
+  return selectOrders(database)
     .select((expression) =>
       expression
         .selectFrom('users')
@@ -43,9 +57,16 @@ export function selectAdminOrders(
         .whereRef('users.id', '=', 'userId')
         .as('email'),
     )
-    .where((expression) => expression.and(omitBy(columnValues, (value) => value === undefined)));
-  if (!q) return selection;
-  return selection.where(sql<boolean>`
+    .where(matchFilter(filter));
+}
+
+function matchFilter({ q, eventId, userId, status }: OrderFilter): Expression<SqlBool> {
+  const columnValues = { 'ticketOrders.eventId': eventId, 'ticketOrders.status': status, userId };
+  const hasColumnValues = expressionBuilder<DB, 'ticketOrders'>().and(
+    omitBy(columnValues, (value) => value === undefined),
+  );
+  if (!q) return hasColumnValues;
+  return hasColumnValues.and(sql<boolean>`
     ticket_orders.id in (
       select id from ticket_orders where code = ${normalizeOrderCode(q)}
       union all

@@ -1,17 +1,11 @@
 import * as api from '@combat/contract/admin';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
-import { selectAdminList } from '../../database/admin-list';
 import { registerAdminResource } from '../../http/admin-resource';
 import { sendCsv } from '../../http/csv-response';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import {
-  exportOrders,
-  refundSingleOrder,
-  selectAdminOrders,
-  startEventRefund,
-} from './admin-orders';
+import { exportOrders, listAdminOrders, refundSingleOrder, startEventRefund } from './admin-orders';
 import { checkInOrder, listTicketedEvents } from './check-in';
 import { handleTierWrite } from './tiers';
 
@@ -21,9 +15,7 @@ export function registerAdminRoutes(router: Router, { database }: ServerContext)
     searchColumn: 'name',
     afterWrite: handleTierWrite,
   });
-  router.register(api.listTicketOrders, ({ query }) =>
-    selectAdminList(database, selectAdminOrders(database, query), query),
-  );
+  router.register(api.listTicketOrders, ({ query }) => listAdminOrders(database, query));
   router.register(api.refundTicketOrder, ({ transaction, params }) =>
     refundSingleOrder(transaction, params.id),
   );
@@ -35,20 +27,18 @@ export function registerAdminRoutes(router: Router, { database }: ServerContext)
     checkInOrder(transaction, body),
   );
 
-  router.app
-    .withTypeProvider<ZodTypeProvider>()
-    .get(
-      api.TICKET_ORDER_EXPORT_PATH,
-      {
-        config: { access: 'admin' },
-        schema: {
-          summary: 'Export ticket orders as CSV',
-          querystring: api.ticketOrderFilterSchema,
-        },
+  router.app.withTypeProvider<ZodTypeProvider>().get(
+    api.TICKET_ORDER_EXPORT_PATH,
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Export ticket orders as CSV',
+        querystring: api.ticketOrderFilterSchema,
       },
-      async ({ query }, reply) => {
-        const { header, rows } = await exportOrders(database, query);
-        return sendCsv(reply, 'ticket-orders.csv', header, rows);
-      },
-    );
+    },
+    async ({ query }, reply) => {
+      const { header, rows } = await exportOrders(database, query);
+      return sendCsv(reply, 'ticket-orders.csv', header, rows);
+    },
+  );
 }
