@@ -1,8 +1,8 @@
 import type { FighterBout } from '@combat/contract';
 import type { ReactNode } from 'react';
-import type { Masked } from '../queries/spoilers';
 import { StyleSheet, View } from 'react-native';
 
+import type { Masked } from '../queries/spoilers';
 import { applyOpacity, type ColorName, colors, radii, Text } from '../ui';
 
 export const OUTCOME_MARK_SIZE = 36;

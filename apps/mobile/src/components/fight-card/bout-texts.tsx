@@ -6,11 +6,11 @@ import {
   formatMatchup,
   joinDetails,
 } from '@combat/domain';
-import type { ReactNode } from 'react';
-import type { Masked } from '../../queries/spoilers';
 import Eye from 'lucide-react-native/icons/eye';
-import { useReveal } from '../../hooks/use-reveal';
+import type { ReactNode } from 'react';
 
+import { useReveal } from '../../hooks/use-reveal';
+import type { Masked } from '../../queries/spoilers';
 import { Button, type ColorName, space, Text } from '../../ui';
 
 /** "Flyweight title · 5 rounds", or the bout's state in place of its rounds. */

@@ -2,7 +2,6 @@ import type { ArticleDetail } from '@combat/contract';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArticleLabel } from '../../components/article-card';
@@ -10,6 +9,7 @@ import { FighterRow } from '../../components/fighter-row';
 import { Poster } from '../../components/poster';
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useArticle } from '../../queries/articles';

@@ -1,13 +1,13 @@
 import type { Bout, FighterBout, FighterSummary } from '@combat/contract';
 import { getFamilyName, RESULT_METHOD_LABELS } from '@combat/domain';
 import type { ReactNode } from 'react';
-import type { Masked } from '../../queries/spoilers';
 import { StyleSheet } from 'react-native';
 
 import { OutcomeMark } from '../../components/outcome-mark';
 import { QueryView } from '../../components/query-view';
 import { VideoCard } from '../../components/video-card';
 import { useRecentBouts } from '../../queries/fighters';
+import type { Masked } from '../../queries/spoilers';
 import { useVideos } from '../../queries/videos';
 import { Card, Column, Content, Grid, Row, Section, sizes, space, Text, Touchable } from '../../ui';
 import { combineCornerQueries } from './corner-queries';

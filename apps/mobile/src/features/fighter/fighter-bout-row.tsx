@@ -7,7 +7,6 @@ import {
 } from '@combat/domain';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import type { Masked } from '../../queries/spoilers';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/avatar';
@@ -15,6 +14,7 @@ import { OUTCOME_MARK_SIZE, OutcomeMark } from '../../components/outcome-mark';
 import { formatEventDate } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useOpenVideo } from '../../hooks/use-open-video';
+import type { Masked } from '../../queries/spoilers';
 import { Badge, cardStyle, Column, IconButton, Row, space, Text, Touchable } from '../../ui';
 
 interface FighterBoutRowProps {

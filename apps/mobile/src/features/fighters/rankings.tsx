@@ -5,13 +5,13 @@ import { partition } from 'es-toolkit/array/partition';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import type { Masked } from '../../queries/spoilers';
-import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryView } from '../../components/query-view';
 import { ScreenScrollView } from '../../components/screen';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useRankings } from '../../queries/rankings';
+import type { Masked } from '../../queries/spoilers';
 import { ChipRow, Column, Content, MessageView, Row, Text, useContentLayout } from '../../ui';
 import { ChampionCard, VacantTitleCard } from './champion-card';
 import { RankingRow } from './ranking-row';

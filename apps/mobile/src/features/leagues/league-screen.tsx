@@ -4,17 +4,17 @@ import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
-import { SpoilerNotice } from '../../components/spoiler-notice';
-import type { Masked } from '../../queries/spoilers';
 import { View } from 'react-native';
 
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
 import { SignInPrompt } from '../../components/sign-in-prompt';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { StandingRow } from '../../components/standing-row';
 import { useLeaderboardOptions } from '../../hooks/use-leaderboard-options';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useLeague } from '../../queries/leagues';
+import type { Masked } from '../../queries/spoilers';
 import { useUserId } from '../../stores/app-context';
 import {
   Button,

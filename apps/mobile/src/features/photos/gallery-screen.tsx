@@ -1,10 +1,10 @@
 import { formatCount, joinDetails } from '@combat/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useGallery } from '../../queries/photos';
 import { Button, Content, Section } from '../../ui';

@@ -1,9 +1,8 @@
 import { formatCount } from '@combat/domain';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { useHiddenOutcomes } from '../../queries/spoilers';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { QueryList } from '../../components/query-list';
 import { QueryView } from '../../components/query-view';
@@ -13,6 +12,7 @@ import { useLeaderboardOptions } from '../../hooks/use-leaderboard-options';
 import { useMe } from '../../queries/account';
 import { useLeaderboard, useMyStanding } from '../../queries/leaderboards';
 import { usePickGame } from '../../queries/picks';
+import { useHiddenOutcomes } from '../../queries/spoilers';
 import {
   Card,
   ChipRow,

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { SpoilerNotice } from '../../components/spoiler-notice';
 
 import { QueryList } from '../../components/query-list';
 import { SignInPrompt } from '../../components/sign-in-prompt';
+import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useMyPrizes } from '../../queries/leaderboards';
 import { useMyPickHistory, useMyPoints } from '../../queries/picks';
 import { useUserId } from '../../stores/app-context';

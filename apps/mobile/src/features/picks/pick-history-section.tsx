@@ -7,7 +7,6 @@ import {
 } from '@combat/domain';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { Fragment, type ReactNode } from 'react';
-import type { Masked } from '../../queries/spoilers';
 
 import {
   formatEarnedPoints,
@@ -16,6 +15,7 @@ import {
   PICK_OUTCOME_LABELS,
 } from '../../formatting/pick-labels';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
+import type { Masked } from '../../queries/spoilers';
 import { Card, Column, Divider, Row, Section, Text } from '../../ui';
 
 type HistoryPick = Masked<PickHistoryEvent['picks'][number]>;

@@ -2,15 +2,15 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { BillingSync } from '../../providers/billing-sync';
 import { ErrorReporterSync } from '../../providers/error-reporter-sync';
+import { FavouritesSync } from '../../providers/favourites-sync';
+import { LiveUpdates } from '../../providers/live-updates';
+import { NotificationSync } from '../../providers/notification-sync';
 import { SpoilerSync } from '../../providers/spoiler-sync';
 import { colors } from '../../ui';
 import { OfflineFrame } from './offline-frame';
 import { Toast } from './toast';
-import { FavouritesSync } from '../../providers/favourites-sync';
-import { BillingSync } from '../../providers/billing-sync';
-import { LiveUpdates } from '../../providers/live-updates';
-import { NotificationSync } from '../../providers/notification-sync';
 
 const NAVIGATION_THEME = {
   ...DarkTheme,

@@ -1,8 +1,8 @@
-import { getSpoilerSettings } from '../spoilers';
 import { ApiError, type createSession as createSessionEndpoint } from '@combat/contract';
 
 import type { HandlerOutput } from '../../http/router';
 import type { ServerContext } from '../../server-context';
+import { getSpoilerSettings } from '../spoilers';
 import { createSession } from './sessions';
 import {
   type Challenge,

@@ -13,6 +13,7 @@ import {
 import type { Database } from '../../database/connection';
 import type { PushMessage } from '../../interfaces/push-sender';
 import type { ServerContext } from '../../server-context';
+import { listAlertOutcomes } from './alert-outcomes';
 import {
   type Alert,
   finishAlert,
@@ -22,7 +23,6 @@ import {
 } from './alert-queue';
 import { countRecipients, getAlertAudience, listRecipients, type Recipient } from './audience';
 import { runWithDeliveryLock } from './delivery-lock';
-import { listAlertOutcomes } from './alert-outcomes';
 import { HIDDEN_OUTCOME_BODY } from './messages';
 import { recordBatch } from './push-batches';
 
