@@ -89,7 +89,7 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
     },
     web: { output: 'single', favicon: getAssetPath('icon.png'), themeColor: BACKGROUND_COLOR },
     plugins: [
-      'expo-router',
+      ['expo-router', { asyncRoutes: { web: true, default: false } }],
       'expo-font',
       'expo-localization',
       'expo-screen-orientation',

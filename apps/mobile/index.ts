@@ -4,7 +4,9 @@ import { createDeviceServices } from './src/adapters/device-services';
 import { createRevenueCatBillingService } from './src/adapters/revenuecat-billing-service';
 import { createSentryErrorReporter } from './src/adapters/sentry-error-reporter';
 import { StripePaymentForm } from './src/adapters/stripe-payment-form';
+import { scheduleOfflineDownload } from './src/offline-download';
 import { registerApp } from './src/register-app';
+import { routeContext } from './src/route-context';
 
 const revenueCatApiKey = Platform.select({
   ios: process.env.EXPO_PUBLIC_REVENUECAT_IOS_KEY,
@@ -12,9 +14,10 @@ const revenueCatApiKey = Platform.select({
   web: process.env.EXPO_PUBLIC_REVENUECAT_WEB_KEY,
 });
 
-registerApp({
+registerApp(routeContext, {
   ...createDeviceServices(),
   billing: createRevenueCatBillingService(revenueCatApiKey),
   paymentService: { PaymentForm: StripePaymentForm },
   errorReporter: createSentryErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
 });
+scheduleOfflineDownload();

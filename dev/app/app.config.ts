@@ -16,5 +16,7 @@ export default function createDevAppConfig(context: ConfigContext): ExpoConfig {
       package: `${config.android?.package}.sandbox`,
       googleServicesFile: undefined,
     },
+    // Without async routes, for which Metro would build each screen when it first opens.
+    plugins: config.plugins?.map((plugin) => (plugin[0] === 'expo-router' ? plugin[0] : plugin)),
   };
 }

@@ -12,6 +12,7 @@ export function registerDevApp(): void {
   const billing = createSandboxBilling(deviceServices);
   const pushDevice = createFakePushDevice(deviceServices);
   registerApp(
+    require.context('../../apps/mobile/src/app', true, /\.tsx$/),
     {
       ...deviceServices,
       ...pushDevice.services,

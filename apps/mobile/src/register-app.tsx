@@ -2,15 +2,17 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import Head from 'expo-router/head';
 import * as SplashScreen from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import type { AppServices } from './interfaces/app-services';
 import { AppProviders } from './providers/app-providers';
 
-const routeContext = require.context('./app', true, /\.tsx$/);
-
 /** Starts the app with the given services. `overlay` is drawn above every screen. */
-export function registerApp(services: AppServices, overlay?: ReactNode): void {
+export function registerApp(
+  routeContext: ComponentProps<typeof ExpoRoot>['context'],
+  services: AppServices,
+  overlay?: ReactNode,
+): void {
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(function App() {
     return (
