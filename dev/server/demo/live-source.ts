@@ -15,7 +15,7 @@ const MAX_CATCH_UP_MS = 20 * MINUTE_MS;
 export async function startDemoLiveSource({
   database,
   logger,
-}: ServerContext): Promise<StopFunction> {
+}: Pick<ServerContext, 'database' | 'logger'>): Promise<StopFunction> {
   const options = { logger, name: 'Demo live source', intervalMs: POLLING_INTERVAL_MS };
   await extendDemoFeeds(database);
   return startPolling(options, () => extendDemoFeeds(database));
