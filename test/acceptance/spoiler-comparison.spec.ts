@@ -21,8 +21,8 @@ const test = base.extend<{ otherServer: TestServer; otherPage: Page }>({
   },
 });
 
-// Lists render only the rows that are near the window.
-test.use({ viewport: { width: 390, height: 1600 } });
+// Lists render only the rows near the window, and a service worker can bypass page.route.
+test.use({ viewport: { width: 390, height: 1600 }, serviceWorkers: 'block' });
 
 /** Runs the event for a fan in spoiler mode, who has not revealed it, and for a guest without it. */
 async function runEvent(page: Page, server: TestServer, startsAt: Date, winningCorner: Corner) {

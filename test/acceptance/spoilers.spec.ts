@@ -12,7 +12,8 @@ import { expectVideoToPlay, pressPlayerButton, readPlayerPositionSec } from '../
 /** The slider rounds, and a stream begins with its first whole media segment. */
 const POSITION_TOLERANCE_SEC = 3;
 
-test.use({ hasDemoData: false });
+// A service worker can take requests away from page.route.
+test.use({ hasDemoData: false, serviceWorkers: 'block' });
 
 function getBoutRows(page: Page) {
   return ['Abara', 'Adler'].map((name) => page.getByRole('group', { name }));
