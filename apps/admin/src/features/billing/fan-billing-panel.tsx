@@ -7,8 +7,8 @@ import { Link } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
-import { formatStore, PurchaseStatusChip } from './billing-labels';
 import { formatTimestamp } from '../../components/time-field';
+import { formatStore, PurchaseStatusChip } from './billing-labels';
 
 /** A refresh finishes in a background job. */
 const POLLING = { refetchInterval: 2 * SECOND_MS };

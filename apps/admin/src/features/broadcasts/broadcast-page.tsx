@@ -11,8 +11,8 @@ import { Loading, Title } from 'react-admin';
 import { useParams } from 'react-router-dom';
 
 import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
-import { ErrorAlert } from '../../components/error-alert';
 import { ConfirmButton } from '../../components/confirm-button';
+import { ErrorAlert } from '../../components/error-alert';
 import { PreviewPlayer } from '../../components/preview-player';
 import { BroadcastStatusChip } from './broadcast-status-chip';
 import { EncoderSettings } from './encoder-settings';

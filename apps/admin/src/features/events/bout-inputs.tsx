@@ -8,11 +8,11 @@ import { BooleanInput, NumberInput, SelectInput, TextInput, useGetList } from 'r
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { useApiMutation } from '../../api/queries';
-import { ConfirmButton } from '../../components/confirm-button';
-import { RecordPicker } from '../../components/record-picker';
 import { createChoices } from '../../components/choices';
-import type { BoutDraft, EventDraft } from './event-draft';
+import { ConfirmButton } from '../../components/confirm-button';
 import { InputRow } from '../../components/input-row';
+import { RecordPicker } from '../../components/record-picker';
+import type { BoutDraft, EventDraft } from './event-draft';
 import { ItemAction, ItemGroup } from './item-group';
 
 interface BoutInputsProps {

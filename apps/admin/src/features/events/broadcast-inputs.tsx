@@ -11,13 +11,13 @@ import type { ReactNode } from 'react';
 import { SelectInput, TextInput } from 'react-admin';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
+import { createChoices } from '../../components/choices';
+import { InputRow } from '../../components/input-row';
 import { MediaPicker } from '../../components/media-picker';
+import { SectionCard } from '../../components/section-card';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import { createChoices } from '../../components/choices';
 import type { EventDraft } from './event-draft';
-import { InputRow } from '../../components/input-row';
-import { SectionCard } from '../../components/section-card';
 import { ItemAction, ItemGroup } from './item-group';
 
 const CHANNEL_CHOICES = createChoices(SEGMENT_CHANNELS, SEGMENT_CHANNEL_LABELS);

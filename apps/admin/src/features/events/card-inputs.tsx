@@ -3,9 +3,9 @@ import { ArrowDown, ArrowUp, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
+import { SectionCard } from '../../components/section-card';
 import { BoutInputs } from './bout-inputs';
 import type { EventDraft } from './event-draft';
-import { SectionCard } from '../../components/section-card';
 import { ItemAction } from './item-group';
 
 export function CardInputs(): ReactNode {

@@ -4,13 +4,13 @@ import { type ReactNode, useMemo } from 'react';
 import { AutocompleteInput, BooleanInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
-import { ImageUploadInput } from '../../components/image-upload-input';
-import { PromotionPicker } from '../../components/promotion-picker';
-import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { DisciplineInput } from '../../components/discipline-input';
-import type { EventDraft } from './event-draft';
+import { ImageUploadInput } from '../../components/image-upload-input';
 import { InputRow } from '../../components/input-row';
+import { PromotionPicker } from '../../components/promotion-picker';
 import { SectionCard } from '../../components/section-card';
+import { ZonedTimeInput } from '../../components/zoned-time-input';
+import type { EventDraft } from './event-draft';
 
 export function DetailInputs(): ReactNode {
   return (

@@ -8,10 +8,10 @@ import { Link } from 'react-router-dom';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { SectionCard } from '../../components/section-card';
 import { useStaffRole } from '../../components/use-staff-role';
 import { EventRefundButton } from '../tickets/event-refund-button';
 import { EventStatusChip } from './event-status-chip';
-import { SectionCard } from '../../components/section-card';
 import { VoidedPicks } from './voided-picks';
 
 export function EventActions({ event }: { event: AdminEvent }): ReactNode {

@@ -2,9 +2,9 @@ import { Alert } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { SectionCard } from '../../components/section-card';
 import { listOpenTasks } from './checklist';
 import type { EventDraft } from './event-draft';
-import { SectionCard } from '../../components/section-card';
 
 export function EventChecklist(): ReactNode {
   const tasks = listOpenTasks(useWatch() as EventDraft);

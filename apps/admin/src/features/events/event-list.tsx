@@ -3,8 +3,8 @@ import { EVENT_STATUS_LABELS, EVENT_STATUSES } from '@combat/domain';
 import type { ReactNode } from 'react';
 import { DataTable, SelectInput } from 'react-admin';
 
-import { RecordList } from '../../components/record-list';
 import { createChoices } from '../../components/choices';
+import { RecordList } from '../../components/record-list';
 import { EventStatusChip } from './event-status-chip';
 import { formatEventStart } from './format-event-start';
 

@@ -12,8 +12,8 @@ import {
 } from '@mui/material';
 import { type ReactNode, useState } from 'react';
 
-import { FighterChoice } from './fighter-choice';
 import { SectionCard } from '../../components/section-card';
+import { FighterChoice } from './fighter-choice';
 
 const ROWS_PER_PAGE = 10;
 

@@ -3,8 +3,8 @@ import { Alert, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/ma
 import type { ReactNode } from 'react';
 
 import { useApiQuery } from '../../api/queries';
-import { ErrorAlert } from '../../components/error-alert';
 import { DownloadButton } from '../../components/download-button';
+import { ErrorAlert } from '../../components/error-alert';
 
 const COLUMN_LABELS = ['Place', 'Prize', 'Winner', 'Email', 'Points', 'Correct methods'];
 

@@ -5,9 +5,9 @@ import { DataTable, NumberInput, ReferenceField, required, TextInput } from 'rea
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
+import { TimeField } from '../../components/time-field';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { PriceInputs } from './price-inputs';
-import { TimeField } from '../../components/time-field';
 
 export const tierPage = createResourcePage({
   resource: ticketTierResource,

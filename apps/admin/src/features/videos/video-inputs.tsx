@@ -14,15 +14,15 @@ import {
 } from 'react-admin';
 
 import { useApiQuery } from '../../api/queries';
+import { DisciplineInput } from '../../components/discipline-input';
 import { ImageUploadInput } from '../../components/image-upload-input';
+import { InputRow } from '../../components/input-row';
+import { MediaPicker } from '../../components/media-picker';
 import { PreviewPlayer } from '../../components/preview-player';
 import { PromotionPicker } from '../../components/promotion-picker';
 import { RecordPicker } from '../../components/record-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import { DisciplineInput } from '../../components/discipline-input';
-import { InputRow } from '../../components/input-row';
-import { MediaPicker } from '../../components/media-picker';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
 
 export function VideoInputs(): ReactNode {
