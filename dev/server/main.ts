@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { createPool } from '@combat/server/database/connection';
 import { exitWithError, loadEnvironmentFile, stopOnSignal } from '@combat/server/process';
+import { enqueueBundledCities, loadLargeCities } from '@combat/server/use-cases/import-rows';
 
 import {
   createDatabaseIfAbsent,
@@ -15,9 +16,8 @@ import { seedDemoData } from './demo';
 import { startDemoLiveSource } from './demo/live-source';
 import { assertNotProductionDatabase } from './dev-schema';
 import { createDevServer } from './dev-server';
-import { registerBundlerSites } from './proxy-sites';
 import { startDevMediaMtx } from './mediamtx';
-import { enqueueBundledCities } from '@combat/server/use-cases/import-rows';
+import { registerBundlerSites } from './proxy-sites';
 
 async function main(): Promise<void> {
   const { values: options } = parseArgs({
@@ -56,6 +56,7 @@ async function main(): Promise<void> {
   const { 'metro-url': metroUrl, 'vite-url': viteUrl } = options;
   if (metroUrl && viteUrl) await registerBundlerSites(server, metroUrl, viteUrl);
   await seedDemoData(server.context);
+  await loadLargeCities(server.context.database);
   await enqueueBundledCities(server.context.database);
   const stopLiveSource = await startDemoLiveSource(server.context);
   stopOnSignal(async () => {

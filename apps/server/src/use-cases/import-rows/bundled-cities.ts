@@ -20,10 +20,13 @@ import { parseGeoNamesRow, POPULATION_COLUMN_INDEX } from './values/geonames';
 const BATCH_SIZE = 100;
 
 /** Large cities are few and come first, so most searches work within seconds of the first start. */
-const POPULATION_RANGES = [
-  { min: 100_000, max: Infinity },
-  { min: 0, max: 100_000 },
-];
+const LARGE_CITY_RANGE = { min: 100_000, max: Infinity };
+const SMALL_CITY_RANGE = { min: 0, max: LARGE_CITY_RANGE.min };
+
+interface PopulationRange {
+  min: number;
+  max: number;
+}
 
 /** An entry point calls this at each start. A worker then loads the cities, once per database. */
 export async function enqueueBundledCities(database: Database): Promise<void> {
@@ -42,34 +45,40 @@ export async function loadBundledCities(
   abortSignal: AbortSignal,
 ): Promise<void> {
   if (await hasBundledCities(database)) return;
-  for (const range of POPULATION_RANGES) {
-    for await (const cities of readCityBatches(range)) {
-      // The next worker continues.
-      if (abortSignal.aborted) return enqueueBundledCities(database);
-      await database.transaction().execute(async (transaction) => {
-        await lockImports(transaction);
-        const storedCities = await listLocationsById(
-          transaction,
-          cities.map(({ id }) => id),
-        );
-        await saveLocations(
-          transaction,
-          differenceBy(cities, storedCities, ({ id }) => id),
-        );
-      });
-    }
-    await publishChange(database, ['locations']);
-  }
-  await markBundledCitiesLoaded(database);
+  for (const range of [LARGE_CITY_RANGE, SMALL_CITY_RANGE])
+    await loadCities(database, range, abortSignal);
+  // After an abort, the next worker continues.
+  await (abortSignal.aborted ? enqueueBundledCities(database) : markBundledCitiesLoaded(database));
 }
 
-async function* readCityBatches({
-  min,
-  max,
-}: {
-  min: number;
-  max: number;
-}): AsyncIterable<StoredLocation[]> {
+/** For an entry point whose first request must already find them. */
+export async function loadLargeCities(database: Database): Promise<void> {
+  if (!(await hasBundledCities(database))) await loadCities(database, LARGE_CITY_RANGE);
+}
+
+async function loadCities(
+  database: Database,
+  range: PopulationRange,
+  abortSignal?: AbortSignal,
+): Promise<void> {
+  for await (const cities of readCityBatches(range)) {
+    if (abortSignal?.aborted) return;
+    await database.transaction().execute(async (transaction) => {
+      await lockImports(transaction);
+      const storedCities = await listLocationsById(
+        transaction,
+        cities.map(({ id }) => id),
+      );
+      await saveLocations(
+        transaction,
+        differenceBy(cities, storedCities, ({ id }) => id),
+      );
+    });
+  }
+  await publishChange(database, ['locations']);
+}
+
+async function* readCityBatches({ min, max }: PopulationRange): AsyncIterable<StoredLocation[]> {
   const file = await open(bundledCitiesPath);
   try {
     const cities: StoredLocation[] = [];

@@ -4,7 +4,7 @@ import { runImportJob } from './console/import-job';
 import { deleteExpiredImports } from './console/repository';
 import { registerImportRoutes } from './console/routes';
 
-export { enqueueBundledCities } from './bundled-cities';
+export { enqueueBundledCities, loadLargeCities } from './bundled-cities';
 export { readImportFile } from './files/import-file';
 export { type ImportRequest, importRows } from './import-rows';
 
