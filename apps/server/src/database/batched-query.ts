@@ -31,7 +31,7 @@ export function createBatchedQuery<Types extends ParameterTypes, Row>(
     (type, name) => sql`(batch.call_values ->> ${sql.lit(name)})::${sql.raw(type)}`,
   ) as References<Types>;
   // OFFSET keeps the planner from flattening the subquery, so each call uses its own index scans.
-  const statement = sql<Row & { callNumber: number }>`
+  const statement = sql`
     select call_number, selection.*
     from jsonb_array_elements(${null}) with ordinality as batch (call_values, call_number),
       lateral (${buildSelection(references)} offset 0) as selection
@@ -39,7 +39,10 @@ export function createBatchedQuery<Types extends ParameterTypes, Row>(
 
   const runInBatch = createQueryBatcher(async (calls: Values<Types>[]) => {
     const parameters = statement.parameters.with(0, JSON.stringify(calls));
-    const { rows } = await database.executeQuery({ ...statement, parameters } as typeof statement);
+    const { rows } = await database.executeQuery<Row & { callNumber: number }>({
+      ...statement,
+      parameters,
+    });
     const rowsByCallNumber = groupBy(rows, (row) => row.callNumber);
     return new Map(calls.map((values, index) => [values, rowsByCallNumber[index + 1]]));
   });

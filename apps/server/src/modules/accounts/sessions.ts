@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { createBatchedQuery } from '../../database/batched-query';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
+import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session, SessionReader } from '../../http/access-control';
 
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
@@ -41,6 +42,13 @@ export function createSessionReader(database: Database): SessionReader {
         .where('tokenHash', '=', sql<Buffer>`decode(${tokenHash}, 'hex')`)
         .where('expiresAt', '>', now),
   );
+  // A locked session is being renewed or deleted by another request.
+  const renewSession = createQueryBatcher((sessionIds: string[]) =>
+    sql`
+      update sessions set expires_at = ${addMs(Date.now(), SESSION_LIFETIME_MS)}
+      where id in (select id from sessions where id = any(${sessionIds}) for no key update skip locked)
+    `.execute(database),
+  );
   return {
     async findSession(token) {
       const now = new Date();
@@ -49,11 +57,7 @@ export function createSessionReader(database: Database): SessionReader {
         session &&
         hasPassed(addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS), now)
       ) {
-        await database
-          .updateTable('sessions')
-          .set({ expiresAt: addMs(now, SESSION_LIFETIME_MS) })
-          .where('id', '=', session.id)
-          .execute();
+        await renewSession(session.id);
       }
       return session;
     },

@@ -11,6 +11,7 @@ import { DEFAULT_ALERT_PREFERENCES } from '@combat/domain';
 import { expect, test } from 'vitest';
 
 import { publishBreakingNews, registerDevice } from '../../../../../test/support/factories/alerts';
+import { createEventWithCard } from '../../../../../test/support/factories/events';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
 import { enqueueJob } from '../../jobs/enqueue-job';
 
@@ -48,6 +49,27 @@ test('an account adopts a guest’s topics only if it has made no choice', async
     results: true,
     tuneIn: true,
   });
+});
+
+test('a signed-in device that registers again stores whatever has changed', async () => {
+  const client = await server.createUser();
+  const segmentId = (await createEventWithCard(server)).segments[0].id;
+  const { deviceId, pushToken } = await registerDevice(server, { client });
+  const device = { client, deviceId, pushToken, guestPreferences: { fighterNext: true } };
+  const selectReminders = server.database
+    .selectFrom('deviceReminders')
+    .innerJoin('alertDevices', 'id', 'deviceId')
+    .select(['segmentId', 'pushToken'])
+    .where('userId', '=', client.id);
+
+  await registerDevice(server, device);
+  expect(await client.call(getAlertPreferences)).toMatchObject({ fighterNext: true });
+
+  await registerDevice(server, { ...device, reminderSegmentIds: [segmentId] });
+  expect(await selectReminders.execute()).toEqual([{ segmentId, pushToken }]);
+
+  await registerDevice(server, { ...device, reminderSegmentIds: [segmentId], pushToken: 'new' });
+  expect(await selectReminders.execute()).toEqual([{ segmentId, pushToken: 'new' }]);
 });
 
 test('deleting the account removes its preferences and devices', async () => {

@@ -4,14 +4,66 @@ import type { EndpointRequest, registerAlertDevice } from '@combat/contract';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session } from '../../http/access-control';
 import { adoptGuestPreferences } from './preferences';
 import { replaceDeviceReminders } from './reminder-segments';
 
 type Registration = EndpointRequest<typeof registerAlertDevice>['body'];
 
-/** Replaces everything that is stored about the device. `session` is undefined for a guest. */
-export async function registerDevice(
+type SignedInRegistration = Registration & { sessionId: string };
+
+/**
+ * `session` is undefined for a guest. Every start of the app registers its device, nearly always
+ * with the stored state, so those requests share one statement and need no transaction.
+ */
+export function createDeviceRegistrar(
+  database: Database,
+): (registration: Registration, session: Session | undefined) => Promise<void> {
+  const renewInBatch = createQueryBatcher(
+    (registrations: SignedInRegistration[]) => renewUnchangedDevices(database, registrations),
+    ({ pushToken }) => pushToken,
+  );
+  return async (registration, session) => {
+    const renewedTokens =
+      session && (await renewInBatch({ ...registration, sessionId: session.id }));
+    if (!renewedTokens?.includes(registration.pushToken))
+      await replaceDevice(database, registration, session);
+  };
+}
+
+/** Returns the push tokens of the devices for which `replaceDevice` would change only the time. */
+async function renewUnchangedDevices(
+  database: Database,
+  registrations: SignedInRegistration[],
+): Promise<string[]> {
+  const { rows } = await sql<{ pushToken: string }>`
+    update alert_devices set registered_at = ${new Date()}
+    where id = any(array(
+      select (
+        select id from alert_devices as device
+        where secret_hash = sha256("deviceId"::bytea) and push_token = "pushToken"
+          and session_id = "sessionId"
+          and array(select segment_id from device_reminders where device_id = device.id order by 1)
+            = array(select unnest("reminderSegmentIds") order by 1)
+          and (
+            not "guestPreferences" @@ '$.* == true'
+            or (select true from alert_preferences where user_id = device.user_id)
+          )
+        for no key update skip locked
+      )
+      from json_to_recordset(${JSON.stringify(registrations)}) as (
+        "deviceId" text, "pushToken" text, "sessionId" uuid, "reminderSegmentIds" uuid[],
+        "guestPreferences" jsonb
+      )
+    ))
+    returning push_token
+  `.execute(database);
+  return rows.map((row) => row.pushToken);
+}
+
+/** Replaces everything that is stored about the device. */
+async function replaceDevice(
   database: Database,
   { deviceId, pushToken, guestPreferences, guestSpoilerSettings, reminderSegmentIds }: Registration,
   session: Session | undefined,

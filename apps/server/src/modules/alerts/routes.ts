@@ -5,16 +5,16 @@ import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { countRecipients, getTopicAudience } from './audience';
 import { listDeliveryTotals } from './delivery-totals';
-import { registerDevice } from './devices';
+import { createDeviceRegistrar } from './devices';
 import { getPreferences, updatePreferences } from './preferences';
 
 export function registerAlertRoutes(
   router: Router,
   { database, preparedDatabase }: ServerContext,
 ): void {
-  router.register(api.registerAlertDevice, ({ body, session }) =>
-    registerDevice(preparedDatabase, body, session),
-  );
+  const registerDevice = createDeviceRegistrar(preparedDatabase);
+
+  router.register(api.registerAlertDevice, ({ body, session }) => registerDevice(body, session));
   router.register(api.getAlertPreferences, ({ session }) =>
     getPreferences(database, session.userId),
   );

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
 import { isInPeriod } from './queries';
@@ -12,8 +12,7 @@ export function listAdminEvents(
   database: Database,
   query: HandlerInput<typeof api.listAdminEvents>['query'],
 ): Promise<HandlerOutput<typeof api.listAdminEvents>> {
-  let selection = database.selectFrom('events').selectAll();
-  if (query.q) selection = selection.where('name', 'ilike', `%${escapeLikePattern(query.q)}%`);
+  let selection = database.selectFrom('events').selectAll().where(matchSubstring('name', query.q));
   if (query.status) selection = selection.where('status', '=', query.status);
   if (query.period) selection = selection.where(isInPeriod(query.period));
   return selectAdminList(database, selection, query);
