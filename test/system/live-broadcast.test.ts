@@ -225,8 +225,10 @@ test('playback survives an encoder outage, a killed ffmpeg and a killed worker, 
   await expectVideoToPlay(replayPage);
   const playedSec = await replayPage.locator('video').evaluate(async (video: HTMLVideoElement) => {
     video.playbackRate = 8;
-    await new Promise((resolve) => video.addEventListener('ended', resolve));
-    const { played } = video;
+    // The capture phase precedes the player's own handler, which opens the next video.
+    const played = await new Promise<TimeRanges>((resolve) =>
+      document.addEventListener('ended', () => resolve(video.played), true),
+    );
     const durations = Array.from(played, (_, index) => played.end(index) - played.start(index));
     return durations.reduce((total, duration) => total + duration);
   });
