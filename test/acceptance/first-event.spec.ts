@@ -171,10 +171,10 @@ test('from an empty database, staff run a first event in the console while a fan
     await pressButton(fanPage, 'Back');
     await fanPage.getByRole('tab', { name: 'More' }).click();
     await fanPage.getByRole('link', { name: 'My tickets' }).click();
-    await staffPage.route(listCheckInEvents.path, (route) => route.abort());
+    await staffPage.route(`${listCheckInEvents.path}*`, (route) => route.abort());
     await staffPage.getByRole('menuitem', { name: 'Check-in' }).click();
     await expect(staffPage.getByText('The server did not answer.')).toBeVisible();
-    await staffPage.unroute(listCheckInEvents.path);
+    await staffPage.unroute(`${listCheckInEvents.path}*`);
     await pressButton(staffPage, 'Try again');
     for (const expectedOutcome of ['Admit 1', 'Already used']) {
       await staffPage.getByRole('textbox', { name: 'Order code' }).fill(orderCode);

@@ -8,7 +8,7 @@ import {
   type SortPayload,
 } from 'react-admin';
 
-interface RecordPickerProps extends Pick<
+interface RecordPickerProps<Value> extends Pick<
   AutocompleteInputProps,
   'validate' | 'helperText' | 'readOnly' | 'optionText' | 'sx'
 > {
@@ -18,6 +18,7 @@ interface RecordPickerProps extends Pick<
   reference: string;
   sort?: SortPayload;
   filter?: object;
+  onChange?: (value: Value) => void;
   /** For use as a list filter. */
   alwaysOn?: boolean;
 }
@@ -31,7 +32,7 @@ export function RecordPicker({
   sort = NAME_SORT,
   filter,
   ...props
-}: RecordPickerProps): ReactNode {
+}: RecordPickerProps<string>): ReactNode {
   return (
     <ReferenceInput source={source} reference={reference} sort={sort} filter={filter}>
       <AutocompleteInput {...props} />
@@ -46,7 +47,7 @@ export function RecordArrayPicker({
   sort = NAME_SORT,
   filter,
   ...props
-}: RecordPickerProps): ReactNode {
+}: RecordPickerProps<string[]>): ReactNode {
   return (
     <ReferenceArrayInput source={source} reference={reference} sort={sort} filter={filter}>
       <AutocompleteArrayInput {...props} />

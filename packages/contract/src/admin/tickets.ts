@@ -94,11 +94,12 @@ export const refundEventOrders = defineEndpoint({
 export const listCheckInEvents = defineEndpoint({
   method: 'GET',
   path: '/v1/admin/check-in-events',
-  summary: 'List the ticketed events nearest in time',
+  summary: 'List current and upcoming ticketed events; q matches the name',
   access: 'ticket_scanner',
-  response: z.object({
-    items: z.array(z.object({ id: idSchema, name: z.string(), startsAt: timestampSchema })),
-  }),
+  query: adminListQuerySchema.extend({ sort: z.enum(['id', 'startsAt']).default('startsAt') }),
+  response: createAdminListSchema(
+    z.object({ id: idSchema, name: z.string(), startsAt: timestampSchema }),
+  ),
 });
 
 const checkInResultSchema = z.object({

@@ -1,12 +1,13 @@
 import { type CheckInResult, checkInTicketOrder, listCheckInEvents } from '@combat/contract/admin';
-import { Alert, AlertTitle, Button, MenuItem, Stack, TextField } from '@mui/material';
+import { Alert, AlertTitle, Button, Stack, TextField } from '@mui/material';
 import { Camera } from 'lucide-react';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
-import { Loading, Title, useStore } from 'react-admin';
+import { Form, Loading, Title } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
 import { CameraScanner } from './camera-scanner';
+import { RecordPicker } from '../../components/record-picker';
 
 const OUTCOME_TEXTS: Record<
   CheckInResult['outcome'],
@@ -26,14 +27,14 @@ const OUTCOME_TEXTS: Record<
 
 /** A handheld scanner types the code and presses Enter, so the field keeps the focus. */
 export function CheckInPage(): ReactNode {
-  const { data, error, refetch } = useApiQuery(listCheckInEvents, {});
+  const { data, error, refetch } = useApiQuery(listCheckInEvents, { query: {} });
   const events = data?.items;
   const checkIn = useApiMutation(checkInTicketOrder);
-  const [savedEventId, setSavedEventId] = useStore<string>('check-in.eventId');
+  const [chosenEventId, setChosenEventId] = useState<string>();
   const [code, setCode] = useState('');
   const [isCameraOn, setIsCameraOn] = useState(false);
 
-  const eventId = (events?.find((event) => event.id === savedEventId) ?? events?.[0])?.id;
+  const eventId = chosenEventId ?? events?.[0]?.id;
 
   function submitCode(text: string): void {
     if (eventId && text.trim()) checkIn.mutate({ body: { eventId, code: text } });
@@ -48,41 +49,42 @@ export function CheckInPage(): ReactNode {
   if (!events)
     return error ? <ErrorAlert error={error} onRetry={() => void refetch()} /> : <Loading />;
   return (
-    <Stack component="form" onSubmit={submitForm} spacing={2} sx={{ maxWidth: 520, p: 2 }}>
+    <Stack spacing={2} sx={{ maxWidth: 520, p: 2 }}>
       <Title title="Check-in" />
       {events.length === 0 && <Alert severity="info">No upcoming event has tickets.</Alert>}
-      <TextField
-        select
-        label="Event"
-        value={eventId ?? ''}
-        onChange={(event) => setSavedEventId(event.target.value)}
-      >
-        {events.map((event) => (
-          <MenuItem key={event.id} value={event.id}>
-            {event.name}
-          </MenuItem>
-        ))}
-      </TextField>
-      <TextField
-        label="Order code"
-        size="medium"
-        autoFocus
-        autoComplete="off"
-        value={code}
-        onChange={(event) => setCode(event.target.value)}
-      />
-      <Stack direction="row" spacing={2}>
-        <Button type="submit" variant="contained" size="large" fullWidth>
-          Check in
-        </Button>
-        <Button
-          variant="outlined"
-          fullWidth
-          startIcon={<Camera size={18} />}
-          onClick={() => setIsCameraOn(!isCameraOn)}
-        >
-          {isCameraOn ? 'Stop camera' : 'Use camera'}
-        </Button>
+      <Form defaultValues={{ eventId: events[0]?.id }}>
+        <RecordPicker
+          source="eventId"
+          reference="check-in-events"
+          label="Event"
+          optionText="name"
+          helperText={false}
+          sort={{ field: 'startsAt', order: 'ASC' }}
+          onChange={setChosenEventId}
+        />
+      </Form>
+      <Stack component="form" onSubmit={submitForm} spacing={2}>
+        <TextField
+          label="Order code"
+          size="medium"
+          autoFocus
+          autoComplete="off"
+          value={code}
+          onChange={(event) => setCode(event.target.value)}
+        />
+        <Stack direction="row" spacing={2}>
+          <Button type="submit" variant="contained" size="large" fullWidth disabled={!eventId}>
+            Check in
+          </Button>
+          <Button
+            variant="outlined"
+            fullWidth
+            startIcon={<Camera size={18} />}
+            onClick={() => setIsCameraOn(!isCameraOn)}
+          >
+            {isCameraOn ? 'Stop camera' : 'Use camera'}
+          </Button>
+        </Stack>
       </Stack>
       {checkIn.data && <OutcomeAlert result={checkIn.data} />}
       {isCameraOn && <CameraScanner onScan={submitCode} />}

@@ -22,7 +22,7 @@ export function registerAdminRoutes(router: Router, { database }: ServerContext)
   router.register(api.refundEventOrders, ({ transaction, params }) =>
     startEventRefund(transaction, params.id),
   );
-  router.register(api.listCheckInEvents, () => listTicketedEvents(database));
+  router.register(api.listCheckInEvents, ({ query }) => listTicketedEvents(database, query));
   router.register(api.checkInTicketOrder, ({ transaction, body }) =>
     checkInOrder(transaction, body),
   );

@@ -72,6 +72,20 @@ test('check-in names why it refuses a code, and a refusal does not use the ticke
   expect((await checkIn(order)).outcome).toBe('admitted');
 });
 
+test('a scanner finds a ticketed event by its name', async () => {
+  const { eventId } = await createTier(database);
+  await database
+    .updateTable('events')
+    .set({ name: 'Winter Classic' })
+    .where('id', '=', eventId)
+    .execute();
+
+  expect(await scanner.call(api.listCheckInEvents, { query: { q: 'classic' } })).toMatchObject({
+    total: 1,
+    items: [{ id: eventId }],
+  });
+});
+
 test('a staff refund returns the money and the seats, tells the fan and invalidates the code', async () => {
   const order = await createPaidOrder();
 

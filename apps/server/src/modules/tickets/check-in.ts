@@ -1,12 +1,17 @@
-import type { CheckInResult, checkInTicketOrder, listCheckInEvents } from '@combat/contract/admin';
+import type {
+  AdminListQuery,
+  CheckInResult,
+  checkInTicketOrder,
+  listCheckInEvents,
+} from '@combat/contract/admin';
 import { addMs, DAY_MS, normalizeOrderCode } from '@combat/domain';
 
 import { publishUserChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
 import type { HandlerOutput } from '../../http/router';
 import { type Order, selectOrders } from './order-queries';
-
-const MAX_LISTED_EVENTS = 20;
+import { selectAdminList } from '../../database/admin-list';
+import { escapeLikePattern } from '../../database/like-pattern';
 
 /** The row lock makes two scanners admit an order once. */
 export async function checkInOrder(
@@ -38,17 +43,16 @@ function getOutcome(order: Order, eventId: string): CheckInResult['outcome'] {
   return order.checkedInAt ? 'already_used' : 'admitted';
 }
 
-export async function listTicketedEvents(
+export function listTicketedEvents(
   database: Database,
+  query: AdminListQuery,
 ): Promise<HandlerOutput<typeof listCheckInEvents>> {
-  const items = await database
+  const selection = database
     .selectFrom('events')
     .select(['id', 'name', 'startsAt'])
     .where('startsAt', '>', addMs(Date.now(), -DAY_MS))
     .where('status', 'in', ['scheduled', 'live'])
-    .where('id', 'in', database.selectFrom('ticketTiers').select('eventId'))
-    .orderBy('startsAt')
-    .limit(MAX_LISTED_EVENTS)
-    .execute();
-  return { items };
+    .where('name', 'ilike', `%${escapeLikePattern(query.q ?? '')}%`)
+    .where('id', 'in', database.selectFrom('ticketTiers').select('eventId'));
+  return selectAdminList(database, selection, query);
 }
