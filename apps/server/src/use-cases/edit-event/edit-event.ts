@@ -1,4 +1,5 @@
 import type { EventInput } from '@combat/contract/admin';
+import { sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
@@ -79,11 +80,14 @@ async function hasPicks(transaction: Transaction, bouts: { id: string }[]): Prom
 
 async function hasPurchases(transaction: Transaction, eventId: string): Promise<boolean> {
   const purchase = await transaction
-    .selectFrom('ppvProducts')
-    .innerJoin('storeTransactions', 'storeTransactions.productId', 'ppvProducts.productId')
+    .selectFrom('storeTransactions')
     .select('id')
-    .where('eventId', '=', eventId)
+    .where(
+      sql<boolean>`product_id = any(array(select product_id from ppv_products where event_id = ${eventId}))`,
+    )
     .where('expiresAt', 'is', null)
+    // Without an order, the planner expects an early match and scans the table.
+    .orderBy('productId')
     .limit(1)
     .executeTakeFirst();
   return purchase !== undefined;
