@@ -6,6 +6,7 @@ export const FIRST_FRAME_TIMESTAMP = 126_000;
 
 const LIVE_SEGMENT_DURATION_SEC = 1;
 const LIBRARY_SEGMENT_DURATION_SEC = 4;
+const MAX_SINGLE_THREAD_PIXELS = 640 * 360;
 const AUDIO_SAMPLE_RATE = 48_000;
 const TONE_MAP_FILTERS =
   'zscale=t=linear:npl=100,format=gbrpf32le,zscale=p=bt709,tonemap=hable:desat=0,zscale=t=bt709:m=bt709:r=tv,format=yuv420p';
@@ -35,7 +36,7 @@ export function buildFfmpegArguments(options: EncodingOptions): string[] {
   if (hasAudio) filterGraph.push(buildAudioFilter(source, ladder));
   return [
     '-nostdin',
-    ...formatOptions({ loglevel: 'error' }),
+    ...formatOptions({ loglevel: 'error', filter_complex_threads: getThreadCount(ladder) }),
     ...inputArguments,
     ...formatOptions({ filter_complex: filterGraph.join(';') }),
     ...ladder.flatMap((rendition, index) => [
@@ -89,20 +90,23 @@ function buildAudioFilter(source: SourceFormat, ladder: readonly LadderRendition
   return filters.join(',') + listLabels('audio', ladder);
 }
 
+/** 0 lets ffmpeg choose. Threads that share each small frame mostly wait for one another. */
+function getThreadCount(renditions: readonly LadderRendition[]): number {
+  return renditions.some(({ width, height }) => width * height > MAX_SINGLE_THREAD_PIXELS) ? 0 : 1;
+}
+
 function listLabels(prefix: string, ladder: readonly LadderRendition[]): string {
   return ladder.map((_, index) => `[${prefix}${index}]`).join('');
 }
 
-function buildOutputOptions(
-  { frameRate, videoKbps, audioKbps, level }: LadderRendition,
-  { isLive }: EncodingOptions,
-): string[] {
+function buildOutputOptions(rendition: LadderRendition, { isLive }: EncodingOptions): string[] {
+  const { frameRate, videoKbps, audioKbps, level } = rendition;
   const segmentDurationSec = isLive ? LIVE_SEGMENT_DURATION_SEC : LIBRARY_SEGMENT_DURATION_SEC;
   return formatOptions({
     map_metadata: -1,
     'c:v': 'libx264',
     preset: 'veryfast',
-    ...(isLive && { tune: 'zerolatency' }),
+    ...(isLive && { tune: 'zerolatency', threads: getThreadCount([rendition]) }),
     'profile:v': 'high',
     'level:v': level,
     crf: 21,
