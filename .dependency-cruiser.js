@@ -71,7 +71,7 @@ export default {
   forbidden: FORBIDDEN_IMPORTS.map(([name, from, to]) => ({ name, from, to, severity: 'error' })),
   options: {
     doNotFollow: { path: 'node_modules' },
-    exclude: { path: '^(apps|dev)/[^/]+/(dist|\\.expo)/' },
+    exclude: { path: '^(apps|dev)/[^/]+/(dist|\\.expo|\\.data)/' },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

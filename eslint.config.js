@@ -18,7 +18,7 @@ const MISSING_IN_HERMES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', '**/generated-types.ts']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', 'test-results/', '**/generated-types.ts']),
   typescript.configs.recommended,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
-import { createPool } from '@combat/server/database/connection';
+import { createDatabase, createPool } from '@combat/server/database/connection';
 import { migrateDatabase } from '@combat/server/database/migrate';
+import { markBundledCitiesLoaded } from '@combat/server/modules/locations';
 
 import { createDatabaseIfAbsent, dropDatabase, getDatabaseUrl } from './database-server';
 
@@ -18,14 +19,18 @@ export async function createTemporaryDatabase(templateName?: string): Promise<Te
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
 
+/** A server that starts on this database skips its background import of the world's cities. */
 export async function createMigratedDatabase(): Promise<TemporaryDatabase> {
   const database = await createTemporaryDatabase();
   const pool = createPool(database.url, 2, () => undefined);
   try {
-    await migrateDatabase(pool).finally(() => pool.end());
+    await migrateDatabase(pool);
+    await markBundledCitiesLoaded(createDatabase(pool));
     return database;
   } catch (error) {
     await database.drop();
     throw error;
+  } finally {
+    await pool.end();
   }
 }

@@ -1,8 +1,8 @@
 import type { Server } from '@combat/server/build-server';
+import { UNLISTED_PUBLIC_ROUTE } from '@combat/server/http/access-control';
 import { registerSites, type Site } from '@combat/server/modules/sites';
 import replyFrom from '@fastify/reply-from';
 import { WebSocket } from 'ws';
-import { UNLISTED_PUBLIC_ROUTE } from '@combat/server/http/access-control';
 
 function createProxySite(indexUrl: string): Site {
   return {

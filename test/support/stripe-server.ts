@@ -45,11 +45,9 @@ export function signStripeEvent(
 }
 
 function sendError(reply: FastifyReply, status: number, code: string) {
-  return reply
-    .code(status)
-    .send({
-      error: { type: status >= 500 ? 'api_error' : 'invalid_request_error', code, message: code },
-    });
+  return reply.code(status).send({
+    error: { type: status >= 500 ? 'api_error' : 'invalid_request_error', code, message: code },
+  });
 }
 
 /** A loopback server with the documented behaviour of the Stripe endpoints that the adapter calls. */

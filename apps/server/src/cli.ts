@@ -1,11 +1,11 @@
 import { Command } from 'commander';
 
 import { registerAccountCommands } from './commands/account-commands';
+import { registerCheckConfigCommand } from './commands/check-config-command';
 import { withDatabase } from './commands/command-database';
 import { registerImportCommand } from './commands/import-command';
-import { exitWithError, loadEnvironmentFile } from './process';
 import { registerUploadVideosCommand } from './commands/upload-videos-command';
-import { registerCheckConfigCommand } from './commands/check-config-command';
+import { exitWithError, loadEnvironmentFile } from './process';
 
 loadEnvironmentFile();
 

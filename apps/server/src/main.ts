@@ -3,11 +3,11 @@ import { parseArgs } from 'node:util';
 import { buildServer } from './build-server';
 import { migrateDatabase } from './database/migrate';
 import { claimProductionDatabase } from './database/production-marker';
+import { startMetricsServer } from './metrics';
 import { registerBuiltSites } from './modules/sites';
 import { exitWithError, loadEnvironmentFile, stopOnSignal } from './process';
 import { createProductionDependencies } from './production-dependencies';
 import { enqueueBundledCities } from './use-cases/import-rows';
-import { startMetricsServer } from './metrics';
 
 async function main(): Promise<void> {
   const { values: options } = parseArgs({

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import Fastify from 'fastify';
+import { sql } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 import type { Server } from './build-server';

@@ -9,10 +9,10 @@ import { seedFighters } from './seed-fighters';
 import { seedNews } from './seed-news';
 import { seedPhotos } from './seed-photos';
 import { seedPicks } from './seed-picks';
+import { seedPurchases } from './seed-purchases';
 import { seedTickets } from './seed-tickets';
 import { seedVenues } from './seed-venues';
 import { seedVideos } from './seed-videos';
-import { seedPurchases } from './seed-purchases';
 
 /** Seeds a new database, and on later starts adds what keeps a live event and upcoming ones. */
 export async function seedDemoData({

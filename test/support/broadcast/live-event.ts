@@ -51,7 +51,7 @@ export async function waitForMediaSegments(
     .toBeGreaterThanOrEqual(expectedSequence);
 }
 
-export function parsePlaylistUrls(playlist: string, playlistUrl: string) {
+function parsePlaylistUrls(playlist: string, playlistUrl: string) {
   return (playlist.match(/^[^#\n].*$/gm) ?? []).map((uri) => new URL(uri, playlistUrl).href);
 }
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@combat/domain';
 import { Card, Stack, Typography } from '@mui/material';
 import { LineChart } from '@mui/x-charts/LineChart';
 import type { ReactNode } from 'react';
@@ -47,6 +48,7 @@ export function TimeSeriesChart<Field extends string>({
           {
             scaleType: 'time',
             tickNumber: 3,
+            tickMinStep: MINUTE_MS,
             data: points.map((point) => new Date(point.time)),
             valueFormatter: (time: Date) => time.toLocaleTimeString([], { timeStyle: 'short' }),
           },

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { DeviceServices } from '../interfaces/app-services';
 import { getApiUrl } from './api-url';
-import { networkMonitor } from './network-monitor';
-import { secureStorage } from './secure-storage';
-import { notificationScheduler, notificationTaps, pushTokenProvider } from './notifications';
 import { locationProvider } from './location-provider';
+import { networkMonitor } from './network-monitor';
+import { notificationScheduler, notificationTaps, pushTokenProvider } from './notifications';
+import { secureStorage } from './secure-storage';
 
 export function createDeviceServices(): DeviceServices {
   return {

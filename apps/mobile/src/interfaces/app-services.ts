@@ -1,12 +1,12 @@
+import type { BillingService } from './billing-service';
 import type { ErrorReporter } from './error-reporter';
 import type { KeyValueStorage } from './key-value-storage';
+import type { LocationProvider } from './location-provider';
 import type { NetworkMonitor } from './network-monitor';
-import type { PaymentService } from './payment-service';
-import type { BillingService } from './billing-service';
 import type { NotificationScheduler } from './notification-scheduler';
 import type { NotificationTaps } from './notification-taps';
+import type { PaymentService } from './payment-service';
 import type { PushTokenProvider } from './push-token-provider';
-import type { LocationProvider } from './location-provider';
 
 /** Services of the device itself. */
 export interface DeviceServices {

@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '../interfaces/key-value-storage';
 import { type SessionStore, subscribeToSignOut } from '../stores/session-store';
 
 /** Android's AsyncStorage cannot read a value over about 2 MB. */
-export const MAX_PERSISTED_BYTES = 1_500_000;
+const MAX_PERSISTED_BYTES = 1_500_000;
 const MAX_PERSISTED_PAGE_COUNT = 4;
 
 /** Increment when a persisted response changes shape in a way that screens cannot read. */

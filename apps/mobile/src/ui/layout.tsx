@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, space, type SpaceName } from './tokens';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface FlexProps extends ViewProps {
   gap?: SpaceName;

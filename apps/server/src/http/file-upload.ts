@@ -1,11 +1,11 @@
 import { ApiError } from '@combat/contract';
 import type { StaffAccessLevel } from '@combat/domain';
+import { pickBy } from 'es-toolkit';
 import { errorCodes, type FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 
 import { createFieldError } from './errors';
 import type { Router } from './router';
-import type { z } from 'zod';
-import { pickBy } from 'es-toolkit';
 
 export interface FileUploadOptions<Params, Query> {
   path: string;

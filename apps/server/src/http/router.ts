@@ -152,7 +152,7 @@ export function createRouter(
   };
 }
 
-export function serializeResponse(endpoint: Endpoint, output: unknown): string {
+function serializeResponse(endpoint: Endpoint, output: unknown): string {
   return JSON.stringify(endpoint.response?.parse(output));
 }
 

@@ -1,7 +1,7 @@
 import { addMs, hasPassed, type Instant, MINUTE_MS } from '../time';
 
 export const ENTITLEMENT_CHECK_INTERVAL_MS = 10 * MINUTE_MS;
-export const MAX_BOUT_EXTENSION_MS = 40 * MINUTE_MS;
+const MAX_BOUT_EXTENSION_MS = 40 * MINUTE_MS;
 
 /** `finishing_bout`: the subscription has expired, and playback lasts until the bout ends. */
 export const PLAYBACK_STATUSES = ['active', 'finishing_bout', 'ended'] as const;

@@ -5,8 +5,8 @@ import { Show, useRecordContext } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
-import { FanBillingPanel } from '../billing';
-import { OrderList } from '../tickets';
+import { FanBillingPanel } from '../billing/fan-billing-panel';
+import { OrderList } from '../tickets/order-list';
 
 /** Everything that support needs about one fan. */
 export function FanDetails(): ReactNode {

@@ -5,9 +5,6 @@ import { PendingBuyerList } from './pending-buyer-list';
 import { PurchaseList } from './purchase-list';
 import { UnmappedProductList } from './unmapped-product-list';
 
-export { FanBillingPanel } from './fan-billing-panel';
-export { PurchaseChart } from './purchase-chart';
-
 export const billingPages: ConsolePage[] = [
   {
     name: 'purchases',

@@ -12,8 +12,8 @@ import { DataTable } from 'react-admin';
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordList } from '../../components/record-list';
-import { BuyerLink } from './billing-labels';
 import { formatTimestamp } from '../../components/time-field';
+import { BuyerLink } from './billing-labels';
 
 const Column = DataTable.Col<PendingBuyer>;
 

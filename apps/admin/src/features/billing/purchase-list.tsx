@@ -5,8 +5,8 @@ import { DataTable } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
-import { BuyerLink, formatStore, PurchaseStatusChip } from './billing-labels';
 import { formatTimestamp } from '../../components/time-field';
+import { BuyerLink, formatStore, PurchaseStatusChip } from './billing-labels';
 
 const Column = DataTable.Col<AdminPurchase>;
 

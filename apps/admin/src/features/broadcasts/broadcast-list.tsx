@@ -5,9 +5,9 @@ import { Create, DataTable, Form, TextInput } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
 import { RecordPicker } from '../../components/record-picker';
+import { TimeField } from '../../components/time-field';
 import { BroadcastStatusChip } from './broadcast-status-chip';
 import { PipelineGate } from './pipeline-gate';
-import { TimeField } from '../../components/time-field';
 
 const REFETCH_INTERVAL_MS = 5000;
 

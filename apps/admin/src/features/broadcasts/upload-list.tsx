@@ -8,10 +8,10 @@ import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { FileButton } from '../../components/file-button';
 import { RecordList } from '../../components/record-list';
+import { TimeField } from '../../components/time-field';
 import { CaptionsButton } from './captions-button';
 import { PipelineGate } from './pipeline-gate';
 import { useFileTransfers, useTransferPercent } from './use-file-transfers';
-import { TimeField } from '../../components/time-field';
 
 const REFETCH_INTERVAL_MS = 2000;
 const VIDEO_FILE_TYPES = 'video/*,.mkv,.mxf,.ts,.mts,.m2ts,.flv,.vob,.dv';

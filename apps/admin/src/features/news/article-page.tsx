@@ -3,10 +3,10 @@ import { Newspaper } from 'lucide-react';
 import { Create, DataTable, Edit } from 'react-admin';
 
 import { RecordList } from '../../components/record-list';
+import { TimeField } from '../../components/time-field';
 import type { ConsolePage } from '../../console-page';
 import { ArticleForm } from './article-form';
 import { ArticleStatus } from './article-status';
-import { TimeField } from '../../components/time-field';
 
 export const articlePage: ConsolePage = {
   name: articleResource.name,

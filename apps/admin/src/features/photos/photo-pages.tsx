@@ -13,9 +13,9 @@ import {
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
+import { TimeField } from '../../components/time-field';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { PhotoListInput } from './photo-list-input';
-import { TimeField } from '../../components/time-field';
 
 export const galleryPage = createResourcePage({
   resource: galleryResource,

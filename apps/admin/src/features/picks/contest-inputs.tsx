@@ -7,9 +7,9 @@ import { useFormState } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordPicker } from '../../components/record-picker';
+import { TimeField } from '../../components/time-field';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ContestWinners } from './contest-winners';
-import { TimeField } from '../../components/time-field';
 
 export function ContestInputs(): ReactNode {
   const contest = useRecordContext<AdminContest>();

@@ -3,8 +3,8 @@ import { CalendarRange, Gift } from 'lucide-react';
 import { DataTable, DateInput, ReferenceField, required, TextInput } from 'react-admin';
 
 import { createResourcePage } from '../../components/resource-page';
-import { ContestInputs } from './contest-inputs';
 import { TimeField } from '../../components/time-field';
+import { ContestInputs } from './contest-inputs';
 
 export const seasonPage = createResourcePage({
   resource: seasonResource,

@@ -6,8 +6,8 @@ import { Form, Loading, Title } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
-import { CameraScanner } from './camera-scanner';
 import { RecordPicker } from '../../components/record-picker';
+import { CameraScanner } from './camera-scanner';
 
 const OUTCOME_TEXTS: Record<
   CheckInResult['outcome'],

@@ -5,9 +5,6 @@ import { CheckInPage } from './check-in-page';
 import { OrderList } from './order-list';
 import { tierPage } from './tier-page';
 
-export { EventRefundButton } from './event-refund-button';
-export { OrderList };
-
 export const ticketPages: ConsolePage[] = [
   tierPage,
   {

@@ -5,9 +5,9 @@ import { DataTable, ReferenceField, SelectField, SelectInput } from 'react-admin
 
 import { RecordPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
+import { TimeField } from '../../components/time-field';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
 import { VideoInputs } from './video-inputs';
-import { TimeField } from '../../components/time-field';
 
 function describeVisibility({ isHidden, isListed, assetId, startsAt }: VideoRecord): string {
   if (isHidden) return 'Hidden';

@@ -9,7 +9,7 @@ import type { Database } from '../../database/connection';
 import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session, SessionReader } from '../../http/access-control';
 
-export const SESSION_LIFETIME_MS = 180 * DAY_MS;
+const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 /** A session in use is extended this often, so that a regular fan's never ends on a fight night. */
 const SESSION_RENEWAL_INTERVAL_MS = 30 * DAY_MS;

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/connection';
 import { createRateLimitError } from '../../http/errors';
 
-export const LIMIT_WINDOW_MS = HOUR_MS;
+const LIMIT_WINDOW_MS = HOUR_MS;
 export const MAX_CODES_PER_WINDOW = 10;
 export const MAX_FAILURES_PER_WINDOW = 10;
 

@@ -5,12 +5,7 @@ import { deleteExpiredBillingRows } from './retention';
 import { registerBillingRoutes } from './routes';
 
 export { BILLING_WEBHOOK_PATH } from './routes';
-export {
-  getEntitlement,
-  getViewerAccess,
-  selectEntitlement,
-  selectPpvEventIds,
-} from './viewer-access';
+export { getEntitlement, selectEntitlement, selectPpvEventIds } from './viewer-access';
 
 export const billingModule: ServerModule = {
   registerRoutes(router, context) {

@@ -7,7 +7,6 @@ import { registerAdminResource } from '../../http/admin-resource';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { addFavourites, createFavouritesReader, removeFavourite } from './favourites';
-import { listFighterBouts } from './fighter-bouts';
 import { getFighterProfile, listFighters, listWeightClasses } from './fighter-queries';
 
 export function registerFighterRoutes(router: Router, context: ServerContext): void {
@@ -16,9 +15,6 @@ export function registerFighterRoutes(router: Router, context: ServerContext): v
 
   router.register(api.listFighters, ({ query }) => listFighters(context, query));
   router.register(api.getFighter, ({ params }) => getFighterProfile(preparedDatabase, params.id));
-  router.register(api.listFighterBouts, ({ params, query }) =>
-    listFighterBouts(database, params.id, query),
-  );
   router.register(api.listWeightClasses, () => listWeightClasses(database));
 
   router.register(api.getFavourites, async ({ session }) => ({

@@ -11,7 +11,6 @@ export {
   getAssetDirectory,
   getCaptionsKey,
   getMediaSegmentKey,
-  listRenditions,
   type Rendition,
   setRenditions,
 } from './media-assets';

@@ -93,16 +93,6 @@ export async function setRenditions(
     .execute();
 }
 
-/** Lowest bandwidth first. */
-export function listRenditions(database: Database, assetId: string): Promise<Rendition[]> {
-  return database
-    .selectFrom('mediaRenditions')
-    .select(['name', 'width', 'height', 'bandwidth', 'codecs'])
-    .where('assetId', '=', assetId)
-    .orderBy('bandwidth')
-    .execute();
-}
-
 /** Adds or replaces a caption track. Store its WebVTT file at `getCaptionsKey` first. */
 export async function attachCaptions(
   transaction: Database,

@@ -7,7 +7,7 @@ import { deriveKey } from '../../config/derive-key';
 import type { ServerConfig } from '../../config/server-config';
 import type { PlaylistType } from '../media';
 
-export const HLS_URL_LIFETIME_MS = 5 * MINUTE_MS;
+const HLS_URL_LIFETIME_MS = 5 * MINUTE_MS;
 export const PLAYBACK_TOKEN_LIFETIME_MS = 12 * HOUR_MS;
 const PREVIEW_TOKEN_LIFETIME_MS = HOUR_MS;
 

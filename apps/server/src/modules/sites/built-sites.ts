@@ -39,7 +39,7 @@ export async function registerBuiltSites(
         },
       },
     });
-    await registerSites(scope, context, {
+    registerSites(scope, context, {
       webApp: createDirectorySite(path.resolve(sitesDirectory, 'web')),
       console: createDirectorySite(path.resolve(sitesDirectory, 'console')),
     });

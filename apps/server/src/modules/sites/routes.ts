@@ -1,9 +1,9 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
+import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
 import { createNotFoundError } from '../../http/errors';
 import type { ServerContext } from '../../server-context';
 import { addLinkPreview } from './link-preview';
-import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
 
 /** Paths of the server's own routes, for which the web app is never the answer. */
 const SERVER_PATH_PATTERN = /^(v1|dev|health|images|media|metrics|internal|webhooks)(\/|$)/;

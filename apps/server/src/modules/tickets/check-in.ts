@@ -6,12 +6,12 @@ import type {
 } from '@combat/contract/admin';
 import { addMs, DAY_MS, normalizeOrderCode } from '@combat/domain';
 
+import { selectAdminList } from '../../database/admin-list';
 import { publishUserChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
+import { escapeLikePattern } from '../../database/like-pattern';
 import type { HandlerOutput } from '../../http/router';
 import { type Order, selectOrders } from './order-queries';
-import { selectAdminList } from '../../database/admin-list';
-import { escapeLikePattern } from '../../database/like-pattern';
 
 /** The row lock makes two scanners admit an order once. */
 export async function checkInOrder(

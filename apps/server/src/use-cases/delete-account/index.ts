@@ -1,13 +1,13 @@
 import { deleteMe } from '@combat/contract';
 
+import { publishChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
 import { deleteUser } from '../../modules/accounts';
-import type { ServerModule } from '../../server-module';
-import { publishChange } from '../../database/changes';
 import { leaveAllLeagues } from '../../modules/leagues';
 import { deletePlayerScores } from '../../modules/picks';
+import type { ServerModule } from '../../server-module';
 
-export async function deleteAccount(database: Database, userId: string): Promise<void> {
+async function deleteAccount(database: Database, userId: string): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     // Scoring locks user rows while it holds its own lock, so that lock is taken first here too.
     await deletePlayerScores(transaction, userId);

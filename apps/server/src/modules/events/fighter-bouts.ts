@@ -8,7 +8,7 @@ import type { Database } from '../../database/connection';
 import { createPage, decodeCursor } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
-import { toBoutResult } from '../events';
+import { toBoutResult } from './bout-results';
 
 const cursorSchema = z.tuple([timestampInputSchema, z.int32(), idSchema]);
 
