@@ -42,7 +42,8 @@ export function createQueryBatcher<Input, Output>(
     const output = Promise.resolve(batch.map(({ input }) => input)).then(runBatch);
     const startNextBatch = once(() => {
       clearTimeout(timer);
-      startBatch();
+      // Requests that this turn of the event loop still has to read then join the batch.
+      setImmediate(startBatch);
     });
     const timer = setTimeout(startNextBatch, STALL_TIMEOUT_MS);
     output.then(startNextBatch, startNextBatch);

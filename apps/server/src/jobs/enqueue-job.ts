@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import type { JobName, JobPayloads } from './job-payloads';
@@ -23,20 +23,22 @@ export async function enqueueJob<Name extends JobName>(
   payload: JobPayloads[Name],
   options?: JobOptions,
 ): Promise<void> {
-  await sql`select ${buildEnqueueExpression(name, payload, options)}`.execute(transaction);
+  const payloadJson = sql<JobPayloads[Name]>`${JSON.stringify(payload)}::json`;
+  await sql`select graphile_worker.add_jobs(array[${buildJobSpec(name, payloadJson, options)}])`.execute(
+    transaction,
+  );
 }
 
-/** For a write that enqueues its job within a single statement. */
-export function buildEnqueueExpression<Name extends JobName>(
+/** An argument of `graphile_worker.add_jobs`, for a write that enqueues within its own statement. */
+export function buildJobSpec<Name extends JobName>(
   name: Name,
-  payload: JobPayloads[Name],
+  payload: Expression<JobPayloads[Name]>,
   { runAt = new Date(), jobKey, queueName, priority, maxAttempts }: JobOptions = {},
 ): RawBuilder<unknown> {
   return sql`
-    graphile_worker.add_job(
-      ${name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, job_key => ${jobKey},
-      queue_name => ${queueName}, priority => ${priority}, max_attempts => ${maxAttempts},
-      flags => ${getJobFlags(name)}
-    )
+    row(
+      ${name}, ${payload}, ${queueName}, ${runAt}, ${maxAttempts}, ${jobKey}, ${priority},
+      ${getJobFlags(name)}
+    )::graphile_worker.job_spec
   `;
 }

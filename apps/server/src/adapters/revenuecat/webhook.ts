@@ -1,6 +1,6 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
-import { ApiError, idSchema } from '@combat/contract';
+import { ApiError } from '@combat/contract';
 import { z } from 'zod';
 
 import { createValidationError } from '../../http/errors';
@@ -149,7 +149,9 @@ function getDecidedFields(event: TransactionEvent): Partial<TransactionReport> {
 
 /** Drops `$RCAnonymousID:` aliases, and every other id that this server did not issue. */
 function listUserIds(appUserIds: readonly unknown[]): string[] {
-  return appUserIds.flatMap((appUserId) => idSchema.safeParse(appUserId).data ?? []);
+  return appUserIds
+    .map((appUserId) => String(appUserId).toLowerCase())
+    .filter((appUserId) => z.regexes.guid.test(appUserId));
 }
 
 function parseEvent<Event>(schema: z.ZodType<{ event: Event }>, body: unknown): Event {

@@ -2,7 +2,7 @@ import type { ServerModule } from '../../server-module';
 import { registerEventRoutes } from './routes';
 
 export { getAdminEvent } from './admin-queries';
-export { toBoutResult, toResultColumns } from './bout-results';
+export { toResultColumns } from './bout-results';
 export { postBoutResult, removeBoutResult, startBout, undoBoutStart } from './bout-steps';
 export { deleteCancelledEvent, getRemovedBouts, insertEvent, replaceEvent } from './card-writes';
 export { getBout, getParentEventId, type LockedEvent, lockEvent, requireState } from './event-rows';

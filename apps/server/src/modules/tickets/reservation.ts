@@ -1,96 +1,51 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { ApiError } from '@combat/contract';
-import {
-  addMs,
-  encodeOrderCode,
-  formatCount,
-  hasPassed,
-  ORDER_CODE_LENGTH,
-  TICKET_RESERVATION_MS,
-} from '@combat/domain';
-import { sql } from 'kysely';
-import pg from 'pg';
+import { formatCount, hasPassed } from '@combat/domain';
+import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../../database/connection';
+import { createQueryBatcher } from '../../database/query-batcher';
 import { createNotFoundError } from '../../http/errors';
-import { buildEnqueueExpression } from '../../jobs/enqueue-job';
+import { insertOrders, type OrderRequest } from './order-insertion';
 import { type Order, selectOrders } from './order-queries';
-import { buildOnSaleCondition } from './tiers';
 
-const UNIQUE_VIOLATION = '23505';
-
-interface OrderRequest {
-  userId: string;
-  tierId: string;
-  quantity: number;
-  idempotencyKey: string;
-}
+const MAX_BATCHED_TIER_COUNT = 1000;
 
 /** Reserves the seats. A request with the `idempotencyKey` of an earlier one returns that order. */
-export async function reserveSeats(database: Database, request: OrderRequest): Promise<Order> {
-  const order =
-    (await insertOrder(database, request)) ?? (await findRepeatedOrder(database, request));
-  if (!order) throw await explainRefusal(database, request);
-  return order;
-}
+type SeatReserver = (
+  request: Omit<OrderRequest, 'keyHash'>,
+  idempotencyKey: string,
+) => Promise<Order>;
 
-/**
- * One statement, because every buyer of a tier waits for the same row lock: the lock is held for no
- * network round trip, and is taken after the expiry job is stored and only when seats seem free.
- */
-async function insertOrder(
-  database: Database,
-  { userId, tierId, quantity, idempotencyKey }: OrderRequest,
-): Promise<Order | undefined> {
-  const orderId = randomUUID();
-  const now = new Date();
-  const expiresAt = addMs(now, TICKET_RESERVATION_MS);
-  const keyHash = hashIdempotencyKey(idempotencyKey);
-  try {
-    // The last CTE has the table's name, so that selectOrders reads the inserted row.
-    const { rows } = await sql<Order>`
-      with expiry_job as (
-        select ${buildEnqueueExpression('cancelTicketOrder', { orderId }, { runAt: expiresAt })}
-        from ticket_tiers
-        where ${buildOnSaleCondition(tierId, quantity, now)} and not exists (
-          select from ticket_orders
-          where user_id = ${userId} and (
-            idempotency_hash = ${keyHash} or (status = 'pending' and event_id = ticket_tiers.event_id)
-          )
-        )
-      ), tier as (
-        update ticket_tiers set reserved_count = reserved_count + ${quantity}
-        where id = ${tierId} and available_count >= ${quantity} and exists (select from expiry_job)
-        returning *
-      ), ticket_orders as (
-        insert into ticket_orders (
-          id, user_id, event_id, tier_id, quantity, total_minor, currency,
-          code, idempotency_hash, created_at, expires_at
-        )
-        select
-          ${orderId}, ${userId}, event_id, id, ${quantity}, price_minor * ${quantity}, currency,
-          ${encodeOrderCode(randomBytes(ORDER_CODE_LENGTH))}, ${keyHash}, ${now}, ${expiresAt}
-        from tier
-        returning *
-      )
-      ${selectOrders(database)}
-    `.execute(database);
-    return rows[0];
-  } catch (error) {
-    // A parallel request of the same user was first. The failed statement reserved nothing.
-    if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) return undefined;
-    throw error;
-  }
+/** Every buyer of a tier waits for the same row lock, so concurrent buyers share one statement. */
+export function createSeatReserver(database: Database): SeatReserver {
+  const batchersByTierId = new LRUCache<string, (request: OrderRequest) => Promise<Order[]>>({
+    max: MAX_BATCHED_TIER_COUNT,
+    memoMethod: (tierId) =>
+      createQueryBatcher((requests: OrderRequest[]) => insertOrders(database, tierId, requests)),
+  });
+
+  return async (values, idempotencyKey) => {
+    const request = { ...values, keyHash: hash('sha256', idempotencyKey) };
+    const batchOrders = await batchersByTierId.memo(request.tierId)(request);
+    const order =
+      batchOrders.find(({ userId }) => userId === request.userId) ??
+      // The last seats can be enough for this request, though not for its whole batch.
+      (await insertOrders(database, request.tierId, [request]))[0] ??
+      (await findRepeatedOrder(database, request));
+    if (!order) throw await explainRefusal(database, request);
+    return order;
+  };
 }
 
 async function findRepeatedOrder(
   database: Database,
-  { userId, tierId, quantity, idempotencyKey }: OrderRequest,
+  { userId, tierId, quantity, keyHash }: OrderRequest,
 ): Promise<Order | undefined> {
   const order = await selectOrders(database)
     .where('userId', '=', userId)
-    .where('idempotencyHash', '=', hashIdempotencyKey(idempotencyKey))
+    .where('idempotencyHash', '=', Buffer.from(keyHash, 'hex'))
     .executeTakeFirst();
   if (order && (order.tierId !== tierId || order.quantity !== quantity)) {
     throw new ApiError(
@@ -143,8 +98,4 @@ async function explainRefusal(
       ? 'These seats have sold out.'
       : `Only ${formatCount(tier.availableCount, 'seat')} left at this price.`,
   );
-}
-
-function hashIdempotencyKey(idempotencyKey: string): Buffer {
-  return hash('sha256', idempotencyKey, 'buffer');
 }

@@ -10,13 +10,14 @@ import {
   startPayment,
 } from './order-payment';
 import { getUserOrder, listUserOrders } from './order-queries';
-import { reserveSeats } from './reservation';
+import { createSeatReserver } from './reservation';
 import { listTiers } from './tiers';
 
 export const PAYMENT_WEBHOOK_PATH = '/webhooks/stripe';
 
 export function registerTicketRoutes(router: Router, context: ServerContext): void {
-  const { database, preparedDatabase } = context;
+  const { database } = context;
+  const reserveSeats = createSeatReserver(database);
 
   router.register(api.listTicketTiers, ({ params, query }) =>
     listTiers(database, params.id, query),
@@ -29,11 +30,7 @@ export function registerTicketRoutes(router: Router, context: ServerContext): vo
   );
   router.register(api.createTicketOrder, ({ session, headers, body }) => {
     getGateway(context);
-    return reserveSeats(preparedDatabase, {
-      ...body,
-      userId: session.userId,
-      idempotencyKey: headers['idempotency-key'],
-    });
+    return reserveSeats({ ...body, userId: session.userId }, headers['idempotency-key']);
   });
   router.register(api.startTicketPayment, ({ session, params }) =>
     startPayment(context, session.userId, params.id),

@@ -22,7 +22,7 @@ export function listTiers(
 /** A condition on `ticket_tiers`: `quantity` seats of the tier can be sold at `now`. */
 export function buildOnSaleCondition(
   tierId: string,
-  quantity: number,
+  quantity: number | RawBuilder<unknown>,
   now: Date,
 ): RawBuilder<boolean> {
   return sql<boolean>`
