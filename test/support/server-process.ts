@@ -59,7 +59,7 @@ export async function startServerProcess({
   const roleArguments = { api: ['--no-worker'], worker: ['--no-api'], both: [] }[role ?? 'both'];
   const child = execaNode(path.join(bundleDirectory, 'main.js'), roleArguments, {
     cwd: installDirectory ?? RUN_DIRECTORY,
-    nodeOptions: [],
+    nodeOptions: process.env.SERVER_NODE_ARGUMENTS?.split(' ') ?? [],
     ipc: false,
     buffer: { stdout: false },
     reject: false,

@@ -1,5 +1,6 @@
 import { ApiError, idSchema } from '@combat/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 import { createNotFoundError } from '../../http/errors';
@@ -25,6 +26,9 @@ import {
 import { createSessionValidator } from './session-validator';
 
 const MEDIA_PREFIX = '/media/:token/:sourceId';
+
+/** All viewers of a live stream ask for the same few media segments within seconds. */
+const SEGMENT_CACHE_OPTIONS = { maxSize: 32 * 1024 * 1024, ttl: 30_000 };
 
 const tokenParamsSchema = z.object({ token: z.string(), sourceId: idSchema });
 const playlistParamsSchema = tokenParamsSchema.extend({ type: z.enum(PLAYLIST_TYPES) });
@@ -54,6 +58,13 @@ export function registerMediaRoutes(
 ): void {
   const { config, mediaStore } = context;
   const validateSession = createSessionValidator(context);
+  const recentSegments = new LRUCache<string, Buffer>({
+    ...SEGMENT_CACHE_OPTIONS,
+    sizeCalculation: (content, key) => content.length + key.length,
+    fetchMethod: readObject,
+    // An eviction must not fail the requests that wait for that read.
+    ignoreFetchAbort: true,
+  });
 
   function registerRoute<Params extends z.output<typeof tokenParamsSchema>>(
     route: MediaRoute<Params>,
@@ -136,7 +147,9 @@ export function registerMediaRoutes(
       const timeline = await getTimeline(grant, sequence);
       assertRendition(timeline, rendition);
       const { fileName } = findMediaSegment(timeline, sequence) ?? refuseAccess();
-      const content = await readObject(getMediaSegmentKey(timeline.directory, rendition, fileName));
+      const content = await recentSegments.forceFetch(
+        getMediaSegmentKey(timeline.directory, rendition, fileName),
+      );
       return reply.type('video/mp2t').header('cache-control', 'public, max-age=3600').send(content);
     },
   );
