@@ -24,13 +24,13 @@ export type DeploymentUser = Awaited<ReturnType<Deployment['createSubscriber']>>
 /** Starts the topology of deploy/ on loopback: nginx, two API processes, a worker and MediaMTX. */
 export async function startDeployment(variables: Record<string, string> = {}) {
   const cleanups: Cleanup[] = [];
-  async function stop() {
+  async function stopServices() {
     for (const cleanUp of cleanups.toReversed()) await cleanUp();
   }
   try {
-    return { ...(await startServices(variables, cleanups)), stop };
+    return { ...(await startServices(variables, cleanups)), stop: stopServices };
   } catch (error) {
-    await stop();
+    await stopServices();
     throw error;
   }
 }

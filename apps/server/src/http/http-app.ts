@@ -31,6 +31,7 @@ export async function createHttpApp(
     loggerInstance,
     // Request logs would contain media tokens and search text.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: () => loggerInstance,
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     forceCloseConnections: 'idle',

@@ -37,7 +37,7 @@ await importFile(server, 'venues', [
   'Manchester Bar,1 Dale Street,M1 2HF,53.481,-2.232',
 ]);
 
-async function search(query: string) {
+async function searchLocations(query: string) {
   return (await server.guest.call(listLocations, { query: { query } })).items;
 }
 
@@ -59,13 +59,13 @@ test.each([
   ['Atlantis', []],
   [`%_\\'"`, []],
 ])('the query %s finds %j', async (query, expected) => {
-  const locations = await search(query);
+  const locations = await searchLocations(query);
 
   expect(locations.map(({ name, area }) => `${name} (${area})`)).toEqual(expected);
 });
 
 test('a postcode with several places is at their median', async () => {
-  expect(await search('10115, Germany')).toMatchObject([
+  expect(await searchLocations('10115, Germany')).toMatchObject([
     { countryCode: 'DE', lat: 52.625, lng: 13.375, isExactMatch: true },
   ]);
 });
@@ -83,17 +83,17 @@ test('the next page continues the matches', async () => {
 });
 
 test('the same file changes nothing, and a newer one renames a city', async () => {
-  const place = { countryCode: 'KZ', lat: 51.18, lng: 71.45 };
-  await importFile(server, 'locations', [formatCityLine(6, ['Oldtown'], place)]);
+  const location = { countryCode: 'KZ', lat: 51.18, lng: 71.45 };
+  await importFile(server, 'locations', [formatCityLine(6, ['Oldtown'], location)]);
 
   const report = await importFile(server, 'locations', [
     ...LOCATION_LINES,
-    formatCityLine(6, ['Newtown'], place),
+    formatCityLine(6, ['Newtown'], location),
   ]);
 
   expect(report).toMatchObject({ createdCount: 0, updatedCount: 1 });
-  expect(await search('Oldtown')).toEqual([]);
-  expect(await search('Newtown')).toHaveLength(1);
+  expect(await searchLocations('Oldtown')).toEqual([]);
+  expect(await searchLocations('Newtown')).toHaveLength(1);
 });
 
 test('a file that is not from GeoNames is reported', async () => {
