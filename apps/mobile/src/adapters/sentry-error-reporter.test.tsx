@@ -11,7 +11,10 @@ jest.mock('@sentry/react-native', () => ({
 afterEach(() => jest.resetAllMocks());
 
 test('reports carry the user id and tags, and no URL', async () => {
-  const reporter = createSentryErrorReporter('https://key@sentry.example.com/1');
+  const reporter = createSentryErrorReporter(
+    'https://key@sentry.example.com/1',
+    async () => Sentry,
+  );
   const error = new Error('Playback failed');
 
   reporter.setUserId('user-1');
@@ -37,9 +40,12 @@ test('when the SDK fails to start, reports are dropped silently', async () => {
     throw new Error('Native module is missing');
   });
 
-  createSentryErrorReporter('https://key@sentry.example.com/1').reportError(new Error('Crash'), {
-    source: 'render',
-  });
+  createSentryErrorReporter('https://key@sentry.example.com/1', async () => Sentry).reportError(
+    new Error('Crash'),
+    {
+      source: 'render',
+    },
+  );
 
   await waitFor(() => expect(Sentry.init).toHaveBeenCalled());
   expect(Sentry.captureException).not.toHaveBeenCalled();

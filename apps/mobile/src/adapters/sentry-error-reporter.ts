@@ -6,8 +6,15 @@ type SentrySdk = typeof import('@sentry/react-native');
 const URL_PATTERN = /https?:\/\/\S+/g;
 
 /** Without a `dsn` nothing is reported. The SDK is imported lazily, to keep it out of the first load. */
-export function createSentryErrorReporter(dsn: string | undefined): ErrorReporter {
-  const sdk = dsn ? initializeSentry(dsn).catch(() => undefined) : Promise.resolve(undefined);
+export function createSentryErrorReporter(
+  dsn: string | undefined,
+  importSdk = (): Promise<SentrySdk> => import('@sentry/react-native'),
+): ErrorReporter {
+  const sdk = dsn
+    ? importSdk()
+        .then((Sentry) => initializeSentry(Sentry, dsn))
+        .catch(() => undefined)
+    : Promise.resolve(undefined);
   return {
     setUserId: (userId) =>
       void sdk.then((Sentry) => Sentry?.setUser(userId === null ? null : { id: userId })),
@@ -16,8 +23,7 @@ export function createSentryErrorReporter(dsn: string | undefined): ErrorReporte
   };
 }
 
-async function initializeSentry(dsn: string): Promise<SentrySdk> {
-  const Sentry = await import('@sentry/react-native');
+function initializeSentry(Sentry: SentrySdk, dsn: string): SentrySdk {
   Sentry.init({
     dsn,
     // Breadcrumbs record request URLs.
