@@ -62,6 +62,10 @@ test('a guest hides results, also offline, and reveals them by tap, by watching 
     await expect
       .poll(() => fan.call(getSpoilerSettings))
       .toEqual({ isEnabled: true, revealedIds: [night.bouts[1].id] });
+    // Until the device has the server's answer, a restart sends its changes again.
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('spoilers')))
+      .toContain('"unsentChanges":null');
   });
 
   await test.step('a change on another device applies at once', async () => {
