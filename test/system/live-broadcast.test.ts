@@ -55,8 +55,7 @@ async function watchVideo(videoId: string) {
 /** Passes once the page shows a frame that entered the encoder after this call. */
 async function expectCurrentPicture(page: Page) {
   const startMs = Date.now();
-  const getFrameTimeMs = async () =>
-    Date.now() - ((await readFrameReport(page)).latencyMs ?? Infinity);
+  const getFrameTimeMs = async () => (await readFrameReport(page)).feedClockEpochMs ?? 0;
   await expect.poll(getFrameTimeMs, POLL_OPTIONS).toBeGreaterThan(startMs);
 }
 

@@ -8,6 +8,8 @@ export interface FrameReport {
   firstFrameAtMs?: number;
   /** The age of the frame on screen. Absent while that frame is the slate. */
   latencyMs?: number;
+  /** When the latest presented feed frame entered the encoder. It stops during a stall. */
+  feedClockEpochMs?: number;
   feedFrameCount: number;
   slateFrameCount: number;
   stallCount: number;

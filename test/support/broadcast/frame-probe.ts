@@ -25,6 +25,7 @@ function observeFrames(video: HTMLVideoElement) {
   video.requestVideoFrameCallback(() => {
     report.firstFrameAtMs ??= performance.now();
     report.latencyMs = readLatencyMs(video);
+    if (report.latencyMs !== undefined) report.feedClockEpochMs = Date.now() - report.latencyMs;
     report[report.latencyMs === undefined ? 'slateFrameCount' : 'feedFrameCount'] += 1;
     observeFrames(video);
   });
