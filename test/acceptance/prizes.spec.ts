@@ -20,8 +20,7 @@ test('staff run a season and a contest, and the winner sees the prize and the ru
     await postResult(server, bout.id, { winnerId: bout.redFighterId });
   await admin.call(setEventStatus, { params: event, body: { status: 'completed' } });
 
-  await page.getByRole('menuitem', { name: 'Seasons' }).click();
-  await page.getByRole('link', { name: 'Create' }).click();
+  await page.goto('/admin/#/seasons/create');
   await page.getByRole('textbox', { name: 'Name' }).fill('Opening season');
   await page.getByLabel('First day').fill('2000-01-01');
   await page.getByLabel('Last day').fill('2199-12-31');
