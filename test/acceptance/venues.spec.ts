@@ -65,8 +65,7 @@ test('a venue that staff add appears near the fan, with its event and directions
   server,
 }) => {
   await signInToConsole(page, server, 'editor');
-  await page.getByRole('menuitem', { name: 'Venues' }).click();
-  await page.getByRole('link', { name: 'Create' }).click();
+  await page.goto('/admin/#/venues/create');
   await page.getByRole('textbox', { name: 'Name' }).fill('Bar da Ribeira');
   await page.getByRole('textbox', { name: 'Address' }).fill('Cais da Ribeira 3');
   await page.getByRole('textbox', { name: 'City' }).fill('Porto');

@@ -100,5 +100,7 @@ export async function signInToConsole(
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/admin/');
   await submitSignInForm(page, server, staffMember.email);
+  // The redirect to the first page would replace a navigation made before it.
+  await expect(page).toHaveURL(/#\/(?!login)\w/);
   return staffMember;
 }
