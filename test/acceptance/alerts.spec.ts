@@ -89,7 +89,7 @@ test('a guest opts into each topic, gets its push, and a tap opens its screen on
   await expect(page.getByRole('switch', { name: 'Results' })).toBeChecked();
 });
 
-test('an account takes over a guest’s topics, hears when a favourite is next, and leaves at sign-out', async ({
+test('an account inherits a guest’s topics, and is alerted when a favourite is next until sign-out', async ({
   page,
   server,
 }) => {

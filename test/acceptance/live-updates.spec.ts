@@ -34,7 +34,7 @@ test('a result posted through one API process appears in a browser connected to 
   }
 });
 
-test('news appears without a reload, and the app catches up after a lost socket', async ({
+test('news appears without a reload, and the app refetches after a lost socket', async ({
   page,
   server,
 }) => {

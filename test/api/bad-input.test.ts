@@ -23,7 +23,7 @@ const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 const INVALID_VALUES = ['a\0b'];
 
 /** Each of these is valid for some fields. None may cause a server error. */
-const UNUSUAL_VALUES = [
+const EDGE_CASE_VALUES = [
   '',
   `%_\\'"<b>`,
   'x'.repeat(900),
@@ -105,10 +105,10 @@ test.each(endpoints)(
       if (!error) return undefined;
       expect
         .soft(
-          { isRefusal: error instanceof ApiError && error.code !== 'internal', writeCount },
+          { isClientError: error instanceof ApiError && error.code !== 'internal', writeCount },
           `${description}: ${error.message}`,
         )
-        .toEqual({ isRefusal: true, writeCount: 0 });
+        .toEqual({ isClientError: true, writeCount: 0 });
       return error;
     }
 
@@ -127,7 +127,7 @@ test.each(endpoints)(
           .soft(await sendValue(value))
           .toMatchObject({ status: 400, message: expect.stringContaining(path[1]) });
       }
-      for (const value of fieldName === 'cursor' ? FORGED_CURSORS : UNUSUAL_VALUES)
+      for (const value of fieldName === 'cursor' ? FORGED_CURSORS : EDGE_CASE_VALUES)
         await sendValue(value);
     }
   },

@@ -75,7 +75,7 @@ test('every journey succeeds without a fault', async () => {
   );
 });
 
-test('providers that hang hold up neither scoring, alerts nor the release of expired seats', async () => {
+test('unresponsive providers delay neither scoring, alerts nor the release of expired seats', async () => {
   const editorUser = await database
     .transaction()
     .execute((transaction) => setStaffRole(transaction, 'editor@example.com', 'editor'));
@@ -102,13 +102,13 @@ test('providers that hang hold up neither scoring, alerts nor the release of exp
     .poll(() => player.call(api.getMyStanding, { params: { id: event.id } }), POLL_OPTIONS)
     .toMatchObject({ rank: 1 });
   await expect.poll(() => cluster.push.acceptedMessages, POLL_OPTIONS).toHaveLength(DEVICE_COUNT);
-  const overtakenJobs = await listJobs(
+  const unstartedJobs = await listJobs(
     sql`task_identifier = 'cancelTicketOrder' and attempts = 0 and run_at <= ${new Date()}`,
   );
-  expect(overtakenJobs).not.toEqual([]);
+  expect(unstartedJobs).not.toEqual([]);
 });
 
-test('a killed worker’s jobs finish within 60 s, while an API process dies and providers fail', async () => {
+test('a killed worker’s jobs finish within 60 s, while an API process is killed and providers fail', async () => {
   const lockedByWorker = sql`locked_by is not null and task_identifier = 'cancelTicketOrder'`;
   await expect
     .poll(async () => new Set((await listJobs(lockedByWorker)).map((job) => job.lockedBy)).size)

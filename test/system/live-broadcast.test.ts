@@ -78,9 +78,12 @@ test.each(['srt', 'rtmp'] as const)(
       ...[readUrl, anonymousReadUrl].map((url) => execa({ reject: false })`ffprobe ${url}`),
     ]);
     for (const { exitCode } of attempts) expect(exitCode).toBeGreaterThan(0);
-    const refusalPattern = new RegExp(`\\[${protocol}].*authentication failed`, 'i');
+    const authenticationFailurePattern = new RegExp(`\\[${protocol}].*authentication failed`, 'i');
     await expect
-      .poll(() => deployment.mediaMtxLog.filter((line) => refusalPattern.test(line)).length)
+      .poll(
+        () =>
+          deployment.mediaMtxLog.filter((line) => authenticationFailurePattern.test(line)).length,
+      )
       .toBeGreaterThanOrEqual(attempts.length);
 
     await expectCurrentPicture(page);

@@ -59,7 +59,7 @@ test('2,000 buyers race through two API processes for 500 seats', async () => {
   webhookUrl = processes[0].url;
   const tier = await createTier(database, { capacity: 500 });
   const fans = await createSignedInFans(database, 2000);
-  const refusalCodes: string[] = [];
+  const errorCodes: string[] = [];
 
   await runConcurrently(fans.length, 32, async (index) => {
     const clients = processes.map(({ url }) => createClient(url, fans[index].token));
@@ -68,7 +68,7 @@ test('2,000 buyers race through two API processes for 500 seats', async () => {
     const results = await Promise.all(
       clients.map((client) =>
         reserveTickets(client, tier.id, 1 + (index % 3), retryKey).catch(
-          (error) => void refusalCodes.push(error.code),
+          (error) => void errorCodes.push(error.code),
         ),
       ),
     );
@@ -82,21 +82,21 @@ test('2,000 buyers race through two API processes for 500 seats', async () => {
       const submitCard = (cardNumber: string) => stripe.submitCard(clientSecret, cardNumber);
       const callBoth = (endpoint: typeof api.confirmTicketOrder | typeof api.cancelTicketOrder) =>
         Promise.all(clients.map((client) => client.call(endpoint, { params: { id } })));
-      const behaviours = [
+      const scenarios = [
         () => submitCard(APPROVED_CARD_NUMBER).then(() => callBoth(api.confirmTicketOrder)),
         () => submitCard(APPROVED_CARD_NUMBER),
         () => submitCard(DECLINED_CARD_NUMBER).then(() => callBoth(api.cancelTicketOrder)),
         () => submitCard(DECLINED_CARD_NUMBER),
         () => Promise.all([callBoth(api.cancelTicketOrder), submitCard(APPROVED_CARD_NUMBER)]),
       ];
-      await behaviours[index % behaviours.length]();
+      await scenarios[index % scenarios.length]();
     }
   });
 
   const statusCounts = await settleOrders(tier.id);
   expect(statusCounts.paid).toBeGreaterThan(100);
   expect(statusCounts.failed).toBeGreaterThan(50);
-  expect(new Set(refusalCodes)).toEqual(new Set(['sold_out', 'order_pending']));
+  expect(new Set(errorCodes)).toEqual(new Set(['sold_out', 'order_pending']));
   for (const { getOutput } of processes) expect(getOutput()).not.toContain('deadlock');
 });
 

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { ChangeListener } from './database/change-listener';
 import { createDatabase } from './database/connection';
-import { guardAgainstOutages } from './database/outage-guard';
+import { createGuardedPool } from './database/outage-guard';
 import { createPreparedDatabase } from './database/prepared-query';
 import { createHttpApp } from './http/http-app';
 import { ResponseCache } from './http/response-cache';
@@ -28,7 +28,7 @@ export interface Server {
 /** Assembles the server on a migrated database. The caller starts listening, the worker or both. */
 export async function buildServer(dependencies: ServerDependencies): Promise<Server> {
   const changes = new ChangeListener(dependencies.config.DATABASE_URL, dependencies.logger);
-  const guardedPool = guardAgainstOutages(dependencies.pool, changes);
+  const guardedPool = createGuardedPool(dependencies.pool, changes);
   const context: ServerContext = {
     ...dependencies,
     database: createDatabase(guardedPool),

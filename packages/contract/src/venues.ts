@@ -33,7 +33,7 @@ const namedLocationSchema = coordinatesSchema.extend({
   id: z.string(),
   /** A city's name, or a postcode. */
   name: z.string(),
-  /** Tells apart locations with one name: "TX, United States", "Berlin, Germany". */
+  /** Distinguishes locations with one name: "TX, United States", "Berlin, Germany". */
   area: z.string(),
   /** Null for a postcode that is known only from a venue. */
   countryCode: z.string().nullable(),

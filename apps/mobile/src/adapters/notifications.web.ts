@@ -43,8 +43,8 @@ function showWhenDue(notification: LocalNotification): void {
     );
     return;
   }
-  const hasSleptPastBroadcast = -remainingMs > REMINDER_LEAD_TIME_MS;
-  if (!hasSleptPastBroadcast) showNotification(notification);
+  const hasBroadcastStarted = -remainingMs > REMINDER_LEAD_TIME_MS;
+  if (!hasBroadcastStarted) showNotification(notification);
 }
 
 export const notificationScheduler: NotificationScheduler = {

@@ -37,7 +37,7 @@ export function usePurchase(eventId: string | null): MutationResult<StoreProduct
   });
 }
 
-/** Tells the server about a checkout, and retries until it has. */
+/** Reports a checkout to the server, and retries until the request succeeds. */
 export function useSendCheckout(): MutationResult<UnsentCheckout, void> {
   const { services, stores } = useAppContext();
   const api = useApiClient();
@@ -63,7 +63,7 @@ export function useSendCheckout(): MutationResult<UnsentCheckout, void> {
       await refetchBilling();
     },
     networkMode: 'online',
-    retry: (_failureCount, error) => !isRefusal(error),
+    retry: (_failureCount, error) => !isPermanentError(error),
     onSettled: (_data, _error, checkout) => stores.billing.getState().removeCheckout(checkout),
   });
 }
@@ -105,6 +105,6 @@ function getUserId(stores: AppStores): string {
   return session.userId;
 }
 
-function isRefusal(error: Error): boolean {
+function isPermanentError(error: Error): boolean {
   return error instanceof ApiError && error.status < 500 && error.status !== 429;
 }

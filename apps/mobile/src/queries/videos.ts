@@ -32,7 +32,7 @@ export function useVideo(videoId: string | null | undefined): QueryResult<VideoD
   return useApiQuery(getVideo, { params: { id: videoId ?? '' } }, { enabled: Boolean(videoId) });
 }
 
-/** Current and upcoming streams, soonest first. `getVideoStatus` tells them apart. */
+/** Current and upcoming streams, soonest first. `getVideoStatus` distinguishes them. */
 export function useLiveVideos(): QueryResult<Video[]> {
   return useApiQuery(
     listVideos,

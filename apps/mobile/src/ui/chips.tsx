@@ -50,7 +50,7 @@ export function ChipRow<Value>({
   const shouldWrap = contentWidth >= sizes.narrowContent;
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function centreChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({
       x: layout.x - gutter - (contentWidth - layout.width) / 2,
       animated: false,
@@ -70,7 +70,7 @@ export function ChipRow<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={option.value === value ? centreChip : undefined}
+          onLayout={option.value === value ? centerChip : undefined}
         />
       ))}
     </Row>

@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, isWide && styles.centredBackdrop]}
+        style={[styles.backdrop, isWide && styles.centeredBackdrop]}
       >
         <View style={styles.sheet}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     backgroundColor: colors.scrim,
   },
-  centredBackdrop: { justifyContent: 'center' },
+  centeredBackdrop: { justifyContent: 'center' },
   sheet: {
     width: '100%',
     maxWidth: 460,

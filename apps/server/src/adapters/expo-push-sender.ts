@@ -88,7 +88,7 @@ async function sendChunk(client: Expo, messages: ExpoPushMessage[]): Promise<Tic
     const entries: TicketEntry[] = [];
     for (const [project, tokens] of Object.entries(tokensByProject)) {
       const projectMessages = messages.filter(({ to }) => tokens.includes(String(to)));
-      // Another project can refuse our credentials for good. A retry would stall the fan-out.
+      // Another project can refuse our credentials permanently. A retry would stall the fan-out.
       const failure: PushFailure = {
         status: 'failed',
         reason: `Request for project ${project} failed`,

@@ -15,7 +15,7 @@ export interface Change {
   userId?: string;
 }
 
-/** When the transaction commits, every API process evicts `tags` and tells its connected apps. */
+/** On commit, every API process evicts `tags` and notifies its connected apps. */
 export async function publishChange(
   transaction: Database,
   tags: readonly CacheTag[],

@@ -15,7 +15,7 @@ export interface ConnectionPool {
  * Makes queries fail at once while the database is unreachable, so that the caches serve their
  * stale values. Without it, a query to a host that drops packets waits for TCP's 15-minute timeout.
  */
-export function guardAgainstOutages(pool: pg.Pool, changes: ChangeListener): ConnectionPool {
+export function createGuardedPool(pool: pg.Pool, changes: ChangeListener): ConnectionPool {
   const acquiredClients = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => acquiredClients.add(client));
   pool.on('release', (_error, client) => acquiredClients.delete(client));

@@ -50,7 +50,7 @@ test('a load that began before an eviction is neither stored nor shared with lat
   expect(cache.getFresh('/a')).toBe(newResponse);
 });
 
-test('an expired entry is served when its reload fails, but not when the resource is gone', async () => {
+test('an expired entry is served when its reload fails, but not when the resource was deleted', async () => {
   const cache = new ResponseCache();
   const response = await cache.load('/a', POLICY, async () => '1');
   advanceClock(POLICY.ttlMs);

@@ -18,7 +18,7 @@ interface MonitoredRunner {
 }
 
 /**
- * Keeps a graphile-worker runner running. A runner stops for good when it cannot record a job's
+ * Keeps a graphile-worker runner running. A runner stops permanently when it cannot record a job's
  * outcome, and never runs a job that it locked in a query whose response was lost. After either
  * error the runner is replaced, and its jobs are unlocked.
  */

@@ -49,8 +49,8 @@ export function drawFigure(person: Person, style: FigureStyle): string {
   const hair: anatomy.Hairstyle = anatomy.HAIRSTYLES[person.hairstyle];
   const isFighter = style.outfitColor === undefined;
 
-  const drawCentred = (half: string | undefined, color: string, scaleX = 1): string =>
-    half ? drawLitShape(createCentredPath(half, scaleX), color, style) : '';
+  const drawSymmetricShape = (half: string | undefined, color: string, scaleX = 1): string =>
+    half ? drawLitShape(createSymmetricPath(half, scaleX), color, style) : '';
   const drawPair = (outline: string | undefined, color: string, scaleX = 1): string =>
     outline
       ? createPairedPaths(outline, scaleX)
@@ -64,27 +64,27 @@ export function drawFigure(person: Person, style: FigureStyle): string {
   const top = isFighter ? anatomy.SPORTS_TOP : anatomy.TANK_TOP;
 
   const layers = [
-    drawCentred(hair.back, hairColor),
-    drawCentred(`${anatomy.NECK} ${pose.arm} ${anatomy.FLANKS[sex]}`, skinColor, build),
+    drawSymmetricShape(hair.back, hairColor),
+    drawSymmetricShape(`${anatomy.NECK} ${pose.arm} ${anatomy.FLANKS[sex]}`, skinColor, build),
     drawMuscles(
       muscles.flatMap((outline) => createPairedPaths(outline, build)),
       style,
     ),
-    drawCentred(anatomy.SHORTS[sex], CLOTH_COLOR, build),
+    drawSymmetricShape(anatomy.SHORTS[sex], CLOTH_COLOR, build),
     sex === 'female' &&
-      drawLitShape(createCentredPath(top, build), style.outfitColor ?? CLOTH_COLOR, style, 0.35),
+      drawLitShape(createSymmetricPath(top, build), style.outfitColor ?? CLOTH_COLOR, style, 0.35),
     `<ellipse cy="86" rx="${18 * build}" ry="13" fill="${SHADOW_COLOR}" fill-opacity=".4"/>`,
     drawPair(anatomy.EAR, skinColor, sex === 'male' ? 1.04 : 0.95),
-    drawCentred(anatomy.HEADS[sex], skinColor),
+    drawSymmetricShape(anatomy.HEADS[sex], skinColor),
     person.hasBeard &&
       fillPaths(
-        [createCentredPath(anatomy.BEARD)],
+        [createSymmetricPath(anatomy.BEARD)],
         mixColors(SHADOW_COLOR, hairColor, style.exposure * 0.7),
         0.8,
       ),
     drawFace(style),
     ...(hair.strands ?? []).map((strand) => drawPair(strand, hairColor)),
-    hair.front && drawLitShape(createCentredPath(hair.front), hairColor, style, 0.5),
+    hair.front && drawLitShape(createSymmetricPath(hair.front), hairColor, style, 0.5),
     drawPair(pose.forearm, skinColor, build),
     isFighter && drawPair(pose.glove, CLOTH_COLOR, build),
     isFighter &&
@@ -93,7 +93,7 @@ export function drawFigure(person: Person, style: FigureStyle): string {
   return layers.filter(Boolean).join('');
 }
 
-function createCentredPath(rightHalf: string, scaleX = 1): string {
+function createSymmetricPath(rightHalf: string, scaleX = 1): string {
   return createSmoothPath(mirrorOutline(scalePoints(parsePoints(rightHalf), scaleX)));
 }
 
@@ -148,8 +148,8 @@ function drawFace({ keyColor }: FigureStyle): string {
   const hollows = anatomy.FACE_SHADOWS.flatMap((outline) => createPairedPaths(outline));
   const creases = [
     ...createPairedPaths(anatomy.EYEBROW),
-    createCentredPath(anatomy.NOSE_SHADOW),
-    createCentredPath(anatomy.MOUTH_SHADOW),
+    createSymmetricPath(anatomy.NOSE_SHADOW),
+    createSymmetricPath(anatomy.MOUTH_SHADOW),
   ];
   return `${fillPaths(hollows, SHADOW_COLOR, 0.26)}${fillPaths(creases, SHADOW_COLOR, 0.42)}
     <path d="M-2 54q0 7-3 13q3 1 4.5-1q.5-6-1.5-12zM-22 59q5 3 12 3q-6 4-11 1z" fill="${keyColor}" fill-opacity=".2"/>`;

@@ -78,8 +78,8 @@ function drawFaceoff(sex: Person['sex'], index: number): string {
     [
       drawCageMesh(POSTER),
       drawSparks(POSTER, 50, index),
-      placeAt([395, 56], 2.7, drawCorner(0, [left, right])),
-      placeAt([885, 56], 2.7, flipHorizontally(drawCorner(1, [right, left]))),
+      translateAndScale([395, 56], 2.7, drawCorner(0, [left, right])),
+      translateAndScale([885, 56], 2.7, flipHorizontally(drawCorner(1, [right, left]))),
     ],
   );
 }
@@ -97,7 +97,9 @@ function drawSolo(sex: Person['sex'], index: number): string {
       drawCageMesh(POSTER),
       drawSpotlights(POSTER, 3),
       drawSparks(POSTER, 70, index),
-      pose === 'raised' ? placeAt([760, 160], 2.3, figure) : placeAt([820, 46], 3.1, figure),
+      pose === 'raised'
+        ? translateAndScale([760, 160], 2.3, figure)
+        : translateAndScale([820, 46], 3.1, figure),
     ],
   );
 }
@@ -105,14 +107,14 @@ function drawSolo(sex: Person['sex'], index: number): string {
 function drawArena(index: number): string {
   const stands = [5, 6, 7, 8, 10, 12, 15, 18, 22].map(
     (headRadius, row) =>
-      `<g opacity="${0.3 + row * 0.07}">${placeAt([0, 150 + row * (26 + row * 3)], 1, drawCrowdRow(POSTER.width, headRadius))}</g>`,
+      `<g opacity="${0.3 + row * 0.07}">${translateAndScale([0, 150 + row * (26 + row * 3)], 1, drawCrowdRow(POSTER.width, headRadius))}</g>`,
   );
   return drawStage(POSTER, getCyclicItem(LIGHTS, index), [
     ...stands,
     drawSparks(POSTER, 260, index),
     drawSpotlights(POSTER, 6 + (index % 2)),
-    placeAt([640, 490], 1 + index * 0.04, drawCage()),
-    placeAt([0, 640], 1, drawCrowdRow(POSTER.width, 30)),
+    translateAndScale([640, 490], 1 + index * 0.04, drawCage()),
+    translateAndScale([0, 640], 1, drawCrowdRow(POSTER.width, 30)),
   ]);
 }
 
@@ -124,7 +126,7 @@ function drawBeltDisplay(): string {
       drawCageMesh(POSTER),
       drawSpotlights(POSTER, 3),
       drawSparks(POSTER, 90, 0),
-      placeAt([640, 330], 1.25, `<g transform="rotate(-7)">${drawBelt()}</g>`),
+      translateAndScale([640, 330], 1.25, `<g transform="rotate(-7)">${drawBelt()}</g>`),
     ],
   );
 }
@@ -135,7 +137,7 @@ function drawChampion(): string {
   return drawStage(POSTER, lights, [
     drawSpotlights(POSTER, 5),
     drawSparks(POSTER, 260, 1),
-    placeAt([640, 215], 2.2, placeAt([0, -40], 0.26, drawBelt()) + figure),
+    translateAndScale([640, 215], 2.2, translateAndScale([0, -40], 0.26, drawBelt()) + figure),
   ]);
 }
 
@@ -145,7 +147,7 @@ function drawWeighIn(index: number): string {
   return drawStage(POSTER, lights, [
     drawLogoWall(POSTER),
     drawSpotlights(POSTER, 2),
-    placeAt([640, 50], 2.6, drawFigure(person, createStageStyle('flexing', lights))),
+    translateAndScale([640, 50], 2.6, drawFigure(person, createStageStyle('flexing', lights))),
   ]);
 }
 
@@ -159,7 +161,11 @@ function drawPresenter(index: number): string {
   return drawStage(PRESENTER_PHOTO, lights, [
     drawCageMesh(PRESENTER_PHOTO),
     drawSparks(PRESENTER_PHOTO, 70, index),
-    placeAt([360, 290], 2.5, placeAt([0, -56], 1, drawRoundCard(index)) + figure),
+    translateAndScale(
+      [360, 290],
+      2.5,
+      translateAndScale([0, -56], 1, drawRoundCard(index)) + figure,
+    ),
   ]);
 }
 
@@ -171,7 +177,10 @@ function drawPortrait(sex: Person['sex'], index: number): string {
     fillColor: '#9DB4DD',
     exposure: 0.62,
   };
-  return drawDocument(PORTRAIT, placeAt([300, 24], 3, drawFigure(getPerson(sex, index), style)));
+  return drawDocument(
+    PORTRAIT,
+    translateAndScale([300, 24], 3, drawFigure(getPerson(sex, index), style)),
+  );
 }
 
 function createStageStyle(pose: FigureStyle['pose'], [keyColor, fillColor]: Lights): FigureStyle {
@@ -189,7 +198,7 @@ function drawDocument({ width, height }: Canvas, content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width * PIXELS_PER_UNIT}" height="${height * PIXELS_PER_UNIT}" viewBox="0 0 ${width} ${height}">${content}</svg>`;
 }
 
-function placeAt([x, y]: Point, scale: number, content: string): string {
+function translateAndScale([x, y]: Point, scale: number, content: string): string {
   return `<g transform="translate(${x} ${y}) scale(${scale})">${content}</g>`;
 }
 

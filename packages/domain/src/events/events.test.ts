@@ -5,7 +5,7 @@ import {
   getEventTitles,
   getSegmentStatus,
   groupCardBySegment,
-  type ResultFacts,
+  type ResultFields,
 } from '.';
 
 const FIGHTERS = [
@@ -13,7 +13,7 @@ const FIGHTERS = [
   { id: 'blue', name: 'Gareth Marsh' },
 ];
 
-test.each<[Partial<ResultFacts>, string]>([
+test.each<[Partial<ResultFields>, string]>([
   [{ winnerId: 'red', method: 'ko_tko', round: 1, time: '0:58' }, 'dos Passos by KO/TKO · R1 0:58'],
   [{ winnerId: 'blue', method: 'decision', methodDetail: 'Split' }, 'Marsh by decision (Split)'],
   [{ winnerId: 'blue', time: '18:00' }, 'Marsh wins · 18:00'],

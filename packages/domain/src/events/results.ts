@@ -3,7 +3,7 @@ import type { ResultMethod } from './event-types';
 import { joinDetails, RESULT_METHOD_LABELS } from './labels';
 
 /** A historical result can lack any of these fields. */
-export interface ResultFacts {
+export interface ResultFields {
   winnerId: string | null;
   method: ResultMethod | 'unknown' | null;
   methodDetail?: string | null;
@@ -29,12 +29,12 @@ export function parseRoundTime(time: string): number {
 }
 
 /** "R2 3:41", or the part that is known. */
-function formatFinishTime({ round, time }: ResultFacts): string {
+function formatFinishTime({ round, time }: ResultFields): string {
   return [round !== null && `R${round}`, time].filter(Boolean).join(' ');
 }
 
 /** "KO/TKO · R1 3:12": a result without its winner. Empty when only the winner is known. */
-export function formatResultMethod(result: ResultFacts): string {
+export function formatResultMethod(result: ResultFields): string {
   return joinDetails(
     result.method && RESULT_METHOD_LABELS[result.method],
     formatFinishTime(result),
@@ -43,7 +43,7 @@ export function formatResultMethod(result: ResultFacts): string {
 
 /** "Adeyemi by submission (armbar) · R2 3:41". `fighters` are the bout's two corners. */
 export function formatBoutResult(
-  result: ResultFacts,
+  result: ResultFields,
   fighters: readonly ({ id: string; name: string } | null)[],
 ): string {
   const winner = fighters.find((fighter) => fighter?.id === result.winnerId);
@@ -54,7 +54,7 @@ export function formatBoutResult(
   );
 }
 
-function formatOutcome(method: ResultFacts['method'], winnerName: string | undefined): string {
+function formatOutcome(method: ResultFields['method'], winnerName: string | undefined): string {
   const label = method && RESULT_METHOD_LABELS[method];
   if (winnerName === undefined) return label ?? 'Result not recorded';
   const familyName = getFamilyName(winnerName);

@@ -1,15 +1,15 @@
-import type { ResultFacts } from '../events';
+import type { ResultFields } from '../events';
 import type { FighterRecord } from '../fighters';
 
-interface RecordHolder extends FighterRecord {
+interface FighterWithRecord extends FighterRecord {
   id: string;
   winsByMethod?: { koTko: number; submission: number; decision: number };
 }
 
 /** The fighter as before one of their MMA bouts. The record must include `result`. */
-export function subtractResultFromRecord<Fighter extends RecordHolder>(
+export function subtractResultFromRecord<Fighter extends FighterWithRecord>(
   fighter: Fighter,
-  { winnerId, method }: Pick<ResultFacts, 'winnerId' | 'method'>,
+  { winnerId, method }: Pick<ResultFields, 'winnerId' | 'method'>,
 ): Fighter {
   const { winsByMethod } = fighter;
   const isWin = winnerId === fighter.id;

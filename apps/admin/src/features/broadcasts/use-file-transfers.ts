@@ -9,7 +9,7 @@ import { getErrorMessage, queryClient } from '../../api/queries';
 const CHUNK_BYTES = 8 * 1024 * 1024;
 const RETRY_DELAYS_MS = [0, 1000, 3000, 5000, 10_000, 20_000, 30_000, 60_000];
 
-// Transfers and their progress live in the query client, so they continue on other pages.
+// Transfers and their progress are stored in the query client, so they continue on other pages.
 const TRANSFER_KEY = 'file-transfer';
 
 export function useFileTransfers(): { addFile: (file: File) => void; pendingCount: number } {

@@ -30,11 +30,11 @@ export function CheckInPage(): ReactNode {
   const { data, error, refetch } = useApiQuery(listCheckInEvents, { query: {} });
   const events = data?.items;
   const checkIn = useApiMutation(checkInTicketOrder);
-  const [chosenEventId, setChosenEventId] = useState<string>();
+  const [selectedEventId, setSelectedEventId] = useState<string>();
   const [code, setCode] = useState('');
   const [isCameraOn, setIsCameraOn] = useState(false);
 
-  const eventId = chosenEventId ?? events?.[0]?.id;
+  const eventId = selectedEventId ?? events?.[0]?.id;
 
   function submitCode(text: string): void {
     if (eventId && text.trim()) checkIn.mutate({ body: { eventId, code: text } });
@@ -60,7 +60,7 @@ export function CheckInPage(): ReactNode {
           optionText="name"
           helperText={false}
           sort={{ field: 'startsAt', order: 'ASC' }}
-          onChange={setChosenEventId}
+          onChange={setSelectedEventId}
         />
       </Form>
       <Stack component="form" onSubmit={submitForm} spacing={2}>

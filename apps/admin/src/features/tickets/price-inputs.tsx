@@ -25,7 +25,7 @@ export function PriceInputs(): ReactNode {
   }
 
   /** Until the next render, `formatPrice` uses the previous currency and `parsePrice` the new one. */
-  function keepPrintedPrice(): void {
+  function preserveDisplayedPrice(): void {
     setValue('priceMinor', parsePrice(formatPrice(getValues('priceMinor'))), { shouldDirty: true });
   }
 
@@ -36,7 +36,7 @@ export function PriceInputs(): ReactNode {
         choices={TICKET_CURRENCIES}
         translateChoice={false}
         validate={required()}
-        onChange={keepPrintedPrice}
+        onChange={preserveDisplayedPrice}
       />
       <NumberInput
         source="priceMinor"

@@ -58,7 +58,7 @@ test.each([
     player.onTimeUpdate(57, Date.now() - 3 * SECOND_MS);
 
     await vi.advanceTimersByTimeAsync(stallSec * SECOND_MS);
-    player.onError({ description: 'levelLoadError', isRefusal: true });
+    player.onError({ description: 'levelLoadError', isForbidden: true });
     await vi.runAllTimersAsync();
 
     expect(getStartPositions()).toEqual([null, expectedPosition]);
@@ -104,7 +104,7 @@ test('a device that was taken over does not take the stream back by itself', asy
   const { player, openSession, reportError } = await startPlayer();
   openSession.mockRejectedValue(new ApiError(409, 'device_limit', ''));
 
-  player.onError({ description: 'fragLoadError', isRefusal: true });
+  player.onError({ description: 'fragLoadError', isForbidden: true });
   await vi.runAllTimersAsync();
 
   expect(player.state.phase).toBe('device_limit');

@@ -69,7 +69,7 @@ export class PlayerController implements MediaListener {
         : this.state.positionSec;
       if (requestNumber === this.requestCount) this.loadSession(session, isRewindable, resumeSec);
     } catch (error) {
-      if (requestNumber === this.requestCount) this.stopPlayback(getRefusalPhase(error));
+      if (requestNumber === this.requestCount) this.stopPlayback(getErrorPhase(error));
     }
   }
 
@@ -145,9 +145,9 @@ export class PlayerController implements MediaListener {
       this.store.setState({ phase: 'ended', positionSec: this.state.durationSec });
   }
 
-  onError({ description, isRefusal }: Parameters<MediaListener['onError']>[0]): void {
+  onError({ description, isForbidden }: Parameters<MediaListener['onError']>[0]): void {
     if (this.state.phase !== 'loaded') return;
-    if (!isRefusal) {
+    if (!isForbidden) {
       const message = `Playback failed: ${description.replace(URL_PATTERN, '[url]')}`;
       this.dependencies.reportError(new Error(message));
     }
@@ -206,7 +206,7 @@ export class PlayerController implements MediaListener {
   }
 }
 
-function getRefusalPhase(error: unknown): PlayerPhase {
+function getErrorPhase(error: unknown): PlayerPhase {
   if (!(error instanceof ApiError) || error.status >= 500 || error.status === 429)
     return 'reconnecting';
   if (error.status === 401 || error.status === 403) return 'not_entitled';

@@ -14,18 +14,18 @@ import { VenueList } from './venue-list';
 interface LocationSearch {
   text: string;
   isSubmitted?: boolean;
-  chosenLocation?: NamedLocation;
+  selectedLocation?: NamedLocation;
 }
 
 export function VenuesScreen(): ReactNode {
   const { position, refreshPosition } = usePosition();
-  const [{ text, isSubmitted = false, chosenLocation }, setSearch] = useState<LocationSearch>({
+  const [{ text, isSubmitted = false, selectedLocation }, setSearch] = useState<LocationSearch>({
     text: '',
   });
 
   const chooseLocation = useCallback((location: NamedLocation) => {
     Keyboard.dismiss();
-    setSearch({ text: location.name, chosenLocation: location });
+    setSearch({ text: location.name, selectedLocation: location });
   }, []);
 
   function searchAroundDevice(): void {
@@ -34,12 +34,12 @@ export function VenuesScreen(): ReactNode {
   }
 
   function renderResults(): ReactNode {
-    if (chosenLocation)
+    if (selectedLocation)
       return (
         <VenueList
-          origin={chosenLocation}
-          originName={chosenLocation.name}
-          area={chosenLocation.area}
+          origin={selectedLocation}
+          originName={selectedLocation.name}
+          area={selectedLocation.area}
         />
       );
     if (text.trim() !== '')

@@ -87,11 +87,11 @@ export async function consumeChallenge(
   if (!timingSafeEqual(challenge.codeHash, hashCode(config.SECRET_KEY, challengeId, code))) {
     await addToSignInCount(transaction, challenge.limitKey, 'failureCount', 1);
     const remainingCount = MAX_ATTEMPTS_PER_CODE - challenge.attemptCount;
-    const advice =
+    const hint =
       remainingCount > 0
         ? `${formatCount(remainingCount, 'try', 'tries')} left.`
         : 'Send a new code.';
-    return createCodeError('code_incorrect', `That code is not right. ${advice}`);
+    return createCodeError('code_incorrect', `That code is not right. ${hint}`);
   }
   await transaction.deleteFrom('signInChallenges').where('id', '=', challengeId).execute();
   return challenge.email;

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session } from '../../http/access-control';
-import { adoptGuestPreferences } from './preferences';
+import { inheritGuestPreferences } from './preferences';
 import { replaceDeviceReminders } from './reminder-segments';
 
 type Registration = EndpointRequest<typeof registerAlertDevice>['body'];
@@ -94,7 +94,7 @@ async function replaceDevice(
       .returning('id')
       .executeTakeFirstOrThrow();
     await replaceDeviceReminders(transaction, device.id, reminderSegmentIds);
-    if (session) await adoptGuestPreferences(transaction, session.userId, guestPreferences);
+    if (session) await inheritGuestPreferences(transaction, session.userId, guestPreferences);
   });
 }
 

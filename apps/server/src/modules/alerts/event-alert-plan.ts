@@ -22,7 +22,7 @@ export interface EventState {
   /** When the first ticket tier goes on sale. */
   onSaleAt: Date | null;
   reminderSegments: readonly ReminderSegment[];
-  /** Bouts for which a result alert has gone out. */
+  /** Bouts for which a result alert was sent. */
   announcedBoutIds: readonly string[];
   now: Date;
 }
@@ -111,7 +111,7 @@ function planTimeChanges({ event, reminderSegments, timeZone, now }: EventState)
   });
 }
 
-/** A short delay does not repeat an alert that has gone out; a postponement to another day does. */
+/** A short delay does not repeat an alert that was sent; a postponement to another day does. */
 function getDateRevision(instant: Instant): string {
   return new Date(instant).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }

@@ -36,7 +36,7 @@ export async function updatePreferences(
 }
 
 /** Gives the topics that a fan chose as a guest to an account that has made no choice yet. */
-export async function adoptGuestPreferences(
+export async function inheritGuestPreferences(
   transaction: Database,
   userId: string,
   preferences: AlertPreferences,

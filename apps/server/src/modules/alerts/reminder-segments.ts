@@ -27,7 +27,7 @@ export async function replaceDeviceReminders(
   `.execute(transaction);
 }
 
-/** Records which of the event's segments have moved or gone, and returns all that have reminders. */
+/** Records the event's moved and deleted segments, and returns all that have reminders. */
 export async function refreshReminderSegments(
   transaction: Transaction,
   eventId: string,

@@ -41,7 +41,7 @@ interface ReportBatch {
 }
 
 /**
- * Merges reports into their transactions, ends the checkouts that they fulfil and tells the
+ * Merges reports into their transactions, ends the checkouts that they fulfil and notifies the
  * owners, in one statement. The result depends neither on the order of reports nor on repeats.
  */
 export async function saveReports(

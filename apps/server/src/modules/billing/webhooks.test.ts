@@ -32,11 +32,12 @@ function createPurchaseWebhook(userId: string, fields = {}) {
 
 async function listNotifiedUserIds(action: () => Promise<unknown>) {
   const userIds = new Set<string | undefined>();
-  const listener = ({ tags, userId }: Change) => tags.includes('my-billing') && userIds.add(userId);
+  const recordChange = ({ tags, userId }: Change) =>
+    tags.includes('my-billing') && userIds.add(userId);
   await server.context.changes.flush();
-  server.context.changes.on('change', listener);
+  server.context.changes.on('change', recordChange);
   await action();
-  server.context.changes.off('change', listener);
+  server.context.changes.off('change', recordChange);
   return userIds;
 }
 
@@ -54,7 +55,7 @@ test('a purchase grants its event and no subscription, and a refund revokes it',
   });
 });
 
-test('a transfer moves the subscription and the purchases, and tells both accounts', async () => {
+test('a transfer moves the subscription and the purchases, and notifies both accounts', async () => {
   const [oldAccount, newAccount] = [await server.createUser(), await server.createUser()];
   await setEntitlement(server, oldAccount.id, 'active');
   await grantPpv(server, oldAccount.id, event);

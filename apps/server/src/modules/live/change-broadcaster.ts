@@ -20,7 +20,7 @@ const MAX_CARD_COUNT = 3;
 const EVENT_TAG_PREFIX = 'event:';
 
 /**
- * Turns changed tags into messages for all clients. A change after a quiet period is sent at once;
+ * Turns changed tags into messages for all clients. A change after an idle period is sent at once;
  * those that follow within the interval are merged into one message.
  */
 export class ChangeBroadcaster {

@@ -49,13 +49,13 @@ test('a client that stops reading is dropped at a bounded buffer, and the others
 
 test('a client that does not answer one heartbeat is dropped at the next', async () => {
   const clients = new LiveClients();
-  const silent = await addClient(clients, { autoPong: false });
-  const responsive = await addClient(clients);
+  const unresponsiveClient = await addClient(clients, { autoPong: false });
+  const responsiveClient = await addClient(clients);
 
   clients.sendHeartbeat();
-  await once(responsive.serverSocket, 'pong');
+  await once(responsiveClient.serverSocket, 'pong');
   clients.sendHeartbeat();
 
-  await once(silent.serverSocket, 'close');
-  expect(responsive.serverSocket.readyState).toBe(WebSocket.OPEN);
+  await once(unresponsiveClient.serverSocket, 'close');
+  expect(responsiveClient.serverSocket.readyState).toBe(WebSocket.OPEN);
 });

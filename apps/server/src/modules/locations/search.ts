@@ -96,10 +96,10 @@ async function selectMatches(database: Database, key: string): Promise<Match[]> 
 }
 
 /** Venues repeat postcodes, and a full postcode makes the prefix that contains it superfluous. */
-function isRedundantPostcode(match: Match, betterMatches: Match[]): boolean {
+function isRedundantPostcode(match: Match, precedingMatches: Match[]): boolean {
   return (
     /\d/.test(match.searchKey) &&
-    betterMatches.some(
+    precedingMatches.some(
       (other) =>
         (other.searchKey === match.searchKey || match.isExactMatch) && isSameArea(other, match),
     )

@@ -10,7 +10,7 @@ import { acquireBout, scheduleNextLock } from './pick-locks';
 import type { PickableBout } from './pickable-bouts';
 import { createEmptyScores } from './scores';
 
-const REFUSAL_MESSAGES = {
+const CONFLICT_MESSAGES = {
   locked: 'Picks for this bout are locked.',
   cancelled: 'This bout has been cancelled.',
   unannounced: 'Picks open when the opponent and the start time are announced.',
@@ -47,7 +47,7 @@ export function savePick(
 
 function assertPickAllowed(bout: PickableBout, input: PickInput, now: Date): void {
   const { status } = getPickWindow(bout, now);
-  if (status !== 'open') throw new ApiError(409, `bout_${status}`, REFUSAL_MESSAGES[status]);
+  if (status !== 'open') throw new ApiError(409, `bout_${status}`, CONFLICT_MESSAGES[status]);
   if (input.matchupVersion !== undefined && input.matchupVersion !== bout.matchupVersion)
     throw new ApiError(409, 'matchup_changed', 'A fighter in this bout was replaced. Pick again.');
   if (input.winnerId !== bout.redFighterId && input.winnerId !== bout.blueFighterId)

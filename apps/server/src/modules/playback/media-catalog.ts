@@ -68,13 +68,13 @@ export function createMediaCatalog({ database, changes, logger }: ServerContext)
       (cached) =>
         cached?.assetId === assetId &&
         isEqual(cached.range, range) &&
-        (sequence === undefined || !canStillGain(cached, sequence)),
+        (sequence === undefined || !isSequencePending(cached, sequence)),
     );
   };
 
   return { findVideo, findTimeline };
 }
 
-function canStillGain({ isComplete, segments }: MediaTimeline, sequence: number): boolean {
+function isSequencePending({ isComplete, segments }: MediaTimeline, sequence: number): boolean {
   return !isComplete && sequence > (segments.at(-1)?.sequence ?? -1);
 }

@@ -47,8 +47,8 @@ export function verifyToken(
   const grant = { subject, sourceId, expiresAtMs: Number(expiresAtText) };
   const actual = Buffer.from(token);
   const expected = Buffer.from(signToken(config, purpose, grant));
-  const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
-  return isAuthentic && Date.now() < grant.expiresAtMs ? grant : undefined;
+  const isSignatureValid = actual.length === expected.length && timingSafeEqual(actual, expected);
+  return isSignatureValid && Date.now() < grant.expiresAtMs ? grant : undefined;
 }
 
 export function createHlsUrl(

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-const MAX_REMEMBERED_TAG_COUNT = 100_000;
+const MAX_TRACKED_TAG_COUNT = 100_000;
 
 interface CacheOptions<Value> {
   /** The limit for the sum of `getSize`, which defaults to 1. */
@@ -27,7 +27,7 @@ export class RefreshingCache<Value> {
   private readonly entries: LRUCache<string, CacheEntry<Value>>;
   private readonly pendingLoads = new Map<string, Promise<Value>>();
   private readonly minVersionByTag = new LRUCache<string, number>({
-    maxSize: MAX_REMEMBERED_TAG_COUNT,
+    maxSize: MAX_TRACKED_TAG_COUNT,
     sizeCalculation: () => 1,
   });
   private minVersion = 0;

@@ -22,7 +22,7 @@ export function assertContestOpen(contest: Contest | undefined): void {
     throw new ApiError(409, 'contest_closed', 'This contest is closed and can no longer change.');
 }
 
-/** Awards the prizes for good: a later correction changes the leaderboard, but not the winners. */
+/** Awards the prizes permanently: a later correction changes the leaderboard, not the winners. */
 export async function closeContest(transaction: Transaction, contestId: string): Promise<void> {
   const contest = await transaction
     .selectFrom('contests')

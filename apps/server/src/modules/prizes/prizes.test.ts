@@ -53,19 +53,19 @@ test('prize ties go to the most correct methods, then the earliest last pick; st
     eventId: event.id,
     prizeTitles: ['Belt', 'Gloves', 'Poster', 'Cap'],
   });
-  const [early, late, precise, wrong] = await Promise.all(
+  const [earlyFan, lateFan, correctMethodFan, incorrectFan] = await Promise.all(
     ['Early', 'Late', 'Precise', 'Wrong'].map((displayName) => server.createUser({ displayName })),
   );
   const staffMember = await server.createUser({ staffRole: 'ticket_scanner' });
-  await submitPick(late, event.bouts[0], 'red', 'decision');
+  await submitPick(lateFan, event.bouts[0], 'red', 'decision');
   // The last iteration repeats the early fan's picks, which must keep their times.
-  for (const fan of [early, late, early]) {
+  for (const fan of [earlyFan, lateFan, earlyFan]) {
     for (const bout of event.bouts) await submitPick(fan, bout, 'red', 'decision');
     await server.advanceTime(SECOND_MS);
   }
-  for (const bout of event.bouts.slice(0, 2)) await submitPick(precise, bout);
+  for (const bout of event.bouts.slice(0, 2)) await submitPick(correctMethodFan, bout);
   for (const bout of event.bouts) await submitPick(staffMember, bout);
-  await submitPick(wrong, event.bouts[0], 'blue');
+  await submitPick(incorrectFan, event.bouts[0], 'blue');
   await completeEvent(event);
 
   await closeContest(contest);

@@ -38,7 +38,7 @@ export async function createRankingList(
   transaction: Transaction,
   { entries, ...columns }: RankingListInput,
 ): Promise<AdminRankingList> {
-  assertDateHasBegun(columns.publishedOn);
+  assertDateNotInFuture(columns.publishedOn);
   const { id } = await transaction
     .insertInto('rankingLists')
     .values(columns)
@@ -53,7 +53,7 @@ export async function updateRankingList(
   listId: string,
   { entries, rowVersion, ...columns }: RankingListInput & { rowVersion: number },
 ): Promise<AdminRankingList> {
-  assertDateHasBegun(columns.publishedOn);
+  assertDateNotInFuture(columns.publishedOn);
   const { id } = await getRankingList(transaction, listId);
   await transaction
     .updateTable('rankingLists')
@@ -111,7 +111,7 @@ function selectRankingLists(
 }
 
 /** A list dated in the future would hide each list published before that date. */
-function assertDateHasBegun(publishedOn: string): void {
+function assertDateNotInFuture(publishedOn: string): void {
   // The editor's calendar can be one day ahead of UTC.
   if (!hasPassed(publishedOn, addMs(new Date(), DAY_MS))) {
     throw createFieldError('publishedOn', 'Use today’s date or an earlier one');

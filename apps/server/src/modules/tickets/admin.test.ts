@@ -86,7 +86,7 @@ test('a scanner finds a ticketed event by its name', async () => {
   });
 });
 
-test('a staff refund returns the money and the seats, tells the fan and invalidates the code', async () => {
+test('a staff refund returns the money and the seats, notifies the fan and invalidates the code', async () => {
   const order = await createPaidOrder();
 
   await admin.call(api.refundTicketOrder, { params: { id: order.id } });

@@ -34,7 +34,7 @@ export function createSeatReserver(database: Database): SeatReserver {
       // The last seats can be enough for this request, though not for its whole batch.
       (await insertOrders(database, request.tierId, [request]))[0] ??
       (await findRepeatedOrder(database, request));
-    if (!order) throw await explainRefusal(database, request);
+    if (!order) throw await createReservationError(database, request);
     return order;
   };
 }
@@ -57,7 +57,7 @@ async function findRepeatedOrder(
   return order;
 }
 
-async function explainRefusal(
+async function createReservationError(
   database: Database,
   { userId, tierId }: OrderRequest,
 ): Promise<ApiError> {

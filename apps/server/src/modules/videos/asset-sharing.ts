@@ -39,14 +39,14 @@ export async function assignAsset(
   staffRole?: StaffRole | null,
 ): Promise<void> {
   await assertSingleAudience(transaction, assignment);
-  const keptRow = staffRole === 'admin' ? 'excluded' : 'assetAudiences';
+  const sourceTable = staffRole === 'admin' ? 'excluded' : 'assetAudiences';
   const { audience } = await transaction
     .insertInto('assetAudiences')
     .values(assignment)
     .onConflict((conflict) =>
       conflict
         .column('assetId')
-        .doUpdateSet((builder) => ({ audience: builder.ref(`${keptRow}.audience`) })),
+        .doUpdateSet((builder) => ({ audience: builder.ref(`${sourceTable}.audience`) })),
     )
     .returning('audience')
     .executeTakeFirstOrThrow();

@@ -28,7 +28,7 @@ export async function completeVideoWrite(
   { staffRole }: Session,
 ): Promise<void> {
   if (before?.eventId && !isStandaloneVideo(before)) {
-    assertDerivedFieldsKept(before, after);
+    assertDerivedFieldsUnchanged(before, after);
     await syncEventVideos(transaction, before.eventId);
   } else if (after) {
     await assertBoutIsOnCard(transaction, after);
@@ -41,7 +41,7 @@ export async function completeVideoWrite(
   }
 }
 
-function assertDerivedFieldsKept(before: StoredVideo, after: StoredVideo | undefined): void {
+function assertDerivedFieldsUnchanged(before: StoredVideo, after: StoredVideo | undefined): void {
   if (!after)
     throw new ApiError(409, 'in_use', 'This video follows its event’s card. Hide it instead.');
   const fields = before.segmentId

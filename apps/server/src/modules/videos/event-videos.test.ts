@@ -49,7 +49,7 @@ async function findSequenceAt(assetId: string, time: Date | string) {
 }
 
 /** Allows for media segment boundaries and for the real time that a slow machine adds. */
-function approximateSec(expectedSec: number) {
+function matchApproximateSec(expectedSec: number) {
   return expect.closeTo(expectedSec, -1.6);
 }
 
@@ -125,18 +125,18 @@ test('a bout becomes a chapter and a video, whose boundaries staff can move', as
   expect(fight).toMatchObject({
     boutId: bout.id,
     access: 'subscription',
-    durationSec: approximateSec(600),
+    durationSec: matchApproximateSec(600),
   });
   expect((await fetchVideo(stream)).chapters).toMatchObject([
-    { boutId: bout.id, startSec: approximateSec(300), endSec: approximateSec(900) },
+    { boutId: bout.id, startSec: matchApproximateSec(300), endSec: matchApproximateSec(900) },
   ]);
 
   await editVideo(server, 'editor', fight.id, { startOffsetSec: -120, endOffsetSec: 60 });
   expect(await listFights(event.id)).toMatchObject([
-    { id: fight.id, durationSec: approximateSec(780) },
+    { id: fight.id, durationSec: matchApproximateSec(780) },
   ]);
   expect((await fetchVideo(stream)).chapters).toMatchObject([
-    { startSec: approximateSec(180), endSec: approximateSec(960) },
+    { startSec: matchApproximateSec(180), endSec: matchApproximateSec(960) },
   ]);
 
   const editor = await server.createUser({ staffRole: 'editor' });
@@ -156,9 +156,9 @@ test('positions omit a gap in the feed, and a rewindable playlist starts at the 
   });
 
   expect(await playback.fetchPlaylist()).toMatchObject({ mediaSequenceBase: 0, endlist: false });
-  expect(playback.durationSec).toEqual(approximateSec(25 * 60));
+  expect(playback.durationSec).toEqual(matchApproximateSec(25 * 60));
   expect((await fetchVideo(event.streams[2])).chapters).toMatchObject([
-    { startSec: approximateSec(25 * 60) },
+    { startSec: matchApproximateSec(25 * 60) },
   ]);
 });
 
@@ -211,7 +211,7 @@ test('finishing the event makes the replay, and undoing that resumes the stream'
   await setStatus('completed');
   expect(
     (await server.guest.call(listVideos, { query: { eventId: event.id } })).items,
-  ).toMatchObject([{ kind: 'replay', durationSec: approximateSec(300) }]);
+  ).toMatchObject([{ kind: 'replay', durationSec: matchApproximateSec(300) }]);
   await expect(fetchVideo(event.streams[0])).rejects.toMatchObject({ status: 404 });
 
   await setStatus('live');

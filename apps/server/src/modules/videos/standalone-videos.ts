@@ -51,12 +51,12 @@ export async function syncStandaloneVideo(
     startMs: video.source === 'broadcast' ? video.startsAt.getTime() : -Infinity,
     endMs: Infinity,
   };
-  const [whole] = assetEndedAt
+  const [fullRecording] = assetEndedAt
     ? await measureRecordings(transaction, [{ assetId, range: bounds }])
     : [];
-  const range = whole ? adjustRange(whole, video, whole) : bounds;
-  const [trimmed] = whole ? await measureRecordings(transaction, [{ assetId, range }]) : [];
-  const kind = video.kind === 'live' && whole ? 'replay' : video.kind;
+  const range = fullRecording ? adjustRange(fullRecording, video, fullRecording) : bounds;
+  const [trimmed] = fullRecording ? await measureRecordings(transaction, [{ assetId, range }]) : [];
+  const kind = video.kind === 'live' && fullRecording ? 'replay' : video.kind;
   await transaction
     .updateTable('videos')
     .set({

@@ -217,9 +217,9 @@ test.each<[string, GetChanges]>([
 
 test('only a cancelled event without picks or purchases can be deleted', async () => {
   const deleteEvent = (id: string) => admin.call(api.deleteEvent, { params: { id } });
-  const boughtEvent = await createEventWithCard(server);
-  await grantPpv(server, (await server.createUser()).id, boughtEvent);
-  for (const { id } of [boughtEvent, (await createPickedEvent()).event]) {
+  const purchasedEvent = await createEventWithCard(server);
+  await grantPpv(server, (await server.createUser()).id, purchasedEvent);
+  for (const { id } of [purchasedEvent, (await createPickedEvent()).event]) {
     await cancelEvent(id);
     await expect(deleteEvent(id)).rejects.toThrow('picked or bought');
   }

@@ -7,7 +7,7 @@ const MAX_CELL_LENGTH = 500;
 const UNKNOWN_VALUE_PATTERN = /^(?:[-–—]*|NA|na|#?[Nn]\/[Aa]|NULL|null)$/;
 
 /** Control characters, the mark of an earlier decoding failure, and spreadsheet error values. */
-const DAMAGED_TEXT_PATTERN =
+const CORRUPT_TEXT_PATTERN =
   /[\p{Cc}\p{Surrogate}\uFFFD]|^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#+)$/u;
 
 /** Receives normalized text that is not empty, and throws an `InvalidRowError` to refuse it. */
@@ -28,7 +28,7 @@ export class ImportRow<Field extends string> {
     if (UNKNOWN_VALUE_PATTERN.test(text)) return null;
     if (text.length > MAX_CELL_LENGTH)
       this.reject(field, `The limit for a cell is ${MAX_CELL_LENGTH} characters.`);
-    if (DAMAGED_TEXT_PATTERN.test(text))
+    if (CORRUPT_TEXT_PATTERN.test(text))
       this.reject(field, `The text ${JSON.stringify(text)} is damaged. Type it again.`);
     return attributeErrors(field, () => parseCell(text));
   }

@@ -108,8 +108,8 @@ function drawFighter(corner: 'red' | 'blue', timeSec: number): string {
     trunksPaths.push(`M${trunksPoints.join(' ')}`);
   }
   const direction = corner === 'red' ? 1 : -1;
-  const centreX = 640 + 90 * getOscillation(timeSec, 2);
-  const x = centreX - direction * (156 + 8 * getOscillation(timeSec, 7));
+  const centerX = 640 + 90 * getOscillation(timeSec, 2);
+  const x = centerX - direction * (156 + 8 * getOscillation(timeSec, 7));
   return `<g transform="translate(${x} ${FLOOR_Y}) scale(${direction * 1.08} 1.08)">
     <ellipse rx="140" ry="13" opacity=".35"/>
     <g fill="${BODY_COLOR}">${body.join('')}</g>

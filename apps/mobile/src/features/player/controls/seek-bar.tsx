@@ -85,12 +85,12 @@ export function SeekBar({
   );
 }
 
-function getFraction(part: number, whole: number): number {
-  return whole > 0 ? Math.min(Math.max(part / whole, 0), 1) : 0;
+function getFraction(part: number, total: number): number {
+  return total > 0 ? Math.min(Math.max(part / total, 0), 1) : 0;
 }
 
-function formatPercentage(part: number, whole: number): `${number}%` {
-  return `${100 * getFraction(part, whole)}%`;
+function formatPercentage(part: number, total: number): `${number}%` {
+  return `${100 * getFraction(part, total)}%`;
 }
 
 const styles = StyleSheet.create({

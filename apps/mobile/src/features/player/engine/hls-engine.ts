@@ -110,8 +110,8 @@ function startHls(HlsClass: typeof Hls, source: MediaSource, listener: MediaList
   });
   hls.on(HlsClass.Events.ERROR, (_event, { details, fatal, response }) => {
     // A revoked token is refused in every rendition, so retrying it only delays the recovery.
-    const isRefusal = response?.code === 403;
-    if (fatal || isRefusal) listener.onError({ description: details, isRefusal });
+    const isForbidden = response?.code === 403;
+    if (fatal || isForbidden) listener.onError({ description: details, isForbidden });
     else if (isAtLiveEdge && details === HlsClass.ErrorDetails.BUFFER_STALLED_ERROR)
       raiseTargetLatency(hls);
   });

@@ -24,8 +24,8 @@ export interface MediaListener {
   /** `frameTimeMs` is the wall-clock time at which the current frame was recorded. */
   onTimeUpdate(currentTimeSec: number, frameTimeMs: number | null): void;
   onEnd(): void;
-  /** The engine has given up. `isRefusal`: the server answered 403. */
-  onError(failure: { description: string; isRefusal?: boolean }): void;
+  /** A fatal error. `isForbidden`: the response status was 403. */
+  onError(failure: { description: string; isForbidden?: boolean }): void;
 }
 
 /** What the shared player needs from expo-video on phones and from hls.js in a browser. */

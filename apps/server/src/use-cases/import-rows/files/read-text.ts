@@ -11,16 +11,16 @@ const DELIMITER_SAMPLE_LENGTH = 16_384;
 /** The width of an Excel sheet. */
 const MAX_COLUMN_COUNT = 16_384;
 
-const WRONG_TYPE_MESSAGE =
+const UNSUPPORTED_TYPE_MESSAGE =
   'The file is neither UTF-8 text nor an xlsx workbook. Save it as "CSV UTF-8" or as xlsx.';
 
 export function decodeText(content: Uint8Array): string {
   // NUL is valid UTF-8, but no text file has it and PostgreSQL cannot store it.
-  if (content.includes(0)) throw new InvalidFileError(WRONG_TYPE_MESSAGE);
+  if (content.includes(0)) throw new InvalidFileError(UNSUPPORTED_TYPE_MESSAGE);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(content);
   } catch {
-    throw new InvalidFileError(WRONG_TYPE_MESSAGE);
+    throw new InvalidFileError(UNSUPPORTED_TYPE_MESSAGE);
   }
 }
 

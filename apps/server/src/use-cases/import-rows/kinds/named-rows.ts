@@ -15,7 +15,7 @@ export interface NamedRow<Stored> {
   values: Partial<Stored>;
 }
 
-/** `qualifier` tells apart new records that have one name and no external id. */
+/** `qualifier` distinguishes new records that have one name and no external id. */
 export function getRowIdentity(
   { storedRecord, externalId, name }: NamedRow<NamedRecord>,
   qualifier = '',

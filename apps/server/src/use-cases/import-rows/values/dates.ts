@@ -80,15 +80,15 @@ function inferDateOrder(field: string, columnValues: string[]): DateOrder {
   const dayFirstDate = dates.find(({ first, second }) => first > 12 && second <= 12);
   const monthFirstDate = dates.find(({ first, second }) => first <= 12 && second > 12);
   const ambiguousDate = dates.find(({ first, second }) => first <= 12 && second <= 12);
-  const remedy = 'Choose the date order (--date-order dmy or mdy).';
+  const hint = 'Choose the date order (--date-order dmy or mdy).';
   if (dayFirstDate && monthFirstDate) {
     throw new InvalidFileError(
-      `${field}: "${dayFirstDate.text}" starts with the day, but "${monthFirstDate.text}" with the month. ${remedy}`,
+      `${field}: "${dayFirstDate.text}" starts with the day, but "${monthFirstDate.text}" with the month. ${hint}`,
     );
   }
   if (ambiguousDate && !dayFirstDate && !monthFirstDate) {
     throw new InvalidFileError(
-      `${field}: Day and month are ambiguous in the whole file, as in "${ambiguousDate.text}". ${remedy}`,
+      `${field}: Day and month are ambiguous in the whole file, as in "${ambiguousDate.text}". ${hint}`,
     );
   }
   return monthFirstDate ? 'mdy' : 'dmy';
