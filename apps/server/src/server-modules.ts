@@ -3,6 +3,7 @@ import { alertsModule } from './modules/alerts';
 import { billingModule } from './modules/billing';
 import { broadcastsModule } from './modules/broadcasts';
 import { calendarModule } from './modules/calendar';
+import { countersModule } from './modules/counters';
 import { eventsModule } from './modules/events';
 import { fightersModule } from './modules/fighters';
 import { imagesModule } from './modules/images';
@@ -36,6 +37,7 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   billingModule,
   broadcastsModule,
   calendarModule,
+  countersModule,
   eventsModule,
   fightersModule,
   imagesModule,

@@ -18,6 +18,7 @@ export interface JobPayloads
     PickJobPayloads,
     PlaybackJobPayloads,
     TicketJobPayloads {
+  compactCounters: object;
   deleteExpiredSignIns: object;
   deleteFailedJobs: object;
 }

@@ -2,6 +2,7 @@ import type { AlertTopic, SpoilerSettings } from '@combat/domain';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { selectCounter } from '../counters';
 import { isWatchingEvent } from '../playback';
 import type { Alert } from './alert-queue';
 
@@ -15,7 +16,7 @@ export interface Recipient {
 /** A condition on `device` and its `account`'s preferences. */
 type Audience = RawBuilder<unknown>;
 
-export function getTopicAudience(topic: AlertTopic): Audience {
+function getTopicAudience(topic: AlertTopic): Audience {
   return sql`(coalesce(account.preferences, device.guest_preferences) ->> ${topic})::boolean`;
 }
 
@@ -48,6 +49,17 @@ export async function countRecipients(database: Database, audience: Audience): P
     count: number;
   }>`select count(*) from ${getDevices(audience)}`.execute(database);
   return rows[0]?.count ?? 0;
+}
+
+/** Equals `countRecipients` for the topic's audience, without reading each device. */
+export async function countTopicRecipients(database: Database, topic: AlertTopic): Promise<number> {
+  const compactedCount = selectCounter('alert_recipients', sql`subject = ${topic}`);
+  const { count } = await database
+    .selectFrom('pendingRecipientDeltas')
+    .select(sql<number>`${compactedCount} + coalesce(sum(delta), 0)::bigint`.as('count'))
+    .where('topic', '=', topic)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 export async function listRecipients(

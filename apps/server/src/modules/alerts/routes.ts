@@ -3,7 +3,7 @@ import * as adminApi from '@combat/contract/admin';
 
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { countRecipients, getTopicAudience } from './audience';
+import { countTopicRecipients } from './audience';
 import { listDeliveryTotals } from './delivery-totals';
 import { createDeviceRegistrar } from './devices';
 import { getPreferences, updatePreferences } from './preferences';
@@ -24,7 +24,7 @@ export function registerAlertRoutes(
   });
 
   router.register(adminApi.getAlertRecipientCount, async ({ query }) => ({
-    recipientCount: await countRecipients(database, getTopicAudience(query.topic)),
+    recipientCount: await countTopicRecipients(database, query.topic),
   }));
   router.register(adminApi.getAlertDelivery, async ({ params }) => ({
     points: await listDeliveryTotals(database, params.id),

@@ -1,6 +1,5 @@
 import type * as api from '@combat/contract/admin';
 import { addMs, HOUR_MS } from '@combat/domain';
-import { sumBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
@@ -8,6 +7,7 @@ import type { Database } from '../../database/connection';
 import { escapeLikePattern } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
+import { selectCounter } from '../counters';
 import { PURCHASES } from './purchases';
 
 /** A search for a short prefix lists the purchases of this many accounts. */
@@ -86,28 +86,22 @@ export async function getPurchaseCounts(
     .executeTakeFirstOrThrow(() => createNotFoundError('event'));
   const endsAt = new Date(Math.min(Date.now(), startsAt.getTime() + EVENT_DURATION_MS));
   const firstBin = sql`date_bin('5 minutes', ${addMs(endsAt, -8 * HOUR_MS)}::timestamptz, 'epoch')`;
-  // The first and the last bin are unbounded, so one pass over the index also gives the total.
-  const { rows: bins } = await sql<{ time: Date; purchaseCount: number }>`
-    select time, (
-      select count(*) from store_transactions
-      where expires_at is null and not (is_refunded or is_sandbox or is_provisional)
-        and ${isProductOfEvent(eventId)} and purchased_at >= time and purchased_at < end_time
-    ) as purchase_count
-    from (
-      select time, lead(time, 1, 'infinity') over (order by time) as end_time
-      from (
-        select '-infinity'::timestamptz
-        union all
-        select generate_series(${firstBin}, ${endsAt}::timestamptz + '5 minutes', '5 minutes')
-      ) as times (time)
-    ) as bins
-    order by time
+  const isOfEvent = isProductOfEvent(eventId, 'subject');
+  const { rows } = await sql<{ time: Date; purchaseCount: number; totalCount: number }>`
+    select time, coalesce(sum(delta), 0) as purchase_count,
+      ${selectCounter('purchases', isOfEvent)} as total_count
+    from generate_series(${firstBin}, ${endsAt}, '5 minutes') as time
+    left join counter_deltas
+      on counter = 'purchases' and ${isOfEvent} and to_timestamp(bucket) = time
+    group by time order by time
   `.execute(database);
-  return { totalCount: sumBy(bins, (bin) => bin.purchaseCount), points: bins.slice(1, -1) };
+  return { totalCount: rows[0]?.totalCount ?? 0, points: rows };
 }
 
-function isProductOfEvent(eventId: string): RawBuilder<boolean> {
-  return sql`product_id = any(array(select product_id from ppv_products where event_id = ${eventId}))`;
+function isProductOfEvent(eventId: string, column = 'product_id'): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} = any(array(
+    select product_id from ppv_products where event_id = ${eventId}
+  ))`;
 }
 
 function hasEmailPrefix(prefix: string): RawBuilder<boolean> {

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { publishChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
+import { selectCounter } from '../counters';
 
 /** Counts the picks that cancelling the bouts, or replacing a fighter in each, would void. */
 export async function countActivePicks(
@@ -12,9 +13,9 @@ export async function countActivePicks(
   const bouts = await database
     .selectFrom('bouts')
     .select(
-      sql<number>`(
-        select count(*) from picks where bout_id = bouts.id and matchup_version = bouts.matchup_version
-      )`.as('pickCount'),
+      selectCounter('picks', sql`subject = bouts.id::text and bucket = matchup_version`).as(
+        'pickCount',
+      ),
     )
     .where('id', '=', sql<string>`any(${boutIds})`)
     .where('status', '<>', 'cancelled')

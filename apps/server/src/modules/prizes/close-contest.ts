@@ -1,5 +1,6 @@
 import { ApiError } from '@combat/contract';
-import { type Selectable, sql } from 'kysely';
+import { LEADERBOARD_SIZE } from '@combat/domain';
+import { type Expression, type Selectable, sql } from 'kysely';
 
 import { publishChange, publishUserChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
@@ -88,15 +89,29 @@ async function assertResultsComplete(transaction: Transaction, contest: Contest)
     );
 }
 
+/** Reads every score only when a prize goes to a total that may continue below `top_scores`. */
+async function selectWinners(transaction: Transaction, contest: Contest): Promise<Winner[]> {
+  const topScores = sql`top_scores where leaderboard_id = ${contest.leaderboardId}`;
+  const isAboveLastTopScore = sql`user_id = any(array(
+    select user_id from ${topScores}
+      and points > all(select points from ${topScores} and position = ${LEADERBOARD_SIZE})
+  ))`;
+  const winners = await rankPlayers(transaction, contest, isAboveLastTopScore);
+  return winners.length === contest.prizeTitles.length
+    ? winners
+    : rankPlayers(transaction, contest, sql`points > 0`);
+}
+
 /** Ties go to the most correct methods, then to the earliest last pick. Staff cannot win. */
-async function selectWinners(
+async function rankPlayers(
   transaction: Transaction,
   { leaderboardId, prizeTitles }: Contest,
+  isCandidate: Expression<unknown>,
 ): Promise<Winner[]> {
   const { rows } = await sql<Winner>`
     with candidates as (
       select user_id, points, method_count from scores
-      where leaderboard_id = ${leaderboardId} and points > 0
+      where leaderboard_id = ${leaderboardId} and ${isCandidate}
         and user_id not in (select id from users where staff_role is not null)
       order by points desc, method_count desc
       fetch first ${prizeTitles.length} rows with ties

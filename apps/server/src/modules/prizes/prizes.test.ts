@@ -1,6 +1,7 @@
 import * as api from '@combat/contract';
 import * as adminApi from '@combat/contract/admin';
-import { addMs, DAY_MS, SECOND_MS } from '@combat/domain';
+import { addMs, DAY_MS, LEADERBOARD_SIZE, SECOND_MS } from '@combat/domain';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { createEventWithCard, postResult } from '../../../../../test/support/factories/events';
@@ -71,6 +72,30 @@ test('prize ties go to the most correct methods, then the earliest last pick; st
   await closeContest(contest);
 
   expect(await listWinnerNames(event)).toEqual(['Precise', 'Early', 'Late', undefined]);
+});
+
+test('a tie that continues below the leaderboard goes to the earliest pick of all players', async () => {
+  const event = await createEventWithCard(server);
+  const contest = await createContest(server, { eventId: event.id });
+  await submitPick(await server.createUser(), event.bouts[0]);
+  // The leaderboard lists equal scores by user id, so the highest id is not on it.
+  await sql`
+    with players as (
+      insert into users (id, email, display_name, created_at)
+      select lpad(index::text, 32, 'f')::uuid, index || '@example.com', 'Player ' || index, ${new Date()}
+      from generate_series(100, 100 + ${LEADERBOARD_SIZE}) as index
+      returning id
+    )
+    insert into picks (user_id, bout_id, matchup_version, winner_id, method, picked_at)
+    select players.id, bout_id, matchup_version, winner_id, method,
+      picked_at - rank() over (order by players.id) * interval '1 second'
+    from players, picks where bout_id = ${event.bouts[0].id}
+  `.execute(server.database);
+  await completeEvent(event);
+
+  await closeContest(contest);
+
+  expect(await listWinnerNames(event)).toEqual([`Player ${100 + LEADERBOARD_SIZE}`]);
 });
 
 test('a winner gets one email and sees the prize in the app', async () => {

@@ -2,6 +2,7 @@ import { deleteMe } from '@combat/contract';
 
 import { publishChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
+import { enqueueJob } from '../../jobs/enqueue-job';
 import { deleteUser } from '../../modules/accounts';
 import { leaveAllLeagues } from '../../modules/leagues';
 import { deletePlayerScores } from '../../modules/picks';
@@ -13,6 +14,8 @@ async function deleteAccount(database: Database, userId: string): Promise<void> 
     await deletePlayerScores(transaction, userId);
     await leaveAllLeagues(transaction, userId);
     await deleteUser(transaction, userId);
+    // Removes the user id from alert_account_deltas.
+    await enqueueJob(transaction, 'compactCounters', {});
     await publishChange(transaction, ['prizes']);
   });
 }
