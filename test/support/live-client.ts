@@ -5,6 +5,7 @@ import {
   type LiveChange,
   type LiveHello,
   liveMessageSchema,
+  type LiveReady,
 } from '@combat/contract';
 import { WebSocket } from 'ws';
 
@@ -18,9 +19,14 @@ export async function openLiveSocket(serverUrl: string) {
 /** Resolves once the server has answered the `hello`. */
 export async function connectLiveSocket(serverUrl: string, token?: string) {
   const socket = await openLiveSocket(serverUrl);
-  socket.send(JSON.stringify({ type: 'hello', token } satisfies LiveHello));
-  await once(socket, 'message');
+  await exchangeHello(socket, token);
   return socket;
+}
+
+export async function exchangeHello(socket: WebSocket, token?: string) {
+  socket.send(JSON.stringify({ type: 'hello', token } satisfies LiveHello));
+  const [payload] = (await once(socket, 'message')) as [Buffer];
+  return JSON.parse(payload.toString()) as LiveReady;
 }
 
 /** Returns an array that receives each later `change` message. */

@@ -112,7 +112,7 @@ export const listRankings = defineEndpoint({
   tags: ['divisions', 'fighters', 'rankings'],
 });
 
-const favouritesSchema = z.object({ fighterIds: z.array(idSchema) });
+export const favouritesSchema = z.object({ fighterIds: z.array(idSchema) });
 
 export const getFavourites = defineEndpoint({
   method: 'GET',

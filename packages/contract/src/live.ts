@@ -1,8 +1,11 @@
 import { SECOND_MS } from '@combat/domain';
 import { z } from 'zod';
 
+import { billingSummarySchema, getMyBilling } from './billing';
 import type { CacheTag } from './core';
 import { fightEventSchema } from './events';
+import { favouritesSchema, getFavourites } from './fighters';
+import { getSpoilerSettings, spoilerSettingsSchema } from './spoilers';
 
 export const LIVE_SOCKET_PATH = '/v1/live';
 
@@ -16,6 +19,23 @@ export const liveHelloSchema = z.object({
 });
 export type LiveHello = z.output<typeof liveHelloSchema>;
 
+/** The responses that every start of a signed-in app needs. */
+export const accountSnapshotSchema = z.object({
+  billing: billingSummarySchema,
+  favourites: favouritesSchema,
+  spoilerSettings: spoilerSettingsSchema,
+});
+export type AccountSnapshot = z.output<typeof accountSnapshotSchema>;
+
+/** A client that has no snapshot by then requests `ACCOUNT_SNAPSHOT_ENDPOINTS` itself. */
+export const ACCOUNT_SNAPSHOT_TIMEOUT_MS = 2 * SECOND_MS;
+
+export const ACCOUNT_SNAPSHOT_ENDPOINTS = [
+  { field: 'billing', endpoint: getMyBilling },
+  { field: 'favourites', endpoint: getFavourites },
+  { field: 'spoilerSettings', endpoint: getSpoilerSettings },
+] as const;
+
 /** What the server sends. A client ignores a message of a type that it does not know. */
 export const liveMessageSchema = z.discriminatedUnion('type', [
   z.object({
@@ -23,6 +43,8 @@ export const liveMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('ready'),
     /** A client that was disconnected for less than this has missed no public change. */
     msSinceLastChange: z.number(),
+    /** Absent for a guest, and when the account changed while the server read it. */
+    account: accountSnapshotSchema.optional(),
   }),
   z.object({
     type: z.literal('change'),
@@ -39,4 +61,5 @@ export const liveMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('heartbeat') }),
 ]);
 export type LiveMessage = z.output<typeof liveMessageSchema>;
+export type LiveReady = Extract<LiveMessage, { type: 'ready' }>;
 export type LiveChange = Extract<LiveMessage, { type: 'change' }>;

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useAppStore, useServices } from '../../stores/app-context';
+import { useAppStore, useServices, useUserId } from '../../stores/app-context';
 import { LiveCacheUpdater } from './live-cache-updater';
 import { openLiveSocket } from './live-socket';
 
@@ -9,11 +9,21 @@ import { openLiveSocket } from './live-socket';
 export function useLiveUpdates(isEnabled: boolean): void {
   const { apiUrl } = useServices();
   const token = useAppStore('session', (state) => state.session?.token);
+  const userId = useUserId();
   const queryClient = useQueryClient();
   const [updater] = useState(() => new LiveCacheUpdater(queryClient));
 
   useEffect(() => {
     if (!isEnabled) return;
-    return openLiveSocket({ apiUrl, token, onMessage: (message) => updater.applyMessage(message) });
-  }, [apiUrl, isEnabled, token, updater]);
+    const cancelSnapshotTimeout = updater.snapshotReceiver.expectSnapshot(userId);
+    const closeSocket = openLiveSocket({
+      apiUrl,
+      token,
+      onMessage: (message) => updater.applyMessage(message),
+    });
+    return () => {
+      cancelSnapshotTimeout();
+      closeSocket();
+    };
+  }, [apiUrl, isEnabled, token, updater, userId]);
 }

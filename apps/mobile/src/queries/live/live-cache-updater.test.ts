@@ -1,4 +1,11 @@
-import { type CacheTag, type FightEvent, getEvent, type LiveChange } from '@combat/contract';
+import {
+  ACCOUNT_SNAPSHOT_TIMEOUT_MS,
+  type CacheTag,
+  type FightEvent,
+  getEvent,
+  getFavourites,
+  type LiveChange,
+} from '@combat/contract';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@combat/domain';
 import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -24,6 +31,7 @@ function setUpCache() {
   const queryClient = createQueryClient();
   const updater = new LiveCacheUpdater(queryClient);
   return {
+    queryClient,
     updater,
     applyChange: (change: Partial<LiveChange>) =>
       updater.applyMessage({
@@ -144,3 +152,49 @@ test.each([
     expect(points.server.requestCount).toBe(2);
   },
 );
+
+/** Starts the app of a signed-in fan, whose favourites on the server are `['current']`. */
+function startSignedInApp(savedFavourites?: string[]) {
+  const { queryClient, updater, mountQuery } = setUpCache();
+  const queryKey = getQueryKey(getFavourites, {}, 'fan');
+  queryClient.setQueryData(queryKey, savedFavourites, { updatedAt: Date.now() - HOUR_MS });
+  updater.snapshotReceiver.expectSnapshot('fan');
+  return {
+    favourites: mountQuery(queryKey, 'my-favourites', ['current'], 'fan'),
+    sendReady: (account?: object) =>
+      updater.applyMessage({ type: 'ready', msSinceLastChange: HOUR_MS, account }),
+  };
+}
+
+test('the account snapshot replaces a saved response without a request', async () => {
+  const { favourites, sendReady } = startSignedInApp(['saved']);
+
+  sendReady({ favourites: ['snapshot'] });
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(favourites.getData()).toEqual(['snapshot']);
+  expect(favourites.server.requestCount).toBe(0);
+});
+
+test.each([
+  { cause: 'the socket does not connect', isConnected: false },
+  { cause: 'the server sends no snapshot', isConnected: true },
+])('a saved response is refetched when $cause', async ({ isConnected }) => {
+  const { favourites, sendReady } = startSignedInApp(['saved']);
+
+  if (isConnected) sendReady();
+  await vi.advanceTimersByTimeAsync(ACCOUNT_SNAPSHOT_TIMEOUT_MS + RESPONSE_DELAY_MS);
+
+  expect(favourites.getData()).toEqual(['current']);
+  expect(favourites.server.requestCount).toBe(1);
+});
+
+test('a response that is older than the account snapshot does not remain', async () => {
+  const { favourites, sendReady } = startSignedInApp();
+
+  favourites.server.data = ['changed'];
+  sendReady({ favourites: ['changed'] });
+  await vi.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(favourites.getData()).toEqual(['changed']);
+});

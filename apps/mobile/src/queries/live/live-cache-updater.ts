@@ -3,6 +3,7 @@ import {
   getEvent,
   type LiveChange,
   type LiveMessage,
+  type LiveReady,
   REQUEST_TIMEOUT_MS,
 } from '@combat/contract';
 import {
@@ -14,12 +15,14 @@ import {
 
 import { getQueryKey } from '../api';
 import { invalidateQueries } from '../query-client';
+import { AccountSnapshotReceiver } from './account-snapshot';
 
 /** A refetch requests every loaded page, so a longer list waits for a refresh or the foreground. */
 export const MAX_LIVE_PAGE_COUNT = 5;
 
 /** Applies the messages of the live socket to the query cache. */
 export class LiveCacheUpdater {
+  readonly snapshotReceiver: AccountSnapshotReceiver;
   /** By event id, the version of the last card that the current connection delivered. */
   private readonly cardVersions = new Map<string, number>();
   private readonly delayedQueries = new Set<Query>();
@@ -27,6 +30,7 @@ export class LiveCacheUpdater {
   private synchronizedAtMs = Date.now();
 
   constructor(private readonly queryClient: QueryClient) {
+    this.snapshotReceiver = new AccountSnapshotReceiver(queryClient);
     // A slow request, or another process's cache, can answer with an older card than the socket's.
     queryClient.setQueryDefaults([getEvent.path], {
       structuralSharing: (current, incoming) =>
@@ -37,18 +41,22 @@ export class LiveCacheUpdater {
   }
 
   applyMessage(message: LiveMessage): void {
-    if (message.type === 'ready') this.refetchMissedChanges(message.msSinceLastChange);
+    if (message.type === 'ready') this.refetchMissedChanges(message);
     if (message.type === 'change') this.applyChange(message);
     this.synchronizedAtMs = Date.now();
   }
 
-  /** The server does not track when per-user data changed, so that is always refetched. */
-  private refetchMissedChanges(msSinceLastChange: number): void {
+  /** The server does not track when per-user data changed, so all of it is replaced or refetched. */
+  private refetchMissedChanges({ msSinceLastChange, account }: LiveReady): void {
     this.cardVersions.clear();
+    const updatedQueries = this.snapshotReceiver.applySnapshot(account);
     const maxDisconnectedMs = Date.now() - this.synchronizedAtMs + REQUEST_TIMEOUT_MS;
     const mayHaveMissedChange = msSinceLastChange <= maxDisconnectedMs;
     this.refetchQueries(
-      (query) => hasChangedTag(query, 'all') && (mayHaveMissedChange || !isPublic(query)),
+      (query) =>
+        hasChangedTag(query, 'all') &&
+        !updatedQueries.includes(query) &&
+        (mayHaveMissedChange || !isPublic(query)),
     );
   }
 

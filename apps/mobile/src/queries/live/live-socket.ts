@@ -52,6 +52,8 @@ export function openLiveSocket({ apiUrl, token, onMessage }: LiveSocketOptions):
   socket.onclose = () => clearTimeout(idleTimer);
 
   return () => {
+    // A message that is on its way may belong to an account that has signed out.
+    socket.onmessage = null;
     socket.close();
     clearTimeout(idleTimer);
   };

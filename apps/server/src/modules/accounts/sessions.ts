@@ -22,7 +22,7 @@ export async function createSession(database: Database, userId: string): Promise
     .insertInto('sessions')
     .values({
       userId,
-      tokenHash: hashToken(token),
+      tokenHash: Buffer.from(hashToken(token), 'hex'),
       expiresAt: addMs(now, SESSION_LIFETIME_MS),
       staffActiveAt: now,
     })
@@ -31,16 +31,13 @@ export async function createSession(database: Database, userId: string): Promise
 }
 
 export function createSessionReader(database: Database): SessionReader {
-  const findSessions = createBatchedQuery(
-    database,
-    { tokenHash: 'text', now: 'timestamptz' },
-    ({ tokenHash, now }) =>
-      database
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'userId')
-        .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt'])
-        .where('tokenHash', '=', sql<Buffer>`decode(${tokenHash}, 'hex')`)
-        .where('expiresAt', '>', now),
+  const findSessions = createBatchedQuery(database, { tokenHash: 'text' }, ({ tokenHash }, now) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['sessions.id', 'userId', 'staffRole', 'staffActiveAt', 'expiresAt'])
+      .where('tokenHash', '=', sql<Buffer>`decode(${tokenHash}, 'hex')`)
+      .where('expiresAt', '>', now),
   );
   // A locked session is being renewed or deleted by another request.
   const renewSession = createQueryBatcher((sessionIds: string[]) =>
@@ -51,11 +48,13 @@ export function createSessionReader(database: Database): SessionReader {
   );
   return {
     async findSession(token) {
-      const now = new Date();
-      const [session] = await findSessions({ tokenHash: hashToken(token).toString('hex'), now });
+      const [session] = await findSessions({ tokenHash: hashToken(token) });
       if (
         session &&
-        hasPassed(addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS), now)
+        hasPassed(
+          addMs(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS - SESSION_LIFETIME_MS),
+          Date.now(),
+        )
       ) {
         await renewSession(session.id);
       }
@@ -80,6 +79,6 @@ export async function deleteExpiredSessions(database: Database): Promise<void> {
   await database.deleteFrom('sessions').where('expiresAt', '<=', new Date()).execute();
 }
 
-function hashToken(token: string): Buffer {
-  return hash('sha256', token, 'buffer');
+function hashToken(token: string): string {
+  return hash('sha256', token, 'hex');
 }

@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import type { EndpointRequest, registerAlertDevice } from '@combat/contract';
 import { sql } from 'kysely';
 
+import { compileStatement } from '../../database/compiled-statement';
 import type { Database } from '../../database/connection';
 import { createQueryBatcher } from '../../database/query-batcher';
 import type { Session } from '../../http/access-control';
@@ -21,24 +22,25 @@ export function createDeviceRegistrar(
   database: Database,
 ): (registration: Registration, session: Session | undefined) => Promise<void> {
   const renewInBatch = createQueryBatcher(
-    (registrations: SignedInRegistration[]) => renewUnchangedDevices(database, registrations),
+    compileDeviceRenewal(database),
     ({ pushToken }) => pushToken,
   );
   return async (registration, session) => {
-    const renewedTokens =
-      session && (await renewInBatch({ ...registration, sessionId: session.id }));
-    if (!renewedTokens?.includes(registration.pushToken))
+    const renewedDevices =
+      session && (await renewInBatch({ sessionId: session.id, ...registration }));
+    if (!renewedDevices?.some(({ pushToken }) => pushToken === registration.pushToken))
       await replaceDevice(database, registration, session);
   };
 }
 
-/** Returns the push tokens of the devices for which `replaceDevice` would change only the time. */
-async function renewUnchangedDevices(
+/** Updates and returns the devices for which `replaceDevice` would change only the time. */
+function compileDeviceRenewal(
   database: Database,
-  registrations: SignedInRegistration[],
-): Promise<string[]> {
-  const { rows } = await sql<{ pushToken: string }>`
-    update alert_devices set registered_at = ${new Date()}
+): (registrations: SignedInRegistration[]) => Promise<{ pushToken: string }[]> {
+  return compileStatement(
+    database,
+    ({ bindJson, now }) => sql<{ pushToken: string }>`
+    update alert_devices set registered_at = ${now}
     where id = any(array(
       select (
         select id from alert_devices as device
@@ -52,14 +54,14 @@ async function renewUnchangedDevices(
           )
         for no key update skip locked
       )
-      from json_to_recordset(${JSON.stringify(registrations)}) as (
+      from json_to_recordset(${bindJson((registrations) => registrations)}) as (
         "deviceId" text, "pushToken" text, "sessionId" uuid, "reminderSegmentIds" uuid[],
         "guestPreferences" jsonb
       )
     ))
     returning push_token
-  `.execute(database);
-  return rows.map((row) => row.pushToken);
+  `,
+  );
 }
 
 /** Replaces everything that is stored about the device. */

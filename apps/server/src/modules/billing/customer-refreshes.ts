@@ -8,7 +8,7 @@ import { publishUserChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { ServerContext } from '../../server-context';
-import { saveReports } from './store-transactions';
+import { compileReportMerge } from './store-transactions';
 import { isAwaitingRenewal } from './viewer-access';
 
 /** The provider delivers a webhook within 60 s. */
@@ -88,7 +88,7 @@ export async function refreshCustomer(
   try {
     const reports = uniqBy(await billingProvider.listTransactions(userId), ({ id }) => id);
     await database.transaction().execute(async (transaction) => {
-      await saveReports(transaction, { reports, sandboxEmails: config.BILLING_SANDBOX_ACCOUNTS });
+      await compileReportMerge(transaction, config.BILLING_SANDBOX_ACCOUNTS)({ reports });
       await completeRefresh(transaction, userId, startedAt);
     });
   } finally {

@@ -4,6 +4,7 @@ import { refreshCustomer, refreshOverdueCustomers } from './customer-refreshes';
 import { deleteExpiredBillingRows } from './retention';
 import { registerBillingRoutes } from './routes';
 
+export { selectBillingSummary } from './billing-summary';
 export { BILLING_WEBHOOK_PATH } from './routes';
 export { getEntitlement, selectEntitlement, selectPpvEventIds } from './viewer-access';
 

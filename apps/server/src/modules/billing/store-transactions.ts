@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { compileStatement } from '../../database/compiled-statement';
 import type { Database } from '../../database/connection';
 import type { BillingWebhook, TransactionReport } from '../../interfaces/billing-provider';
 import { BILLING_CHANGE } from './billing-change';
@@ -37,30 +38,25 @@ interface ReportBatch {
   reports: readonly TransactionReport[];
   /** Stored in the same commit. */
   webhooks?: readonly BillingWebhook[];
-  sandboxEmails: readonly string[];
 }
 
 /**
  * Merges reports into their transactions, ends the checkouts that they fulfil and notifies the
  * owners, in one statement. The result depends neither on the order of reports nor on repeats.
  */
-export async function saveReports(
+export function compileReportMerge(
   database: Database,
-  { reports, webhooks = [], sandboxEmails }: ReportBatch,
-): Promise<void> {
-  const now = new Date();
-  const webhookRows = webhooks.map(({ id, type, transaction }) => ({
-    id,
-    type,
-    transaction_id: transaction?.id,
-    received_at: now,
-  }));
-  await sql`
+  sandboxEmails: readonly string[],
+): (batch: ReportBatch) => Promise<unknown> {
+  return compileStatement<ReportBatch, unknown>(
+    database,
+    ({ bindJson, now }) => sql`
     with stored_webhooks as (
-      insert into billing_webhooks ${selectRows('billing_webhooks', webhookRows)} order by id
+      insert into billing_webhooks ${selectRows('billing_webhooks', bindJson(listWebhookRows))}
+      order by id
       on conflict do nothing
     ),
-    reports as (${selectRows('store_transactions', reports.map(toTransactionRow))}),
+    reports as (${selectRows('store_transactions', bindJson(listTransactionRows))}),
     merged as (
       insert into store_transactions as stored (user_id, reported_user_id, ${COPIED_COLUMNS})
       select
@@ -86,8 +82,9 @@ export async function saveReports(
       union
       select (select user_id from store_transactions where id = reports.id) from reports
     )
-    select ${BILLING_CHANGE} from owners where user_id is not null
-  `.execute(database);
+    select count(${BILLING_CHANGE}) from owners where user_id is not null
+  `,
+  );
 }
 
 /** Equal times are decided by value, so that the order of arrival never matters. */
@@ -100,13 +97,22 @@ function assignNewerValue(column: string, observedColumn: string): string {
   end`;
 }
 
-/** The rows travel as one parameter, which keeps the statement's text fixed. */
-function selectRows(table: string, rows: readonly object[]): RawBuilder<unknown> {
-  return sql`select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+function selectRows(table: string, jsonRows: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`select * from json_populate_recordset(null::${sql.table(table)}, ${jsonRows})`;
 }
 
-function toTransactionRow(report: TransactionReport): object {
-  return {
+function listWebhookRows({ webhooks = [] }: ReportBatch): object[] {
+  const receivedAt = new Date().toISOString();
+  return webhooks.map(({ id, type, transaction }) => ({
+    id,
+    type,
+    transaction_id: transaction?.id,
+    received_at: receivedAt,
+  }));
+}
+
+function listTransactionRows({ reports }: ReportBatch): object[] {
+  return reports.map((report) => ({
     id: report.id,
     original_id: report.originalId,
     is_provisional: report.isProvisional,
@@ -124,5 +130,5 @@ function toTransactionRow(report: TransactionReport): object {
     will_renew_as_of: report.willRenew?.asOf,
     is_refunded: report.isRefunded?.value ?? false,
     is_refunded_as_of: report.isRefunded?.asOf,
-  };
+  }));
 }

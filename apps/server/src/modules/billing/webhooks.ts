@@ -3,7 +3,7 @@ import type { BillingWebhook } from '../../interfaces/billing-provider';
 import type { ServerContext } from '../../server-context';
 import { requestRefreshes } from './customer-refreshes';
 import { saveTransfer } from './ownership';
-import { saveReports } from './store-transactions';
+import { compileReportMerge } from './store-transactions';
 
 /** Returns a function that resolves once a webhook and its effects are committed. */
 export function createWebhookRecorder({
@@ -12,14 +12,14 @@ export function createWebhookRecorder({
   config,
 }: ServerContext): (webhook: BillingWebhook) => Promise<void> {
   const sandboxEmails = config.BILLING_SANDBOX_ACCOUNTS;
+  const mergeReports = compileReportMerge(preparedDatabase, sandboxEmails);
 
   // PostgreSQL commits transactions that NOTIFY one at a time, each with its own disk flush.
   const saveWebhook = createQueryBatcher(
     (webhooks: BillingWebhook[]) =>
-      saveReports(preparedDatabase, {
+      mergeReports({
         reports: webhooks.flatMap((webhook) => webhook.transaction ?? []),
         webhooks,
-        sandboxEmails,
       }),
     (webhook) => webhook.transaction?.id ?? webhook.id,
   );

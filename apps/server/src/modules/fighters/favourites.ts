@@ -2,12 +2,11 @@ import { ApiError, FAVOURITE_LIMIT_MESSAGE, MAX_FAVOURITE_COUNT } from '@combat/
 import { difference } from 'es-toolkit';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
-import { createBatchedQuery } from '../../database/batched-query';
 import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
 
-function selectFavourites(
+export function selectFavourites(
   database: Database,
   userId: string | Expression<string>,
 ): SelectQueryBuilder<DB, 'favourites', { fighterId: string }> {
@@ -18,11 +17,8 @@ function selectFavourites(
     .orderBy('fighterId');
 }
 
-export function createFavouritesReader(database: Database): (userId: string) => Promise<string[]> {
-  const listFavourites = createBatchedQuery(database, { userId: 'uuid' }, ({ userId }) =>
-    selectFavourites(database, userId),
-  );
-  return async (userId) => (await listFavourites({ userId })).map((row) => row.fighterId);
+export async function listFavouriteIds(database: Database, userId: string): Promise<string[]> {
+  return (await selectFavourites(database, userId).execute()).map((row) => row.fighterId);
 }
 
 /** Adds as many of `fighterIds` as fit, so that a guest's list can merge into a long one. */
@@ -39,8 +35,7 @@ export async function addFavourites(
       .where('id', '=', userId)
       .forNoKeyUpdate()
       .execute();
-    const favourites = await selectFavourites(transaction, userId).execute();
-    const currentIds = favourites.map((row) => row.fighterId);
+    const currentIds = await listFavouriteIds(transaction, userId);
     const newIds = difference(fighterIds, currentIds);
     if (newIds.length === 0) return;
     if (currentIds.length >= MAX_FAVOURITE_COUNT) {

@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../server-module';
 import { registerFighterRoutes } from './routes';
 
+export { selectFavourites } from './favourites';
 export { selectWinsByMethod } from './fighter-queries';
 export { selectFighterSummary } from './fighter-summary';
 export * from './import-repository';

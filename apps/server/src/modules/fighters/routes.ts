@@ -6,19 +6,18 @@ import { matchSearchText } from '../../database/text-search';
 import { registerAdminResource } from '../../http/admin-resource';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { addFavourites, createFavouritesReader, removeFavourite } from './favourites';
+import { addFavourites, listFavouriteIds, removeFavourite } from './favourites';
 import { getFighterProfile, listFighters, listWeightClasses } from './fighter-queries';
 
 export function registerFighterRoutes(router: Router, context: ServerContext): void {
   const { database, preparedDatabase } = context;
-  const listFavouriteIds = createFavouritesReader(preparedDatabase);
 
   router.register(api.listFighters, ({ query }) => listFighters(context, query));
   router.register(api.getFighter, ({ params }) => getFighterProfile(preparedDatabase, params.id));
   router.register(api.listWeightClasses, () => listWeightClasses(database));
 
   router.register(api.getFavourites, async ({ session }) => ({
-    fighterIds: await listFavouriteIds(session.userId),
+    fighterIds: await listFavouriteIds(preparedDatabase, session.userId),
   }));
   router.register(api.addFavourites, ({ session, body }) =>
     addFavourites(database, session.userId, body.fighterIds),

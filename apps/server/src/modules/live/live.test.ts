@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
-import { type CacheTag, getEvent } from '@combat/contract';
+import {
+  ACCOUNT_SNAPSHOT_ENDPOINTS,
+  addFavourites,
+  type CacheTag,
+  getEvent,
+  updateSpoilerSettings,
+} from '@combat/contract';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { setEntitlement } from '../../../../../test/support/factories/billing';
 import { createEventWithCard, postResult } from '../../../../../test/support/factories/events';
 import {
   collectChanges,
   connectLiveSocket,
+  exchangeHello,
   openLiveSocket,
 } from '../../../../../test/support/live-client';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
@@ -27,6 +36,58 @@ async function connectClient(token?: string) {
     waitForTag: (tag: CacheTag | 'all') => expect.poll(listTags).toContain(tag),
   };
 }
+
+async function receiveSnapshot(token?: string) {
+  const socket = await openLiveSocket(server.url);
+  onTestFinished(() => socket.terminate());
+  return (await exchangeHello(socket, token)).account;
+}
+
+test('the first message holds the account’s responses, and a guest’s holds none', async () => {
+  const fan = await server.createUser();
+  const { bouts } = await createEventWithCard(server);
+  const expectSameAsResponses = async () => {
+    const snapshot = await receiveSnapshot(fan.token);
+    for (const { field, endpoint } of ACCOUNT_SNAPSHOT_ENDPOINTS)
+      expect(snapshot[field]).toEqual(await fan.call(endpoint));
+    return snapshot;
+  };
+  await expectSameAsResponses();
+
+  await setEntitlement(server, fan.id, 'active');
+  await fan.call(addFavourites, { body: { fighterIds: [bouts[0].redFighterId] } });
+  await fan.call(updateSpoilerSettings, { body: { isEnabled: true } });
+  await server.context.changes.flush();
+
+  expect(await expectSameAsResponses()).toMatchObject({
+    billing: { entitlement: 'active', subscription: { willRenew: true } },
+    favourites: { fighterIds: [bouts[0].redFighterId] },
+    spoilerSettings: { isEnabled: true },
+  });
+  expect(await receiveSnapshot()).toBeUndefined();
+});
+
+test('the first message omits the snapshot of an account that changed during its read', async () => {
+  const fan = await server.createUser();
+  const countBlockedReads = async () =>
+    (
+      await sql`
+        select from pg_locks join pg_database on pg_database.oid = database
+        where datname = current_database() and relation = 'favourites'::regclass and not granted
+      `.execute(server.database)
+    ).rows.length;
+
+  const [snapshot] = await server.database.transaction().execute(async (transaction) => {
+    await sql`lock table favourites`.execute(transaction);
+    const pendingSnapshot = receiveSnapshot(fan.token);
+    await expect.poll(countBlockedReads).toBe(1);
+    await publishUserChange(server.database, fan.id, ['my-billing']);
+    await server.context.changes.flush();
+    return [pendingSnapshot];
+  });
+
+  expect(await snapshot).toBeUndefined();
+});
 
 test('a result arrives as the event’s whole card, with a higher version', async () => {
   const { id, bouts } = await createEventWithCard(server);

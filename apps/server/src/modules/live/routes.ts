@@ -4,6 +4,7 @@ import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { createSessionReader } from '../accounts';
 import { loadFightEvent } from '../events';
+import { createAccountSnapshotReader } from './account-snapshot';
 import { ChangeBroadcaster } from './change-broadcaster';
 import { receiveHello } from './handshake';
 import { LiveClients, sendMessage } from './live-clients';
@@ -15,6 +16,7 @@ export function registerLiveRoutes(
   { preparedDatabase, changes }: ServerContext,
 ): void {
   const sessions = createSessionReader(preparedDatabase);
+  const findAccountSnapshot = createAccountSnapshotReader(preparedDatabase, changes);
   const clients = new LiveClients();
   const broadcaster = new ChangeBroadcaster(clients, async (eventId) =>
     fightEventSchema.parse(await loadFightEvent(preparedDatabase, eventId)),
@@ -31,9 +33,11 @@ export function registerLiveRoutes(
     if (!hello) return;
     // A client with an ended session is a guest here. Its refetch after `ready` gets the 401.
     const session = hello.token === undefined ? undefined : await sessions.findSession(hello.token);
+    const account = session && (await findAccountSnapshot(session.userId));
     if (socket.readyState !== socket.OPEN) return;
     clients.addSocket(socket, session?.userId);
-    sendMessage([socket], { type: 'ready', msSinceLastChange: broadcaster.msSinceLastChange });
+    const { msSinceLastChange } = broadcaster;
+    sendMessage([socket], { type: 'ready', msSinceLastChange, account });
   });
 
   const heartbeatTimer = setInterval(

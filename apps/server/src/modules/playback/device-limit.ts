@@ -1,24 +1,22 @@
-import { addMs, MINUTE_MS } from '@combat/domain';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { publishUserChange } from '../../database/changes';
 import type { Transaction } from '../../database/connection';
 import type { Session } from '../../http/access-control';
 
-/** A device, a network or a viewer is current for this long after its latest request. */
-const ACTIVITY_WINDOW_MS = MINUTE_MS;
-
-export function getActivityCutoff(): Date {
-  return addMs(Date.now(), -ACTIVITY_WINDOW_MS);
+/** A device, a network or a viewer is current for a minute after its latest request. */
+export function selectActivityCutoff(now: Date | Expression<Date> = new Date()): RawBuilder<Date> {
+  return sql`(${now}::timestamptz - interval '1 minute')`;
 }
 
 /** True for a guest, whose `sessionId` is null. Locks the account until the transaction ends. */
 export function isWithinDeviceLimit(
   sessionId: string | null | Expression<unknown>,
   deviceLimit: number,
+  now?: Date | Expression<Date>,
 ): RawBuilder<boolean> {
   return sql`
-    coalesce(lock_and_count_other_devices(${sessionId}, ${getActivityCutoff()}), 0) < ${deviceLimit}
+    coalesce(lock_and_count_other_devices(${sessionId}, ${selectActivityCutoff(now)}), 0) < ${deviceLimit}
   `;
 }
 
@@ -35,7 +33,7 @@ export async function revokeOldestDevices(
     .select('sessions.id')
     .where('userId', '=', session.userId)
     .where('sessions.id', '<>', session.id)
-    .where('playedAt', '>', getActivityCutoff())
+    .where('playedAt', '>', selectActivityCutoff())
     .groupBy('sessions.id')
     .orderBy(({ fn }) => fn.max('playbackSessions.createdAt'), 'desc')
     .offset(deviceLimit - 1);

@@ -14,7 +14,7 @@ import { revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
 import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
 import { isSessionFinishingBout } from './playback-status';
-import { insertPlaybackSessions, type SessionInserter } from './session-insertion';
+import { compileSessionInsertion, type SessionInserter } from './session-insertion';
 
 /** Native players refuse a live playlist that is shorter than three target durations. */
 const MIN_LIVE_SEGMENT_COUNT = 3;
@@ -66,7 +66,7 @@ export async function openPlaybackSession(
     if (!request.shouldTakeOver) throw createDeviceLimitError(deviceLimit);
     await database.transaction().execute(async (transaction) => {
       await revokeOldestDevices(transaction, session, deviceLimit);
-      await insertPlaybackSessions(transaction, [row], deviceLimit);
+      await compileSessionInsertion(transaction, deviceLimit)([row]);
     });
   }
   return describePlaybackSession(config, id, { video, timeline, isRewindable });

@@ -16,25 +16,22 @@ export function createPlaybackChecker(
   database: Database,
 ): (playbackSessionId: string) => Promise<PlaybackCheck> {
   const viewerId = sql.ref<string>('sessions.userId');
-  const findSessions = createBatchedQuery(
-    database,
-    { id: 'uuid', now: 'timestamptz' },
-    ({ id, now }) =>
-      database
-        .selectFrom('playbackSessions')
-        .innerJoin('videos', 'videos.id', 'videoId')
-        .leftJoin('sessions', 'sessions.id', 'sessionId')
-        .select(['sessions.userId', 'entitledAt', 'kind', 'access', 'eventId', 'isIncludedInPpv'])
-        .select([
-          selectEntitlement(viewerId, now).as('entitlement'),
-          selectPpvEventIds(viewerId, now).as('ppvEventIds'),
-        ])
-        .where('playbackSessions.id', '=', id)
-        .where('isListed', '=', true),
+  const findSessions = createBatchedQuery(database, { id: 'uuid' }, ({ id }, now) =>
+    database
+      .selectFrom('playbackSessions')
+      .innerJoin('videos', 'videos.id', 'videoId')
+      .leftJoin('sessions', 'sessions.id', 'sessionId')
+      .select(['sessions.userId', 'entitledAt', 'kind', 'access', 'eventId', 'isIncludedInPpv'])
+      .select([
+        selectEntitlement(viewerId, now).as('entitlement'),
+        selectPpvEventIds(viewerId, now).as('ppvEventIds'),
+      ])
+      .where('playbackSessions.id', '=', id)
+      .where('isListed', '=', true),
   );
 
   return async (id) => {
-    const [row] = await findSessions({ id, now: new Date() });
+    const [row] = await findSessions({ id });
     if (!row) return { status: 'ended', userId: null };
 
     const { userId, eventId, entitledAt } = row;

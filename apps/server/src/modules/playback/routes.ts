@@ -21,7 +21,7 @@ export function registerPlaybackRoutes(
   const insertSession = createSessionInserter(preparedDatabase, config.PLAYBACK_DEVICE_LIMIT);
 
   router.register(api.createPlaybackSession, ({ params, body, session }) =>
-    openPlaybackSession(context, catalog, insertSession, { ...body, videoId: params.id, session }),
+    openPlaybackSession(context, catalog, insertSession, { videoId: params.id, session, ...body }),
   );
   router.register(api.getPlaybackStatus, async ({ params, session }) => {
     const { status, userId } = await checkPlaybackSession(params.id);

@@ -1,6 +1,7 @@
 import type { ViewerAccess } from '@combat/domain';
 import { sql } from 'kysely';
 
+import { compileStatement } from '../../database/compiled-statement';
 import type { Database } from '../../database/connection';
 import { createQueryBatcher } from '../../database/query-batcher';
 import { selectEntitlement, selectPpvEventIds } from '../billing';
@@ -25,35 +26,36 @@ export type SessionInserter = (row: NewPlaybackSession) => Promise<Insertion>;
 /** Viewers who press play at the same moment share one statement and one commit. */
 export function createSessionInserter(database: Database, deviceLimit: number): SessionInserter {
   const insertInBatch = createQueryBatcher(
-    (rows: NewPlaybackSession[]) => insertPlaybackSessions(database, rows, deviceLimit),
+    compileSessionInsertion(database, deviceLimit),
     (row) => row.userId ?? row.id,
   );
   return async (row) => {
     const insertion = (await insertInBatch(row)).find(({ id }) => id === row.id);
-    if (!insertion) throw new Error(`insertPlaybackSessions returned no row for id ${row.id}`);
+    if (!insertion)
+      throw new Error(`The playback session insertion returned no row for id ${row.id}`);
     return insertion;
   };
 }
 
 /** Nearly every request succeeds, so one statement inserts the rows and reads the viewers' access. */
-export async function insertPlaybackSessions(
+export function compileSessionInsertion(
   database: Database,
-  rows: readonly NewPlaybackSession[],
   deviceLimit: number,
-): Promise<Insertion[]> {
-  const now = new Date();
+): (rows: NewPlaybackSession[]) => Promise<Insertion[]> {
   const userId = sql<string | null>`requests.user_id`;
   // The device limit locks each account, so every process takes them in the same order.
-  const result = await sql<Insertion>`
+  return compileStatement(
+    database,
+    ({ bindJson, now }) => sql<Insertion>`
     with requests (id, video_id, session_id, user_id) as materialized (
-      select * from json_to_recordset(${JSON.stringify(rows)})
+      select * from json_to_recordset(${bindJson((rows) => rows)})
         as (id uuid, "videoId" uuid, "sessionId" uuid, "userId" uuid)
       order by "userId"
     ),
     inserted as (
       insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at)
       select id, video_id, session_id, ${now}, ${now}, ${now} from requests
-      where ${isWithinDeviceLimit(sql`session_id`, deviceLimit)}
+      where ${isWithinDeviceLimit(sql`session_id`, deviceLimit, now)}
       returning id
     )
     select
@@ -62,6 +64,6 @@ export async function insertPlaybackSessions(
       ${selectEntitlement(userId, now)} as entitlement,
       ${selectPpvEventIds(userId, now)} as ppv_event_ids
     from requests
-  `.execute(database);
-  return result.rows;
+  `,
+  );
 }

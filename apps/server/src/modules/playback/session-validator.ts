@@ -2,16 +2,15 @@ import { createHmac } from 'node:crypto';
 
 import { SECOND_MS } from '@combat/domain';
 import ipaddr from 'ipaddr.js';
-import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { deriveKey } from '../../config/derive-key';
 import { publishUserChange } from '../../database/changes';
 import type { ServerContext } from '../../server-context';
-import { getActivityCutoff, isWithinDeviceLimit } from './device-limit';
 import { deletePlaybackSession } from './playback-sessions';
 import { createPlaybackChecker } from './playback-status';
 import { RefreshingCache } from './refreshing-cache';
+import { createActivityRecorder } from './session-activity';
 
 export const REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
 export const MAX_NETWORK_COUNT = 5;
@@ -31,6 +30,7 @@ export type SessionValidator = (
 export function createSessionValidator(context: ServerContext): SessionValidator {
   const { changes, config, logger, preparedDatabase: database } = context;
   const checkPlaybackSession = createPlaybackChecker(database);
+  const recordActivity = createActivityRecorder(database, config.PLAYBACK_DEVICE_LIMIT);
   const networkKey = deriveKey(config.SECRET_KEY, 'playback-network');
   const logFailure = (error: unknown): void =>
     logger.warn({ err: error }, 'Could not revalidate a playback session');
@@ -54,7 +54,7 @@ export function createSessionValidator(context: ServerContext): SessionValidator
   async function validateSession(id: string, networkHash: string): Promise<Validation> {
     const { status, userId } = await checkPlaybackSession(id);
     if (status === 'ended') return endSession(id, userId);
-    const activity = await recordActivity(context, id, networkHash, status === 'active');
+    const activity = await recordActivity({ id, networkHash, isEntitled: status === 'active' });
     if (activity && activity.networkCount > MAX_NETWORK_COUNT) return endSession(id, userId);
     return { isAllowed: activity !== undefined, userId };
   }
@@ -83,31 +83,4 @@ function getNetwork(address: string): string {
   if (!ipaddr.isValid(address)) return address;
   const bytes = ipaddr.process(address).toByteArray();
   return bytes.slice(0, bytes.length === 4 ? 3 : 6).join('.');
-}
-
-/** Undefined when the device was idle and other devices have reached the limit since. */
-function recordActivity(
-  { preparedDatabase, config }: ServerContext,
-  id: string,
-  networkHash: string,
-  isEntitled: boolean,
-): Promise<{ networkCount: number } | undefined> {
-  const now = new Date();
-  const cutoff = getActivityCutoff();
-  const canResume = isWithinDeviceLimit(sql.ref('sessionId'), config.PLAYBACK_DEVICE_LIMIT);
-  return preparedDatabase
-    .updateTable('playbackSessions')
-    .set({
-      playedAt: now,
-      entitledAt: isEntitled ? now : undefined,
-      networks: sql`(
-        select jsonb_object_agg(key, value)
-        from jsonb_each(networks || ${{ [networkHash]: now.getTime() }}::jsonb)
-        where value::bigint > ${cutoff.getTime()}
-      )`,
-    })
-    .where('id', '=', id)
-    .where(sql<boolean>`case when played_at > ${cutoff} then true else ${canResume} end`)
-    .returning(sql<number>`(select count(*) from jsonb_object_keys(networks))`.as('networkCount'))
-    .executeTakeFirst();
 }

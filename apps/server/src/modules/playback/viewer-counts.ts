@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@combat/domain';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { getActivityCutoff } from './device-limit';
+import { selectActivityCutoff } from './device-limit';
 
 const MAX_SAMPLE_COUNT = 720;
 
@@ -15,7 +15,7 @@ export function isWatchingEvent(
     select from sessions
     join playback_sessions on playback_sessions.session_id = sessions.id
     join videos on videos.id = video_id
-    where sessions.user_id = ${userId} and event_id = ${eventId} and played_at > ${getActivityCutoff()}
+    where sessions.user_id = ${userId} and event_id = ${eventId} and played_at > ${selectActivityCutoff()}
   )`;
 }
 
@@ -26,7 +26,7 @@ export async function sampleViewerCounts(database: Database): Promise<void> {
     insert into viewer_counts (event_id, sampled_at, viewer_count)
     select event_id, ${minute}, count(distinct coalesce(session_id, playback_sessions.id))
     from videos
-    left join playback_sessions on video_id = videos.id and played_at > ${getActivityCutoff()}
+    left join playback_sessions on video_id = videos.id and played_at > ${selectActivityCutoff()}
     where kind = 'live' and starts_at <= ${new Date()} and event_id is not null
     group by event_id
     on conflict (event_id, sampled_at) do update set viewer_count = excluded.viewer_count

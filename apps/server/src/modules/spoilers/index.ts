@@ -1,7 +1,7 @@
 import type { ServerModule } from '../../server-module';
 import { registerSpoilerRoutes } from './routes';
 
-export { getSpoilerSettings } from './settings';
+export { getSpoilerSettings, selectSpoilerSettings } from './settings';
 export { listSpoilerEvents, type SpoilerEventRow } from './spoiler-events';
 
 export const spoilersModule: ServerModule = { registerRoutes: registerSpoilerRoutes };

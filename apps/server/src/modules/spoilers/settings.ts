@@ -10,7 +10,7 @@ import { publishUserChange } from '../../database/changes';
 import type { Database } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
 
-function selectSettings(
+export function selectSpoilerSettings(
   database: Database,
   userId: string | Expression<string>,
 ): SelectQueryBuilder<DB, 'spoilerSettings', { settings: SpoilerSettings }> {
@@ -25,16 +25,16 @@ export async function getSpoilerSettings(
   database: Database,
   userId: string,
 ): Promise<SpoilerSettings> {
-  const row = await selectSettings(database, userId).executeTakeFirst();
+  const row = await selectSpoilerSettings(database, userId).executeTakeFirst();
   return row?.settings ?? DEFAULT_SPOILER_SETTINGS;
 }
 
-/** The form of `getSpoilerSettings` for the request that every start of the app makes. */
+/** The form of `getSpoilerSettings` for the request that every signed-in app polls. */
 export function createSpoilerSettingsReader(
   database: Database,
 ): (userId: string) => Promise<SpoilerSettings> {
   const findSettings = createBatchedQuery(database, { userId: 'uuid' }, ({ userId }) =>
-    selectSettings(database, userId),
+    selectSpoilerSettings(database, userId),
   );
   return async (userId) =>
     (await findSettings({ userId }))[0]?.settings ?? DEFAULT_SPOILER_SETTINGS;
