@@ -8,10 +8,23 @@ import { fighterProfileSchema } from './fighters';
 /** A spoiler index also covers the responses that are up to this much newer than it. */
 export const SPOILER_INDEX_LIFETIME_MS = DAY_MS;
 
+export const MAX_MODE_CHANGE_AGE_MS = 365 * DAY_MS;
+
 export const spoilerSettingsSchema = z.object({
   isEnabled: z.boolean(),
   revealedIds: z.array(idSchema).max(MAX_REVEALED_ID_COUNT),
 }) satisfies z.ZodType<SpoilerSettings>;
+
+const spoilerSettingsUpdateSchema = spoilerSettingsSchema
+  .extend({
+    /**
+     * How long ago the fan set `isEnabled`; the account ignores it if it has a later change. An age
+     * does not depend on the offset of the device's clock.
+     */
+    modeChangeAgeMs: z.int().min(0).max(MAX_MODE_CHANGE_AGE_MS),
+  })
+  .partial();
+export type SpoilerSettingsUpdate = z.output<typeof spoilerSettingsUpdateSchema>;
 
 const spoilerEventSchema = eventSummarySchema
   .pick({ id: true, name: true, startsAt: true, hasStartTime: true })
@@ -80,7 +93,7 @@ export const updateSpoilerSettings = defineEndpoint({
   path: '/v1/me/spoiler-settings',
   summary: 'Turn spoiler mode on or off, and add revealed events and bouts',
   access: 'user',
-  body: spoilerSettingsSchema.partial(),
+  body: spoilerSettingsUpdateSchema,
   response: spoilerSettingsSchema,
   tags: ['my-spoilers'],
 });

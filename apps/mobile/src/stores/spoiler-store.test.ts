@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import type { KeyValueStorage } from '../interfaces/key-value-storage';
 import { createSessionStore } from './session-store';
@@ -45,6 +45,22 @@ test('a change that is made while another is being sent outlasts the answer', as
     settings: { isEnabled: true },
     unsentChanges: { isEnabled: true },
   });
+});
+
+test('the age of a mode change counts from the sign-in or the change, and not from a reveal', async () => {
+  const store = await setUpStore();
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  store.changeSettings({ isEnabled: true });
+  vi.advanceTimersByTime(5000);
+
+  store.signIn();
+  vi.advanceTimersByTime(300);
+  store.changeSettings({ revealedIds: ['bout'] });
+  expect(store.getModeChangeAgeMs()).toBe(300);
+
+  store.changeSettings({ isEnabled: false });
+  expect(store.getModeChangeAgeMs()).toBe(0);
 });
 
 test('signing out removes the settings, and does not repeat the offer', async () => {

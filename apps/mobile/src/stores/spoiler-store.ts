@@ -1,8 +1,10 @@
+import { MAX_MODE_CHANGE_AGE_MS } from '@combat/contract';
 import {
   DEFAULT_SPOILER_SETTINGS,
   mergeSpoilerSettings,
   type SpoilerSettings,
 } from '@combat/domain';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../interfaces/key-value-storage';
@@ -16,7 +18,10 @@ export interface SpoilerState {
   settings: SpoilerSettings;
   /** Changes that no account has yet. A guest's are sent at sign-in. */
   unsentChanges: SpoilerChanges | null;
+  /** When the fan set `isEnabled` on this device. A guest's choice dates from the sign-in. */
+  modeChangedAtMs: number;
   hasAnsweredOffer: boolean;
+  getModeChangeAgeMs: () => number;
   changeSettings: (changes: SpoilerChanges) => void;
   dismissOffer: () => void;
   /** Pass `sentChanges` when `accountSettings` is the server's answer to them. */
@@ -34,14 +39,19 @@ export async function createSpoilerStore(
     { name: 'spoilers', version: 1 },
     (set, get) => ({
       ...GUEST_STATE,
+      modeChangedAtMs: 0,
       hasAnsweredOffer: false,
+      getModeChangeAgeMs: () =>
+        clamp(Date.now() - get().modeChangedAtMs, 0, MAX_MODE_CHANGE_AGE_MS),
       dismissOffer: () => void set({ hasAnsweredOffer: true }),
       changeSettings(changes) {
         const unsentChanges = combineChanges(get().unsentChanges, changes);
         // A guest's "off" must not turn off the mode of the account that signs in later.
         if (!sessionStore.getState().session) unsentChanges.isEnabled ||= undefined;
         const settings = mergeSpoilerSettings(get().settings, changes);
-        set({ settings, unsentChanges, hasAnsweredOffer: true });
+        const modeChangedAtMs =
+          changes.isEnabled === undefined ? get().modeChangedAtMs : Date.now();
+        set({ settings, unsentChanges, modeChangedAtMs, hasAnsweredOffer: true });
       },
       applyAccountSettings(accountSettings, sentChanges) {
         const unsentChanges = get().unsentChanges === sentChanges ? null : get().unsentChanges;
@@ -54,6 +64,9 @@ export async function createSpoilerStore(
     }),
   );
   subscribeToSignOut(sessionStore, () => store.setState(GUEST_STATE));
+  sessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (session && !previousSession) store.setState({ modeChangedAtMs: Date.now() });
+  });
   return store;
 }
 

@@ -47,9 +47,12 @@ function useSendChanges(): () => void {
   return useMutation({
     async mutationFn() {
       const { session } = stores.session.getState();
-      const { unsentChanges, applyAccountSettings } = stores.spoilers.getState();
+      const { unsentChanges, getModeChangeAgeMs, applyAccountSettings } =
+        stores.spoilers.getState();
       if (!session || !unsentChanges) return;
-      const settings = await api.call(updateSpoilerSettings, { body: unsentChanges });
+      const settings = await api.call(updateSpoilerSettings, {
+        body: { ...unsentChanges, modeChangeAgeMs: getModeChangeAgeMs() },
+      });
       const queryKey = getQueryKey(getSpoilerSettings, {}, session.userId);
       // A response that is on its way can predate the changes.
       await queryClient.cancelQueries({ queryKey });

@@ -14,6 +14,7 @@ import alerts from './13-alerts';
 import imports from './14-imports';
 import spoilers from './15-spoilers';
 import pages from './16-pages';
+import spoilerModeTime from './17-spoiler-mode-time';
 import counters from './19-counters';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
@@ -34,5 +35,6 @@ export const MIGRATIONS: Record<string, string> = {
   '14-imports': imports,
   '15-spoilers': spoilers,
   '16-pages': pages,
+  '17-spoiler-mode-time': spoilerModeTime,
   '19-counters': counters,
 };

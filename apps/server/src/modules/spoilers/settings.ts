@@ -1,4 +1,6 @@
+import type { SpoilerSettingsUpdate } from '@combat/contract';
 import {
+  addMs,
   DEFAULT_SPOILER_SETTINGS,
   mergeSpoilerSettings,
   type SpoilerSettings,
@@ -43,21 +45,27 @@ export function createSpoilerSettingsReader(
 export function updateSpoilerSettings(
   database: Database,
   userId: string,
-  changes: Partial<SpoilerSettings>,
+  { isEnabled, revealedIds, modeChangeAgeMs = 0 }: SpoilerSettingsUpdate,
 ): Promise<SpoilerSettings> {
+  const modeChangedAt = addMs(Date.now(), -modeChangeAgeMs);
   return database.transaction().execute(async (transaction) => {
     // The upsert locks the row, so that simultaneous changes from two devices both apply.
     const row = await transaction
       .insertInto('spoilerSettings')
       .values({ userId, settings: JSON.stringify(DEFAULT_SPOILER_SETTINGS) })
       .onConflict((conflict) => conflict.column('userId').doUpdateSet({ userId }))
-      .returning('settings')
-      .$castTo<{ settings: SpoilerSettings }>()
+      .returning(['settings', 'modeChangedAt'])
+      .$castTo<{ settings: SpoilerSettings; modeChangedAt: Date | null }>()
       .executeTakeFirstOrThrow();
-    const settings = mergeSpoilerSettings(row.settings, changes);
+    const isLatestModeChange =
+      isEnabled !== undefined && (row.modeChangedAt === null || row.modeChangedAt <= modeChangedAt);
+    const settings = mergeSpoilerSettings(row.settings, {
+      revealedIds,
+      ...(isLatestModeChange && { isEnabled }),
+    });
     await transaction
       .updateTable('spoilerSettings')
-      .set({ settings: JSON.stringify(settings) })
+      .set({ settings: JSON.stringify(settings), ...(isLatestModeChange && { modeChangedAt }) })
       .where('userId', '=', userId)
       .execute();
     await publishUserChange(transaction, userId, ['my-spoilers']);

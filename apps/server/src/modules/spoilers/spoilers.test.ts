@@ -33,6 +33,24 @@ test('simultaneous changes from several devices all apply, to their own account 
   });
 });
 
+test('the mode follows the change that was made last, whichever arrives last', async () => {
+  const fan = await server.createUser();
+  const revealedIds = [randomUUID()];
+  const sendChange = (isEnabled: boolean, ageMinutes: number) =>
+    fan.call(api.updateSpoilerSettings, {
+      body: {
+        isEnabled,
+        modeChangeAgeMs: ageMinutes * MINUTE_MS,
+        ...(!isEnabled && { revealedIds }),
+      },
+    });
+  await sendChange(true, 10);
+
+  expect(await sendChange(false, 20)).toEqual({ isEnabled: true, revealedIds });
+  expect(await sendChange(false, 15)).toMatchObject({ isEnabled: true });
+  expect(await sendChange(false, 5)).toMatchObject({ isEnabled: false });
+});
+
 test('a push omits an unrevealed result, for an account and for a guest, but not other news', async () => {
   const event = await createStreamedEvent(server);
   const [, hiddenBout, revealedBout] = event.bouts;
