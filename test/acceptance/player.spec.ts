@@ -1,11 +1,12 @@
 import { listVideos } from '@combat/contract';
-import { HOUR_MS, MINUTE_MS } from '@combat/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@combat/domain';
 
 import { expect, signInToApp, signInToConsole, test } from '../support/browser-fixtures';
 import { setEntitlement } from '../support/factories/billing';
 import { editSegment } from '../support/factories/events';
 import {
   addCaptions,
+  advanceBroadcast,
   createPlayableVideo,
   createStreamedEvent,
   startBoutAsStaff,
@@ -85,6 +86,28 @@ test('a stream starts after its countdown, rewinds, and leads to the pay-per-vie
   await expect(liveBadge).toBeVisible();
   await editSegment(server, event.segments[0], { broadcastAt: new Date().toISOString() });
   await expect(page).toHaveURL(new RegExp(`/paywall\\?eventId=${event.id}`), { timeout: 60_000 });
+});
+
+test('a live player that falls 30 s behind returns to the live edge, unless the fan rewound it', async ({
+  page,
+  server,
+}) => {
+  const fan = await signInToApp(page, server);
+  await setEntitlement(server, fan.id, 'active');
+  const event = await createStreamedEvent(server, { elapsedMs: 5 * MINUTE_MS });
+  await page.goto(`/videos/${event.streams[2].id}`);
+  await expectVideoToPlay(page);
+  const startPositionSec = await readPlayerPositionSec(page);
+
+  await advanceBroadcast(server, 30 * SECOND_MS);
+  await expect
+    .poll(() => readPlayerPositionSec(page), { timeout: 20 * SECOND_MS })
+    .toBeGreaterThan(startPositionSec + 27);
+
+  await pressPlayerButton(page, 'Watch from the start');
+  await advanceBroadcast(server, 30 * SECOND_MS);
+  await expectVideoToPlay(page);
+  expect(await readPlayerPositionSec(page)).toBeLessThan(60);
 });
 
 test('a fan takes over from another device, and recovers an ended playback session in place', async ({

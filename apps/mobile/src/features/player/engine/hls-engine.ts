@@ -19,6 +19,9 @@ const HLS_CONFIG: Partial<HlsConfig> = {
 /** Low enough that catching up with the live edge is not audible. */
 const CATCH_UP_PLAYBACK_RATE = 1.05;
 
+/** hls.js raises the playback rate only within a few seconds of the target latency. */
+const MAX_EXCESS_LATENCY_SEC = 8;
+
 export function createHlsEngine(video: HTMLVideoElement, listener: MediaListener): MediaEngine {
   let hls: Hls | undefined;
   let currentSource: MediaSource | undefined;
@@ -115,6 +118,7 @@ function startHls(HlsClass: typeof Hls, source: MediaSource, listener: MediaList
     else if (isAtLiveEdge && details === HlsClass.ErrorDetails.BUFFER_STALLED_ERROR)
       raiseTargetLatency(hls);
   });
+  if (isAtLiveEdge) hls.on(HlsClass.Events.LEVEL_UPDATED, () => limitLatency(hls));
   hls.loadSource(source.url);
   return hls;
 }
@@ -123,6 +127,13 @@ function startHls(HlsClass: typeof Hls, source: MediaSource, listener: MediaList
 function raiseTargetLatency(hls: Hls): void {
   if (hls.targetLatency !== null && hls.targetLatency < MAX_TARGET_LATENCY_SEC)
     hls.targetLatency += LATENCY_STEP_SEC;
+}
+
+/** Not `liveMaxLatencyDuration`, with which hls.js would also move a paused playhead. */
+function limitLatency({ media, liveSyncPosition, latestLevelDetails }: Hls): void {
+  if (!media?.readyState || media.paused || !latestLevelDetails?.live) return;
+  if (liveSyncPosition !== null && liveSyncPosition - media.currentTime > MAX_EXCESS_LATENCY_SEC)
+    media.currentTime = liveSyncPosition;
 }
 
 function getFrameTimeMs(
