@@ -3,6 +3,7 @@ export * from './brand-mark';
 export * from './button';
 export * from './card';
 export * from './chips';
+export { useFontScale } from './font-scale';
 export * from './icon-button';
 export * from './layout';
 export * from './list-row';

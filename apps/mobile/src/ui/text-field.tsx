@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
+import { createScalingProps } from './font-scale';
 import { Column } from './layout';
 import { Text } from './text';
-import { colors, radii, space } from './tokens';
+import { colors, MAX_FONT_SCALE, radii, space } from './tokens';
+
+// Safari on iOS zooms the page when a field with smaller text is focused.
+const scalingProps = createScalingProps({ fontSize: 16 }, MAX_FONT_SCALE);
 
 export const inputProps: TextInputProps = {
+  ...scalingProps,
   placeholderTextColor: colors.textSecondary,
   selectionColor: colors.accentText,
   keyboardAppearance: 'dark',
 };
 
 export const inputStyle: TextStyle = {
+  ...scalingProps.style,
   minHeight: 50,
   paddingLeft: space.md,
   paddingRight: space.md,
@@ -20,8 +26,6 @@ export const inputStyle: TextStyle = {
   borderRadius: radii.md,
   backgroundColor: colors.surface,
   color: colors.text,
-  // Safari on iOS zooms the page when a smaller field is focused.
-  fontSize: 16,
 };
 
 export interface TextFieldProps extends TextInputProps {

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactNode } from 'react';
 import {
   Text as NativeText,
@@ -5,7 +6,8 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { type ColorName, colors, type TextVariant, typography } from './tokens';
+import { createScalingProps } from './font-scale';
+import { type ColorName, colors, getMaxFontScale, type TextVariant, typography } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,22 +15,26 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-/** Text of this size or more is already readable, so the system's text scale enlarges it less. */
-const LARGE_FONT_SIZE = 30;
+const VARIANT_PROPS = mapValues(typography, (style) =>
+  createScalingProps(style, getMaxFontScale(style.fontSize)),
+);
 
 export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
-  const variantStyle: TextStyle = typography[variant];
+  const scalingProps = maxFontSizeMultiplier
+    ? createScalingProps(typography[variant], maxFontSizeMultiplier)
+    : VARIANT_PROPS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Number(variantStyle.fontSize) >= LARGE_FONT_SIZE ? 1.3 : 2}
+      {...scalingProps}
       {...props}
-      style={[variantStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[scalingProps.style, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
     />
   );
 }

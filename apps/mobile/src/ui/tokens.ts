@@ -46,7 +46,18 @@ export const sizes = {
 
 export const DISPLAY_FONT_FAMILY = 'BarlowCondensed_700Bold';
 
-function createDisplayStyle(fontSize: number): TextStyle {
+export type TypeStyle = TextStyle & { fontSize: number };
+
+export const MAX_FONT_SCALE = 2;
+
+/** Large type is already readable, so the system's text size enlarges it less. */
+export function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= 36) return 1.1;
+  if (fontSize >= 28) return 1.25;
+  return fontSize >= 18 ? 1.6 : MAX_FONT_SCALE;
+}
+
+function createDisplayStyle(fontSize: number): TypeStyle {
   return {
     fontFamily: DISPLAY_FONT_FAMILY,
     fontSize,
@@ -73,5 +84,5 @@ export const typography = {
   bodyStrong: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
-} satisfies Record<string, TextStyle>;
+} satisfies Record<string, TypeStyle>;
 export type TextVariant = keyof typeof typography;
