@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { billingSummarySchema, getMyBilling } from './billing';
 import type { CacheTag } from './core';
 import { fightEventSchema } from './events';
-import { favouritesSchema, getFavourites } from './fighters';
+import { favouritesSchema, getFavourites } from './favourites';
 import { getSpoilerSettings, spoilerSettingsSchema } from './spoilers';
 
 export const LIVE_SOCKET_PATH = '/v1/live';

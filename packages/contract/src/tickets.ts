@@ -1,9 +1,4 @@
-import {
-  EVENT_STATUSES,
-  MAX_TICKETS_PER_ORDER,
-  SECOND_MS,
-  TICKET_ORDER_STATUSES,
-} from '@combat/domain';
+import { MAX_TICKETS_PER_ORDER, SECOND_MS, TICKET_ORDER_STATUSES } from '@combat/domain';
 import { z } from 'zod';
 
 import {
@@ -15,6 +10,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from './core';
+import { eventSummarySchema } from './events';
 
 const ticketTierSchema = z.object({
   id: idSchema,
@@ -45,14 +41,14 @@ export const ticketOrderSchema = z.object({
   /** When a pending order's seats are released. */
   expiresAt: timestampSchema,
   checkedInAt: timestampSchema.nullable(),
-  event: z.object({
-    name: z.string(),
-    venue: z.string().nullable(),
-    city: z.string().nullable(),
-    startsAt: timestampSchema,
-    hasStartTime: z.boolean(),
-    status: createOpenEnum(EVENT_STATUSES),
-    imageUrl: z.string().nullable(),
+  event: eventSummarySchema.pick({
+    name: true,
+    venue: true,
+    city: true,
+    startsAt: true,
+    hasStartTime: true,
+    status: true,
+    imageUrl: true,
   }),
 });
 export type TicketOrder = z.output<typeof ticketOrderSchema>;

@@ -1,16 +1,14 @@
-import { EVENT_STATUSES } from '@combat/domain';
 import { z } from 'zod';
 
 import {
-  createOpenEnum,
   createPageSchema,
   defineEndpoint,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
-  searchTextSchema,
-  timestampSchema,
 } from './core';
+import { eventSummarySchema } from './events';
+import { coordinatesSchema } from './locations';
 
 export const DEFAULT_VENUE_RADIUS_KM = 50;
 
@@ -26,29 +24,13 @@ const numberParameterSchema = z.union([
   z.string().trim().min(1, 'Expected a number').transform(Number),
 ]);
 
-const coordinatesSchema = z.object({ lat: z.number(), lng: z.number() });
-export type Coordinates = z.output<typeof coordinatesSchema>;
-
-const namedLocationSchema = coordinatesSchema.extend({
-  id: z.string(),
-  /** A city's name, or a postcode. */
-  name: z.string(),
-  /** Distinguishes locations with one name: "TX, United States", "Berlin, Germany". */
-  area: z.string(),
-  /** Null for a postcode that is known only from a venue. */
-  countryCode: z.string().nullable(),
-  /** False when the name only starts with the query. */
-  isExactMatch: z.boolean(),
-});
-export type NamedLocation = z.output<typeof namedLocationSchema>;
-
-const venueEventSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  startsAt: timestampSchema,
-  hasStartTime: z.boolean(),
-  status: createOpenEnum(EVENT_STATUSES),
-  imageUrl: z.string().nullable(),
+const venueEventSchema = eventSummarySchema.pick({
+  id: true,
+  name: true,
+  startsAt: true,
+  hasStartTime: true,
+  status: true,
+  imageUrl: true,
 });
 export type VenueEvent = z.output<typeof venueEventSchema>;
 
@@ -67,16 +49,6 @@ export type Venue = z.output<typeof venueSchema>;
 
 const nearbyVenueSchema = venueSchema.extend({ distanceKm: z.number() });
 export type NearbyVenue = z.output<typeof nearbyVenueSchema>;
-
-export const listLocations = defineEndpoint({
-  method: 'GET',
-  path: '/v1/locations',
-  summary: 'Find cities and postcodes, best match first',
-  access: 'public',
-  query: pageQuerySchema.extend({ query: searchTextSchema }),
-  response: createPageSchema(namedLocationSchema),
-  tags: ['locations', 'venues'],
-});
 
 export const listVenues = defineEndpoint({
   method: 'GET',

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import {
   type CacheTag,
   type Endpoint,
+  idListParameterSchema,
   idParamsSchema,
   idSchema,
   MAX_PAGE_SIZE,
@@ -40,7 +41,7 @@ export const adminListQuerySchema = z.object({
   sort: z.string().max(50).default('id'),
   order: z.enum(['asc', 'desc']).default('asc'),
   q: searchTextSchema.optional(),
-  ids: z.union([idSchema.transform((id) => [id]), z.array(idSchema).max(MAX_PAGE_SIZE)]).optional(),
+  ids: idListParameterSchema.optional(),
 });
 export type AdminListQuery = z.output<typeof adminListQuerySchema>;
 

@@ -8,6 +8,12 @@ export const idSchema = z.guid().toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** A repeatable query parameter, which arrives as a string when it occurs once. */
+export const idListParameterSchema = z.union([
+  idSchema.transform((id) => [id]),
+  z.array(idSchema).max(MAX_PAGE_SIZE),
+]);
+
 /** A timestamp in a response. Handlers pass a `Date` or a string; clients get ISO 8601 in UTC. */
 export const timestampSchema = z
   .union([z.date(), z.string()])
