@@ -8,6 +8,8 @@ const storeItemSchema = z.object({ eventId: idSchema.nullable() });
 
 export const purchaseSchema = z.object({
   id: z.string(),
+  /** Null for a deleted account, and for a sandbox purchase that unlocked nothing. */
+  userId: idSchema.nullable(),
   kind: createOpenEnum(['ppv']),
   storeTransactionId: z.string(),
   /** Null while the product is mapped to no event. */

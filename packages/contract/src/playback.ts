@@ -54,6 +54,7 @@ export const getPlaybackStatus = defineEndpoint({
   tags: ['my-billing', 'my-playback'],
 });
 
+/** As a device stores it, also for a guest. */
 const playbackProgressSchema = z.object({
   videoId: idSchema,
   positionSec: z.int(),
@@ -68,7 +69,7 @@ export const listPlaybackProgress = defineEndpoint({
   summary: 'List resume positions, most recent first',
   access: 'user',
   query: pageQuerySchema,
-  response: createPageSchema(playbackProgressSchema),
+  response: createPageSchema(playbackProgressSchema.extend({ userId: idSchema })),
   tags: ['my-progress'],
 });
 

@@ -13,8 +13,6 @@ import { adminListQuerySchema, createAdminListSchema } from './resource';
 const listQuerySchema = adminListQuerySchema.omit({ ids: true });
 
 const adminPurchaseSchema = purchaseSchema.extend({
-  /** Null for a deleted account, and for a sandbox purchase that unlocked nothing. */
-  userId: idSchema.nullable(),
   email: z.string().nullable(),
   productId: z.string(),
   store: z.string(),

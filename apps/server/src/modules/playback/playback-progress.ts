@@ -30,7 +30,7 @@ export function listProgress(
   const selection = database
     .selectFrom('playbackProgress')
     .innerJoin('videos', 'videos.id', 'videoId')
-    .select(['videoId', 'positionSec', 'durationSec', 'updatedAt'])
+    .select(['userId', 'videoId', 'positionSec', 'durationSec', 'updatedAt'])
     .where('userId', '=', userId)
     .where('isListed', '=', true);
   return selectPage(selection, query, 'desc', {
