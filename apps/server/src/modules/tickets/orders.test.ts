@@ -12,6 +12,7 @@ import {
 } from '../../../../../test/support/factories/tickets';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
 import { settlePayment } from './order-transitions';
+import { createSeatReserver } from './reservation';
 
 const server = await setUpTestServer({
   dependencies: { errorReporter: { reportError: () => undefined } },
@@ -130,6 +131,21 @@ test('an account has one pending order per event, across tiers', async () => {
     (await getAvailableCount(database, floor.id)) +
       (await getAvailableCount(database, cageside.id)),
   ).toBe(19);
+});
+
+test('a refused request does not get the order of its account’s other request in the batch', async () => {
+  const { id: tierId } = await createTier(database, { capacity: 3 });
+  const [firstBuyer, buyer] = [await server.createUser(), await server.createUser()];
+  const reserveSeats = createSeatReserver(database);
+
+  // The first call runs alone, and the other two share the next batch.
+  const [, ...results] = await Promise.allSettled([
+    reserveSeats({ userId: firstBuyer.id, tierId, quantity: 1 }, 'first'),
+    reserveSeats({ userId: buyer.id, tierId, quantity: 8 }, 'too-many'),
+    reserveSeats({ userId: buyer.id, tierId, quantity: 2 }, 'available'),
+  ]);
+
+  expect(results).toMatchObject([{ reason: { status: 409 } }, { value: { quantity: 2 } }]);
 });
 
 test.each([0, 9, 1.5])('a quantity of %d is refused', async (quantity) => {

@@ -30,13 +30,17 @@ export function createSeatReserver(database: Database): SeatReserver {
     const request = { ...values, keyHash: hash('sha256', idempotencyKey) };
     const batchOrders = await batchersByTierId.memo(request.tierId)(request);
     const order =
-      batchOrders.find(({ userId }) => userId === request.userId) ??
+      batchOrders.find((batchOrder) => isOrderOfRequest(batchOrder, request)) ??
       // The last seats can be enough for this request, though not for its whole batch.
       (await insertOrders(database, request.tierId, [request]))[0] ??
       (await findRepeatedOrder(database, request));
     if (!order) throw await createReservationError(database, request);
     return order;
   };
+}
+
+function isOrderOfRequest(order: Order, { userId, keyHash }: OrderRequest): boolean {
+  return order.userId === userId && order.idempotencyHash.toString('hex') === keyHash;
 }
 
 async function findRepeatedOrder(
