@@ -1,8 +1,8 @@
 import { createBillingProvider } from './adapters/billing-provider';
 import { createErrorReporter } from './adapters/error-reporter';
+import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createMediaStore } from './adapters/media-store';
 import { createPaymentGateway } from './adapters/payment-gateway';
-import { createPushSender } from './adapters/push-sender';
 import { createSmtpMailer, smtpConfigSchema } from './adapters/smtp-mailer';
 import { type Environment, parseEnvironment } from './config/parse-environment';
 import { serverConfigSchema } from './config/server-config';
@@ -27,6 +27,6 @@ export async function createProductionDependencies(
     errorReporter: await createErrorReporter(environment),
     billingProvider: createBillingProvider(environment),
     paymentGateway: await createPaymentGateway(environment),
-    pushSender: createPushSender(environment),
+    pushSender: createExpoPushSender(environment),
   };
 }

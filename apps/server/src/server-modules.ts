@@ -1,3 +1,4 @@
+import { jobRetentionModule } from './jobs/retention';
 import { accountsModule } from './modules/accounts';
 import { alertsModule } from './modules/alerts';
 import { billingModule } from './modules/billing';
@@ -63,4 +64,5 @@ export const SERVER_MODULES: readonly ServerModule[] = [
   importRowsUseCase,
   mergeFightersUseCase,
   runFightNightUseCase,
+  jobRetentionModule,
 ];

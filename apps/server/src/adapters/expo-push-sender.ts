@@ -3,6 +3,7 @@ import { once } from 'es-toolkit';
 import type { Expo, ExpoPushErrorReceipt, ExpoPushMessage, ExpoPushTicket } from 'expo-server-sdk';
 import { z } from 'zod';
 
+import { type Environment, parseEnvironment } from '../config/parse-environment';
 import type {
   PushFailure,
   PushMessage,
@@ -16,7 +17,7 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Any other token is invalid without asking Expo. */
 const PUSH_TOKEN_PATTERN = /^Expo(nent)?PushToken\[[^\]]+\]$/;
 
-export const expoPushConfigSchema = z.object({
+const expoPushConfigSchema = z.object({
   /** Required if the Expo project has enhanced security for push notifications. */
   EXPO_ACCESS_TOKEN: z.string().optional(),
   EXPO_BASE_URL: z.url({ protocol: /^https?$/ }).default('https://exp.host'),
@@ -34,7 +35,9 @@ const mixedProjectsErrorSchema = z.object({
 
 type TicketEntry = [pushToken: string, ticket: PushTicket];
 
-export function createExpoPushSender(config: z.output<typeof expoPushConfigSchema>): PushSender {
+/** The service needs no credentials by default, so alerts are always enabled. */
+export function createExpoPushSender(environment: Environment): PushSender {
+  const config = parseEnvironment(expoPushConfigSchema, environment);
   // A process that only serves the API never loads the SDK.
   const loadClient = once(async () => {
     const [{ Expo }, { Pool }] = await Promise.all([import('expo-server-sdk'), import('undici')]);

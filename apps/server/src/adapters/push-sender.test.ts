@@ -6,11 +6,11 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { FOREIGN_PUSH_TOKEN, startExpoPushServer } from '../../../../test/support/expo-push-server';
 import { setUpTestServer } from '../../../../test/support/server-fixture';
 import type { PushMessage, PushTicket } from '../interfaces/push-sender';
-import { createPushSender } from './push-sender';
+import { createExpoPushSender } from './expo-push-sender';
 
 const fake = (await setUpTestServer()).push.sender;
 const expoServer = await startExpoPushServer();
-const expoSender = createPushSender(expoServer.environment);
+const expoSender = createExpoPushSender(expoServer.environment);
 afterAll(() => expoServer.close());
 afterEach(() => expoServer.setFault(null));
 

@@ -61,9 +61,11 @@ async function checkDatabase({ pool }: ServerDependencies): Promise<void> {
 
 async function checkMediaStore(mediaStore: MediaStore): Promise<void> {
   const directory = `check-config-${randomUUID()}`;
+  const key = `${directory}/probe`;
   const content = Buffer.from(directory);
-  await mediaStore.putObject(`${directory}/probe`, content);
-  const storedContent = await mediaStore.getObject(`${directory}/probe`);
+  await mediaStore.putObject(key, content);
+  const storedContent = await mediaStore.getObject(key);
   await mediaStore.deleteDirectory(directory);
-  if (!storedContent?.equals(content)) throw new Error('A written object could not be read back');
+  if (!storedContent?.equals(content))
+    throw new Error(`Media key "${key}" does not return the content that was stored`);
 }

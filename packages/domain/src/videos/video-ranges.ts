@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math/clamp';
+
 import { SEGMENT_KINDS, type SegmentKind } from '../events';
 import { HOUR_MS, type Instant, SECOND_MS, toEpochMs } from '../time';
 
@@ -47,8 +49,7 @@ export function adjustRange(
   offsets: { startOffsetSec: number; endOffsetSec: number },
   bounds: TimeRange,
 ): TimeRange {
-  const clampToBounds = (timeMs: number): number =>
-    Math.min(Math.max(timeMs, bounds.startMs), bounds.endMs);
+  const clampToBounds = (timeMs: number): number => clamp(timeMs, bounds.startMs, bounds.endMs);
   const startMs = clampToBounds(range.startMs + offsets.startOffsetSec * SECOND_MS);
   const endMs = clampToBounds(range.endMs + offsets.endOffsetSec * SECOND_MS);
   return { startMs, endMs: Math.max(startMs, endMs) };

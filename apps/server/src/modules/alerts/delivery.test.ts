@@ -10,14 +10,14 @@ import {
 } from '../../../../../test/support/factories/alerts';
 import { createEventWithCard, postResult } from '../../../../../test/support/factories/events';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
-import { createPushSender } from '../../adapters/push-sender';
+import { createExpoPushSender } from '../../adapters/expo-push-sender';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { RECEIPT_DELAY_MS } from './push-batches';
 
 const expoServer = await startExpoPushServer();
 afterAll(() => expoServer.close());
 const { acceptedMessages } = expoServer;
-const expoSender = createPushSender(expoServer.environment);
+const expoSender = createExpoPushSender(expoServer.environment);
 
 /** Each entry runs during one batch, before the fan-out records its progress. */
 const batchActions: (() => Promise<unknown>)[] = [];

@@ -1,5 +1,4 @@
 import { UNLISTED_PUBLIC_ROUTE } from '../../http/access-control';
-import { deleteFailedJobs } from '../../jobs/retention';
 import type { ServerModule } from '../../server-module';
 
 export const statusModule: ServerModule = {
@@ -11,6 +10,4 @@ export const statusModule: ServerModule = {
     );
     app.get('/openapi.json', UNLISTED_PUBLIC_ROUTE, () => app.swagger());
   },
-  jobs: { deleteFailedJobs: ({ database }) => deleteFailedJobs(database) },
-  schedules: { deleteFailedJobs: '50 4 * * *' },
 };

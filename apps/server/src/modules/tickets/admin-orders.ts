@@ -98,7 +98,7 @@ export async function refundSingleOrder(
   return { refundCount: 1 };
 }
 
-/** An arena's worth of orders is too much for one request, so a job refunds them. */
+/** An event can have thousands of orders, so a job refunds them. */
 export async function startEventRefund(
   transaction: Transaction,
   eventId: string,

@@ -9,7 +9,7 @@ import { addMs, DAY_MS, normalizeOrderCode } from '@combat/domain';
 import { selectAdminList } from '../../database/admin-list';
 import { publishUserChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchSubstring } from '../../database/like-pattern';
 import type { HandlerOutput } from '../../http/router';
 import { type Order, selectOrders } from './order-queries';
 
@@ -52,7 +52,7 @@ export function listTicketedEvents(
     .select(['id', 'name', 'startsAt'])
     .where('startsAt', '>', addMs(Date.now(), -DAY_MS))
     .where('status', 'in', ['scheduled', 'live'])
-    .where('name', 'ilike', `%${escapeLikePattern(query.q ?? '')}%`)
+    .where(matchSubstring('name', query.q))
     .where('id', 'in', database.selectFrom('ticketTiers').select('eventId'));
   return selectAdminList(database, selection, query);
 }

@@ -11,7 +11,7 @@ import type { ServerContext } from '../../server-context';
 import { getUserOrder, type Order } from './order-queries';
 import { failPendingOrder, recordReversal, settlePayment } from './order-transitions';
 
-export function getGateway({ paymentGateway }: ServerContext): PaymentGateway {
+export function requirePaymentGateway({ paymentGateway }: ServerContext): PaymentGateway {
   if (!paymentGateway)
     throw new ApiError(
       503,
@@ -27,7 +27,7 @@ export async function startPayment(
   userId: string,
   orderId: string,
 ): Promise<TicketPayment> {
-  const gateway = getGateway(context);
+  const gateway = requirePaymentGateway(context);
   const order = await getUserOrder(context.database, userId, orderId);
   if (
     order.status !== 'pending' ||
@@ -40,7 +40,7 @@ export async function startPayment(
     order.paymentId
       ? gateway.getPayment(order.paymentId)
       : gateway.createPayment({ orderId, amountMinor: order.totalMinor, currency: order.currency })
-  ).catch(throwForFan);
+  ).catch(rethrowAsApiError);
   const { numUpdatedRows } = await context.database
     .updateTable('ticketOrders')
     .set({ paymentId: payment.id })
@@ -62,7 +62,7 @@ export async function confirmOrder(
   if (order.status === 'paid' || order.paymentId === null) return order;
   await settlePayment(
     context.database,
-    await getGateway(context).getPayment(order.paymentId).catch(throwForFan),
+    await requirePaymentGateway(context).getPayment(order.paymentId).catch(rethrowAsApiError),
   );
   return getUserOrder(context.database, userId, orderId);
 }
@@ -98,13 +98,14 @@ export async function cancelOrder(context: ServerContext, orderId: string): Prom
   try {
     if (order.paymentId !== null) await cancelPayment(context, order.paymentId);
   } finally {
+    // A payment that was attached in the meantime has to be cancelled first.
     if (!(await failPendingOrder(database, orderId, order.paymentId)))
       await cancelOrder(context, orderId);
   }
 }
 
 async function cancelPayment(context: ServerContext, paymentId: string): Promise<void> {
-  const payment = await getGateway(context).cancelPayment(paymentId);
+  const payment = await requirePaymentGateway(context).cancelPayment(paymentId);
   if (payment.status === 'succeeded') return settlePayment(context.database, payment);
   if (payment.status !== 'cancelled')
     throw new PaymentUnavailableError(`Payment ${paymentId} is still ${payment.status}`);
@@ -121,7 +122,7 @@ export async function refundPayment(context: ServerContext, orderId: string): Pr
   await recordReversal(
     context.database,
     order.paymentId,
-    await getGateway(context).refundPayment(order.paymentId),
+    await requirePaymentGateway(context).refundPayment(order.paymentId),
   );
 }
 
@@ -134,7 +135,7 @@ export async function applyPaymentEvent(
     await recordReversal(database, event.paymentId, event.refundStatus);
 }
 
-function throwForFan(error: unknown): never {
+function rethrowAsApiError(error: unknown): never {
   if (!(error instanceof PaymentUnavailableError)) throw error;
   throw new ApiError(
     503,

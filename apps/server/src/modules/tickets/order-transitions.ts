@@ -3,7 +3,7 @@
  * before the order, as a reservation does, and makes no network call.
  */
 import { sumBy } from 'es-toolkit';
-import { sql, type Updateable } from 'kysely';
+import { type Expression, sql, type Updateable } from 'kysely';
 
 import { publishUserChange } from '../../database/changes';
 import type { Database, Transaction } from '../../database/connection';
@@ -32,6 +32,7 @@ export async function settlePayment(database: Database, payment: Payment): Promi
   });
 }
 
+/** Returns false, and changes nothing, when a pending order has a payment other than `paymentId`. */
 export async function failPendingOrder(
   database: Database,
   orderId: string,
@@ -40,7 +41,6 @@ export async function failPendingOrder(
   return database.transaction().execute(async (transaction) => {
     const order = await lockOrder(transaction, ['id', orderId]);
     if (order?.status !== 'pending') return true;
-    // A payment that was attached in the meantime has to be cancelled first.
     if (order.paymentId !== paymentId) return false;
     await updateOrder(transaction, order, { status: 'failed' });
     return true;
@@ -54,7 +54,7 @@ export async function failExpiredOrders(
   cutoff: Date,
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
-    await sql`select from ticket_tiers where id = ${tierId} for no key update`.execute(transaction);
+    await lockTier(transaction, tierId);
     const orders = await transaction
       .updateTable('ticketOrders')
       .set({ status: 'failed' })
@@ -124,20 +124,21 @@ async function startRefund(transaction: Transaction, order: Order): Promise<void
   );
 }
 
+async function lockTier(
+  transaction: Transaction,
+  tierId: string | Expression<unknown>,
+): Promise<void> {
+  await sql`select from ticket_tiers where id = ${tierId} for no key update`.execute(transaction);
+}
+
 async function lockOrder(
   transaction: Transaction,
   [column, value]: OrderKey,
 ): Promise<Order | undefined> {
-  await transaction
-    .selectFrom('ticketTiers')
-    .select('id')
-    .where(
-      'id',
-      '=',
-      transaction.selectFrom('ticketOrders').select('tierId').where(column, '=', value),
-    )
-    .forNoKeyUpdate()
-    .execute();
+  await lockTier(
+    transaction,
+    transaction.selectFrom('ticketOrders').select('tierId').where(column, '=', value),
+  );
   return selectOrders(transaction)
     .where(`ticketOrders.${column}`, '=', value)
     .forNoKeyUpdate('ticketOrders')

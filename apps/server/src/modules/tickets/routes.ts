@@ -6,7 +6,7 @@ import {
   applyPaymentEvent,
   cancelUserOrder,
   confirmOrder,
-  getGateway,
+  requirePaymentGateway,
   startPayment,
 } from './order-payment';
 import { getUserOrder, listUserOrders } from './order-queries';
@@ -29,7 +29,7 @@ export function registerTicketRoutes(router: Router, context: ServerContext): vo
     getUserOrder(database, session.userId, params.id),
   );
   router.register(api.createTicketOrder, ({ session, headers, body }) => {
-    getGateway(context);
+    requirePaymentGateway(context);
     return reserveSeats({ ...body, userId: session.userId }, headers['idempotency-key']);
   });
   router.register(api.startTicketPayment, ({ session, params }) =>

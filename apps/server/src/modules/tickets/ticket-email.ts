@@ -1,4 +1,4 @@
-import { formatCount, formatMinorAmount } from '@combat/domain';
+import { formatCount, formatEventLocation, formatMinorAmount } from '@combat/domain';
 import QRCode from 'qrcode';
 
 import { html } from '../../http/html';
@@ -30,7 +30,7 @@ async function createConfirmation(order: Order): Promise<Omit<EmailMessage, 'to'
   const lines = [
     event.name,
     formatEventTime(event),
-    [event.venue, event.city].filter(Boolean).join(', '),
+    formatEventLocation(event),
     `${formatCount(order.quantity, 'ticket')}, ${order.tier}: ${formatTotal(order)}`,
     `Order code: ${code}`,
     'Show this code at the door. Everyone on the order enters together.',
