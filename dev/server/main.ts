@@ -30,7 +30,7 @@ async function main(): Promise<void> {
   loadEnvironmentFile();
   const databaseUrl = getDevDatabaseUrl();
   const databaseName = getDatabaseName(databaseUrl);
-  const mediaDirectory = process.env.MEDIA_DIRECTORY || path.join('.data', 'media', databaseName);
+  const defaultMediaDirectory = path.join('.data', 'media', databaseName);
 
   await createDatabaseIfAbsent(databaseName);
   if (options.reset) {
@@ -38,7 +38,7 @@ async function main(): Promise<void> {
     await assertNotProductionDatabase(pool).finally(() => pool.end());
     await dropDatabase(databaseName);
     await createDatabaseIfAbsent(databaseName);
-    await rm(path.join('.data', 'media', databaseName), { recursive: true, force: true });
+    await rm(defaultMediaDirectory, { recursive: true, force: true });
   }
 
   const port = process.env.PORT || '4000';
@@ -50,7 +50,7 @@ async function main(): Promise<void> {
       PORT: port,
       DATABASE_URL: databaseUrl,
     },
-    mediaDirectory,
+    mediaDirectory: process.env.MEDIA_DIRECTORY || defaultMediaDirectory,
     onEmail: ({ to, subject }) => console.log(`Email to ${to}: ${subject}`),
   });
   const { 'metro-url': metroUrl, 'vite-url': viteUrl } = options;

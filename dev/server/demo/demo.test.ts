@@ -1,4 +1,10 @@
-import { listArticles, listEvents, listVenues } from '@combat/contract';
+import {
+  getPickGame,
+  listArticles,
+  listEvents,
+  listLeaderboardEntries,
+  listVenues,
+} from '@combat/contract';
 import { DAY_MS, HOUR_MS, toEpochMs } from '@combat/domain';
 import { expect, test } from 'vitest';
 
@@ -12,10 +18,10 @@ const server = await setUpTestServer();
 await seedDemoData(server.context);
 
 test(
-  'a start 100 days later has a live stream, news, and an upcoming event with streams, tickets and venues',
+  'a start 200 days later has a live stream, news, a new season, and an upcoming event with streams, tickets and venues',
   { timeout: 180_000 },
   async () => {
-    advanceClock(100 * DAY_MS);
+    advanceClock(200 * DAY_MS);
     await seedDemoData(server.context);
     await server.runDueJobs();
 
@@ -39,5 +45,13 @@ test(
 
     const [article] = (await guest.call(listArticles, { query: {} })).items;
     expect(toEpochMs(article!.publishedAt)).toBeGreaterThan(Date.now() - HOUR_MS);
+
+    const { seasons } = await guest.call(getPickGame);
+    expect(seasons).toHaveLength(2);
+    const leaderboard = await guest.call(listLeaderboardEntries, {
+      params: seasons[0]!,
+      query: {},
+    });
+    expect(leaderboard.items).not.toEqual([]);
   },
 );

@@ -1,8 +1,8 @@
 import { addMs, DAY_MS, MINUTE_MS } from '@combat/domain';
 
 import { DEMO_ADMIN_EMAIL, type DemoSeed } from './demo-seed';
-import { getCyclicItem, getStableInteger } from './random';
-import { DEMO_PLAYER_EMAILS } from './seed-picks-fans';
+import { getStableInteger, getStableItem } from './random';
+import { DEMO_PLAYER_EMAILS } from './seed-picks/fans';
 
 const STORES = ['app_store', 'play_store', 'app_store', 'rc_billing'];
 const SALES_WINDOW_MS = 7 * DAY_MS;
@@ -34,7 +34,7 @@ export async function seedPurchases(
       reportedUserId: userId,
       reportedUserIdAsOf: purchasedAt,
       productId,
-      store: getCyclicItem(STORES, getStableInteger(email, STORES.length)),
+      store: getStableItem(STORES, email),
       purchasedAt,
     };
   });

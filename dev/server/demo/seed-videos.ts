@@ -15,6 +15,8 @@ import { type Selectable, sql } from 'kysely';
 import type { SceneName } from './artwork/scenes';
 import { appendClip, createClipAsset, storeClip } from './clip';
 import type { DemoSeed } from './demo-seed';
+import { getCyclicItem } from './random';
+import { isWomensDivision } from './seed-fighters/roster';
 
 /** Events this close to today get free promotional videos. */
 const PROMOTION_PERIOD_MS = 20 * DAY_MS;
@@ -111,10 +113,6 @@ async function seedFightThumbnails(
   `.execute(transaction);
 }
 
-function isWomensDivision(weightClass: string | null): boolean {
-  return weightClass?.startsWith('Women') ?? false;
-}
-
 async function seedFreeVideos(seed: DemoSeed, event: DemoEvent, eventIndex: number): Promise<void> {
   const { transaction, artwork, now } = seed;
   const latestMs = Math.min(event.startsAt.getTime(), now.getTime()) - (eventIndex % 5) * HOUR_MS;
@@ -149,7 +147,7 @@ function planFreeVideos(event: DemoEvent, eventIndex: number): FeaturePlan[] {
   const variationSec = (eventIndex * 53) % 240;
   return [
     {
-      title: `${getFamilyName(event.headlinerName)}: “${QUOTES[eventIndex % QUOTES.length]}”`,
+      title: `${getFamilyName(event.headlinerName)}: “${getCyclicItem(QUOTES, eventIndex)}”`,
       kind: 'interview',
       scene: isWomensDivision(event.headlinerWeightClass) ? 'femaleSolo' : 'solo',
       durationSec: 250 + variationSec,

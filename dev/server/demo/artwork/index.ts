@@ -3,14 +3,14 @@ import { storeImage } from '@combat/server/modules/images';
 import { memoize, range } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { getCyclicItem, getStableInteger } from '../random';
+import { getCyclicItem } from '../random';
 import { type SceneName, SCENES } from './scenes';
 
 export type { SceneName };
 
 export interface Artwork {
-  /** Returns the URL of one variation of `scene`. The same `key` gives the same variation. */
-  getImageUrl(scene: SceneName, key: string | number): Promise<string>;
+  /** Returns the URL of one variation of `scene`. `variationIndex` wraps around. */
+  getImageUrl(scene: SceneName, variationIndex: number): Promise<string>;
 }
 
 export function createArtwork(mediaStore: MediaStore): Artwork {
@@ -26,10 +26,7 @@ export function createArtwork(mediaStore: MediaStore): Artwork {
   });
 
   return {
-    async getImageUrl(scene, key) {
-      const index =
-        typeof key === 'number' ? key : getStableInteger(key, SCENES[scene].variationCount);
-      return getCyclicItem(await storeVariations(scene), index);
-    },
+    getImageUrl: async (scene, variationIndex) =>
+      getCyclicItem(await storeVariations(scene), variationIndex),
   };
 }

@@ -14,6 +14,7 @@ import { type Selectable, sql } from 'kysely';
 
 import type { DemoSeed } from '../demo-seed';
 import { getCyclicItem } from '../random';
+import { isWomensDivision } from '../seed-fighters/roster';
 import { createBoutRows } from './bout-rows';
 import { createMatchups } from './matchmaking';
 import { BROADCASTER_NAME, HOSTS, LIVE_ELAPSED_MINUTES, type Series } from './series';
@@ -49,7 +50,7 @@ export async function insertDemoEvent(seed: DemoSeed, plan: EventPlan): Promise<
     isPast: status === 'completed',
     hasTitleBout: isPpv,
   });
-  const isWomensMainEvent = matchups[0]?.[0].roster.startsWith('womens');
+  const isWomensMainEvent = isWomensDivision(matchups[0]?.[0].weightClass);
 
   const event = await transaction
     .insertInto('events')

@@ -6,7 +6,7 @@ import {
   type ResultMethod,
 } from '@combat/domain';
 
-import { getCyclicItem, getStableInteger } from '../random';
+import { getStableInteger, getStableItem } from '../random';
 
 export const ROUND_DURATIONS_SEC: Record<Discipline, number> = {
   mma: 300,
@@ -61,7 +61,7 @@ export function createDemoResult(
   const outcomes = OUTCOMES[discipline]
     .filter(([, , weight]) => weight > 1 || !bout.isTitleBout)
     .flatMap((outcome) => Array.from({ length: outcome[2] }, () => outcome));
-  const [method, methodDetail] = getCyclicItem(outcomes, getStableInteger(key, outcomes.length));
+  const [method, methodDetail] = getStableItem(outcomes, key);
   const isUpset = !bout.isTitleBout && getStableInteger(`${key} winner`, 100) < UPSET_PERCENTAGE;
   const winnerId = isUpset ? bout.blueFighterId : bout.redFighterId;
   const roundCount = bout.rounds ?? 1;

@@ -1,6 +1,6 @@
 import { addMs, DAY_MS, foldText } from '@combat/domain';
 
-import { DEMO_ADMIN_EMAIL, type DemoSeed } from './demo-seed';
+import { DEMO_ADMIN_EMAIL, type DemoSeed } from '../demo-seed';
 
 const NICKNAMES = [
   'Southpaw',

@@ -1,6 +1,6 @@
 import { brand } from '@combat/domain';
 
-import type { SceneName } from './artwork';
+import type { SceneName } from '../artwork';
 
 interface Feature {
   title: string;

@@ -1,17 +1,27 @@
-import { addMs, DAY_MS } from '@combat/domain';
+import { addMs, DAY_MS, hasPassed, toEpochMs } from '@combat/domain';
+import { enqueueJob } from '@combat/server/jobs/enqueue-job';
 import { uniq } from 'es-toolkit';
 
-import type { DemoSeed } from './demo-seed';
+import type { DemoSeed } from '../demo-seed';
 
-const HALF_SEASON_MS = 182 * DAY_MS;
+const SEASON_DURATION_MS = 364 * DAY_MS;
 
 const TERMS =
   'Open to fans aged 18 or over, with one account each. Prizes cannot be exchanged for cash and do not include travel. Winners have 30 days to reply.';
 
-/** Creates a season that is half over, with its contest. */
+/** Unless a season is running or planned, creates one that is up to half over, with its contest. */
 export async function seedSeason({ transaction, now }: DemoSeed): Promise<void> {
-  const start = addMs(now, -HALF_SEASON_MS);
-  const end = addMs(now, HALF_SEASON_MS);
+  const lastSeason = await transaction
+    .selectFrom('seasons')
+    .select('endsOn')
+    .orderBy('endsOn', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const lastSeasonEndMs = lastSeason ? toEpochMs(lastSeason.endsOn) + DAY_MS : 0;
+  if (!hasPassed(lastSeasonEndMs, now)) return;
+
+  const start = new Date(Math.max(lastSeasonEndMs, now.getTime() - SEASON_DURATION_MS / 2));
+  const end = addMs(start, SEASON_DURATION_MS);
   const season = await transaction
     .insertInto('seasons')
     .values({
@@ -19,8 +29,12 @@ export async function seedSeason({ transaction, now }: DemoSeed): Promise<void> 
       startsOn: start.toISOString(),
       endsOn: end.toISOString(),
     })
+    // A season that was shortened in the console can have this name.
+    .onConflict((conflict) => conflict.column('name').doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
+    .executeTakeFirst();
+  if (!season) return;
+  if (lastSeason) await enqueueJob(transaction, 'scoreSeason', { seasonId: season.id });
   await transaction
     .insertInto('contests')
     .values({

@@ -10,8 +10,9 @@ import {
   MINUTE_MS,
 } from '@combat/domain';
 
-import type { SceneName } from './artwork';
-import { getCyclicItem } from './random';
+import type { SceneName } from '../artwork';
+import { getCyclicItem } from '../random';
+import { isWomensDivision } from '../seed-fighters/roster';
 
 interface Story {
   title: string;
@@ -122,7 +123,7 @@ function writeWeighIn({ event, mainBout, red, blue, arenaImageUrl, now }: Covera
     title: `Both headliners make weight in ${event.city}`,
     tag: 'Weigh-ins',
     publishedAt: addMs(now, -9 * HOUR_MS),
-    image: ['weighIn', isWomensBout(mainBout) ? 2 : 0],
+    image: ['weighIn', isWomensDivision(mainBout.weightClass) ? 2 : 0],
     blocks: [
       `The main event of ${event.name} is official. **${red.name}** was first to the scale and **${blue.name}** last, with eleven minutes of the window to spare.`,
       'Their face-off lasted long enough for the photographers to lower their cameras. Neither spoke, and neither offered a hand.',
@@ -138,7 +139,7 @@ function writeInterview({ event, mainBout, red, blue, now }: Coverage): Story {
     title: `${getFamilyName(blue.name)}: “I have been ready for this since I was twelve”`,
     tag: 'Interview',
     publishedAt: addMs(now, -14 * HOUR_MS),
-    image: [isWomensBout(mainBout) ? 'femaleSolo' : 'solo', 3],
+    image: [isWomensDivision(mainBout.weightClass) ? 'femaleSolo' : 'solo', 3],
     blocks: [
       `${blue.name} met us in a hotel corridor in ${event.city}, between a last training session and a very small dinner.`,
       '**Does a main event change how you prepare?**',
@@ -211,8 +212,4 @@ function formatResults({ bouts }: FightEvent): string {
       : [],
   );
   return lines.join('\n');
-}
-
-function isWomensBout({ weightClass }: Bout): boolean {
-  return weightClass?.startsWith('Women') ?? false;
 }

@@ -3,10 +3,10 @@ import type { Fighters } from '@combat/server/database/generated-types';
 import { kebabCase } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 
-import type { DemoSeed } from './demo-seed';
-import { getStableInteger } from './random';
-import { seedRankings } from './seed-fighters-rankings';
-import { DEMO_DIVISIONS, type DemoDivision, PARTNER_ROSTERS } from './seed-fighters-roster';
+import type { DemoSeed } from '../demo-seed';
+import { getStableIntegerInRange, getStableItem } from '../random';
+import { seedRankings } from './rankings';
+import { DEMO_DIVISIONS, type DemoDivision, isWomensDivision, PARTNER_ROSTERS } from './roster';
 
 const PARTNER_AVERAGE_HEIGHT_CM = 180;
 const STANCES = ['Orthodox', 'Orthodox', 'Orthodox', 'Southpaw', 'Southpaw', 'Switch'];
@@ -33,18 +33,18 @@ export async function seedFighters(seed: DemoSeed): Promise<void> {
 
 /** External ids count from the best fighter: `demo-lightweight-0`, `demo-kickboxing-11`. */
 function createRosterRows({ artwork }: DemoSeed, group: DemoDivision): Promise<FighterRow[]> {
-  const scene = group.name.startsWith('Women') ? 'femalePortrait' : 'malePortrait';
+  const scene = isWomensDivision(group.name) ? 'femalePortrait' : 'malePortrait';
   return Promise.all(
     group.roster.map(async ([portraitIndex, name, nickname], index) => {
-      const heightCm = group.averageHeightCm + pickInteger(`${name} height`, -6, 6);
+      const heightCm = group.averageHeightCm + getStableIntegerInRange(`${name} height`, -6, 6);
       return {
         externalId: `demo-${kebabCase(group.name.replace("'", ''))}-${index}`,
         name,
         nickname,
         searchText: getFighterSearchText({ name, nickname }),
         heightCm,
-        reachCm: heightCm + pickInteger(`${name} reach`, -2, 10),
-        stance: STANCES[pickInteger(`${name} stance`, 0, STANCES.length - 1)],
+        reachCm: heightCm + getStableIntegerInRange(`${name} reach`, -2, 10),
+        stance: getStableItem(STANCES, `${name} stance`),
         photoUrl: await artwork.getImageUrl(scene, portraitIndex),
       };
     }),
@@ -53,27 +53,24 @@ function createRosterRows({ artwork }: DemoSeed, group: DemoDivision): Promise<F
 
 /** A lower `rosterIndex` gives more wins and fewer losses. */
 function createStoredRecord(name: string, rosterIndex: number): Partial<FighterRow> {
-  const baseWins = pickInteger(`${name} wins`, 16, 23) - Math.floor(rosterIndex * 0.6);
-  const baseKoWins = Math.floor((baseWins * pickInteger(`${name} knockouts`, 20, 55)) / 100);
+  const baseWins = getStableIntegerInRange(`${name} wins`, 16, 23) - Math.floor(rosterIndex * 0.6);
+  const baseKoWins = Math.floor(
+    (baseWins * getStableIntegerInRange(`${name} knockouts`, 20, 55)) / 100,
+  );
   const baseSubmissionWins = Math.floor(
-    (baseWins * pickInteger(`${name} submissions`, 10, 40)) / 100,
+    (baseWins * getStableIntegerInRange(`${name} submissions`, 10, 40)) / 100,
   );
   return {
     baseWins,
     baseKoWins,
     baseSubmissionWins,
     baseDecisionWins: baseWins - baseKoWins - baseSubmissionWins,
-    baseLosses: pickInteger(`${name} losses`, 0, 2) + Math.floor(rosterIndex / 5),
-    baseDraws: Number(pickInteger(`${name} draws`, 1, 9) === 1),
+    baseLosses: getStableIntegerInRange(`${name} losses`, 0, 2) + Math.floor(rosterIndex / 5),
+    baseDraws: Number(getStableIntegerInRange(`${name} draws`, 1, 9) === 1),
   };
 }
 
 async function insertFighters({ transaction }: DemoSeed, rows: FighterRow[]): Promise<string[]> {
   const fighters = await transaction.insertInto('fighters').values(rows).returning('id').execute();
   return fighters.map(({ id }) => id);
-}
-
-/** Returns an integer from `min` to `max` inclusive that depends only on `key`. */
-function pickInteger(key: string, min: number, max: number): number {
-  return min + getStableInteger(key, max - min + 1);
 }

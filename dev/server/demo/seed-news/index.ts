@@ -4,9 +4,9 @@ import type { Articles } from '@combat/server/database/generated-types';
 import { loadFightEvent } from '@combat/server/modules/events';
 import type { Insertable } from 'kysely';
 
-import type { DemoSeed } from './demo-seed';
-import { writeEventStories } from './seed-news-events';
-import { FEATURES } from './seed-news-features';
+import type { DemoSeed } from '../demo-seed';
+import { writeEventStories } from './event-stories';
+import { FEATURES } from './features';
 
 /** Older events have no coverage. */
 const COVERED_EVENT_COUNT = 21;

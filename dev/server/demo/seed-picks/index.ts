@@ -2,18 +2,16 @@ import { PICK_METHODS } from '@combat/domain';
 import { EVENT_SCORING_STEPS } from '@combat/server/modules/picks';
 import { sql } from 'kysely';
 
-import type { DemoSeed } from './demo-seed';
-import { seedEventContest, seedSeason } from './seed-picks-contests';
-import { DEMO_PLAYER_EMAILS, seedFans } from './seed-picks-fans';
+import type { DemoSeed } from '../demo-seed';
+import { seedEventContest, seedSeason } from './contests';
+import { DEMO_PLAYER_EMAILS, seedFans } from './fans';
 
 const PICKED_PAST_EVENT_COUNT = 3;
 
 export async function seedPicks(seed: DemoSeed, newEventIds: string[]): Promise<void> {
   const { transaction } = seed;
-  if (seed.isFirstRun) {
-    await seedFans(seed);
-    await seedSeason(seed);
-  }
+  if (seed.isFirstRun) await seedFans(seed);
+  await seedSeason(seed);
   const events = await transaction
     .selectFrom('events')
     .select(['id', 'name', 'status'])

@@ -234,3 +234,7 @@ export const PARTNER_ROSTERS: Record<'kickboxing' | 'grappling', RosterEntry[]> 
     [3, 'Keoni Kahale'],
   ],
 };
+
+export function isWomensDivision(name: string | null | undefined): boolean {
+  return name?.startsWith('Women') ?? false;
+}

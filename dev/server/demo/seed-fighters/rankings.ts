@@ -1,8 +1,9 @@
 import { addMs, CHAMPION_RANK, DAY_MS, LOWEST_RANK } from '@combat/domain';
 import { partition, zip } from 'es-toolkit';
 
-import type { DemoSeed } from './demo-seed';
-import type { DemoDivision } from './seed-fighters-roster';
+import type { DemoSeed } from '../demo-seed';
+import { getCyclicItem } from '../random';
+import { type DemoDivision, isWomensDivision } from './roster';
 
 const CHAMPION_COUNTS = { undisputed: 1, interim: 2, vacant: 0 };
 
@@ -21,7 +22,7 @@ type RankedDivision = Pick<DemoDivision, 'name' | 'title' | 'tiedRank'> & {
 /** Publishes a current and a previous list for each division, and for pound-for-pound. */
 export async function seedRankings(seed: DemoSeed, divisions: RankedDivision[]): Promise<void> {
   const [womensDivisions, mensDivisions] = partition(divisions, ({ name }) =>
-    name.startsWith('Women'),
+    isWomensDivision(name),
   );
   const rankedDivisions = [
     ...divisions,
@@ -32,7 +33,7 @@ export async function seedRankings(seed: DemoSeed, divisions: RankedDivision[]):
     const championCount = CHAMPION_COUNTS[division.title ?? 'undisputed'];
     const championIds = division.fighterIds.slice(0, championCount);
     const contenderIds = division.fighterIds.slice(championCount);
-    const previousIds = (PREVIOUS_ORDERS[index % PREVIOUS_ORDERS.length] ?? []).flatMap(
+    const previousIds = getCyclicItem(PREVIOUS_ORDERS, index).flatMap(
       (contenderIndex) => contenderIds[contenderIndex] ?? [],
     );
     await insertList(seed, {
