@@ -1,6 +1,6 @@
 import { type Selectable, sql } from 'kysely';
 
-import { upsertRows } from '../../database/bulk-upsert';
+import { insertRows, upsertRows } from '../../database/bulk-upsert';
 import type { Transaction } from '../../database/connection';
 import type { RankingEntries, RankingLists } from '../../database/generated-types';
 
@@ -34,19 +34,31 @@ export function listRankingEntriesForImport(
     .execute();
 }
 
-/** Creates the lists that are new, and replaces the entries of the others. */
-export async function saveImportedRankingLists(
+/** Saves the lists without their entries. */
+export function saveImportedRankingLists(
   transaction: Transaction,
   lists: ImportedRankingList[],
 ): Promise<void> {
   const listRows = lists.map(({ positions, ...list }) => list);
-  await upsertRows(transaction, 'rankingLists', listRows, { isVersioned: true });
+  return upsertRows(transaction, 'rankingLists', listRows, { isVersioned: true });
+}
+
+export async function deleteRankingEntries(
+  transaction: Transaction,
+  listIds: string[],
+): Promise<void> {
   await transaction
     .deleteFrom('rankingEntries')
-    .where('listId', '=', sql<string>`any(${lists.map((list) => list.id)})`)
+    .where('listId', '=', sql<string>`any(${listIds})`)
     .execute();
+}
+
+export function insertImportedRankingEntries(
+  transaction: Transaction,
+  lists: ImportedRankingList[],
+): Promise<void> {
   const entries = lists.flatMap(({ id: listId, positions }) =>
     Array.from(positions, ([fighterId, position]) => ({ listId, fighterId, ...position })),
   );
-  await upsertRows(transaction, 'rankingEntries', entries, { keyColumns: ['listId', 'fighterId'] });
+  return insertRows(transaction, 'rankingEntries', entries);
 }

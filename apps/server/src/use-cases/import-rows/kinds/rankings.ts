@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { CHAMPION_RANK, LOWEST_RANK } from '@combat/domain';
-import { chunk, groupBy, memoize } from 'es-toolkit';
+import { chunk, groupBy, memoize, sortBy } from 'es-toolkit';
 
 import { fillMissingWeightClasses, type ImportedDivision } from '../../../modules/fighters';
 import {
+  deleteRankingEntries,
   type ImportedRankingEntry,
   type ImportedRankingList,
+  insertImportedRankingEntries,
   listRankingEntriesForImport,
   listRankingListsForImport,
   saveImportedRankingLists,
@@ -52,6 +54,7 @@ export const rankingImporter: Importer<'rankings'> = {
     const findStoredId = (list: FileList): string | undefined =>
       storedIds.get(list.division.id + list.publishedOn);
     const changedLists: ImportedRankingList[] = [];
+    const replacedIds: string[] = [];
     for (const batch of chunk(lists, LISTS_PER_BATCH)) {
       const storedEntries = await listRankingEntriesForImport(
         transaction,
@@ -62,6 +65,7 @@ export const rankingImporter: Importer<'rankings'> = {
         const storedId = findStoredId(list);
         if (!mergeStoredEntries(plan, list, storedId ? (entriesByList[storedId] ?? []) : undefined))
           continue;
+        if (storedId) replacedIds.push(storedId);
         const { division, publishedOn, positions } = list;
         changedLists.push({
           id: storedId ?? randomUUID(),
@@ -75,7 +79,12 @@ export const rankingImporter: Importer<'rankings'> = {
     const fighterIds = new Set(changedLists.flatMap((list) => [...list.positions.keys()]));
     divisions.planNewDivisions(plan, new Set(lists.map((list) => list.division.name)));
     fighters.planNewFighters(plan, fighterIds);
-    plan.addWrites(changedLists, saveImportedRankingLists, LISTS_PER_BATCH);
+    // Each step ends before the next starts. PostgreSQL plans a deletion or a foreign key check for
+    // a table's earlier size, so interleaved batches would scan the growing tables again and again.
+    plan.addWrites(replacedIds, deleteRankingEntries, LISTS_PER_BATCH);
+    plan.addWrites(changedLists, saveImportedRankingLists);
+    // In key order, the entries are appended to their primary key's index.
+    plan.addWrites(sortBy(changedLists, ['id']), insertImportedRankingEntries, LISTS_PER_BATCH);
     plan.addWrites([...fighterIds], fillMissingWeightClasses);
   },
 };
