@@ -39,7 +39,7 @@ test('staff correct the options until the preview works, and apply it once', asy
   );
   const selectEvents = () =>
     server.database.selectFrom('events').select(['name', 'startsAt']).execute();
-  const applyImport = (skipsInvalidRows: boolean) =>
+  const requestImport = (skipsInvalidRows: boolean) =>
     editor.call(applyImport, { params, body: { skipsInvalidRows } });
 
   expect(await finishStep(params)).toMatchObject({
@@ -47,7 +47,7 @@ test('staff correct the options until the preview works, and apply it once', asy
     errorMessage: expect.stringContaining('Map a column to name'),
     layout: { headers: ['Title', 'startsAt'], columnIndexes: { startsAt: 1 } },
   });
-  await expect(applyImport(true)).rejects.toMatchObject({ status: 409 });
+  await expect(requestImport(true)).rejects.toMatchObject({ status: 409 });
 
   await editor.call(previewImport, { params, body: { columns: { name: 'Title' } } });
   await editor.call(previewImport, {
@@ -59,11 +59,11 @@ test('staff correct the options until the preview works, and apply it once', asy
     report: { createdCount: 1, invalidRows: [{ line: 3 }] },
   });
 
-  await applyImport(false);
+  await requestImport(false);
   expect(await finishStep(params)).toMatchObject({ status: 'previewed' });
   expect(await selectEvents()).toEqual([]);
 
-  await applyImport(true);
+  await requestImport(true);
   expect(await finishStep(params)).toMatchObject({
     status: 'applied',
     progress: { phase: 'saving', percent: 100 },
@@ -71,7 +71,7 @@ test('staff correct the options until the preview works, and apply it once', asy
   expect(await selectEvents()).toEqual([
     { name: 'Spring Night', startsAt: new Date('2019-04-03T12:00Z') },
   ]);
-  await expect(applyImport(true)).rejects.toMatchObject({ status: 409 });
+  await expect(requestImport(true)).rejects.toMatchObject({ status: 409 });
 });
 
 test.each([
