@@ -15,7 +15,9 @@ const server = await setUpTestServer();
 async function readEntries(path: string) {
   const response = await server.fetch(path);
   expect(response.headers.get('content-type')).toBe('text/calendar; charset=utf-8');
-  return ICAL.Component.fromString(await response.text())
+  const text = await response.text();
+  expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  return ICAL.Component.fromString(text)
     .getAllSubcomponents('vevent')
     .map((component) => new ICAL.Event(component));
 }

@@ -1,5 +1,5 @@
 import { brand, HOUR_MS, SECOND_MS } from '@combat/domain';
-import createCalendar, { foldLines, ICalEvent, type ICalEventData } from 'ical-generator';
+import createCalendar, { ICalEvent } from 'ical-generator';
 
 import type { Database } from '../../database/connection';
 import { createNotFoundError } from '../../http/errors';
@@ -10,31 +10,27 @@ import { toCalendarEntry } from './calendar-entry';
 export const FEED_BATCH_SIZE = 100;
 const FEED_REFRESH_INTERVAL_MS = HOUR_MS;
 
-/** Serializing dominates the cost, so the renderer reuses the text of each unchanged entry. */
-export function createFeedRenderer(database: Database, publicUrl: string): () => Promise<string> {
+/** RFC 5545 allows 75 bytes in a line, and a continuation line starts with a space. */
+const LINE_BUFFER = new Uint8Array(74);
+const textEncoder = new TextEncoder();
+
+export async function renderCalendarFeed(database: Database, publicUrl: string): Promise<string> {
   const calendar = createCalendar({
     name: `${brand.name} events`,
     ttl: FEED_REFRESH_INTERVAL_MS / SECOND_MS,
   });
-  // `foldLines` appends character by character, so its string retains far more memory than a Buffer.
-  let previousTexts = new Map<string, Buffer>();
-
-  function serializeEntry(entry: ICalEventData): Buffer {
-    return Buffer.from(foldLines(new ICalEvent(entry, calendar).toString()));
+  const entryTexts: string[] = [];
+  for await (const event of readAllEvents(database)) {
+    const entry = new ICalEvent(toCalendarEntry(event, publicUrl), calendar);
+    entryTexts.push(entry.toString().split('\r\n').map(foldLine).join('\r\n'));
   }
+  return calendar.toString().replace(/END:VCALENDAR$/, (end) => entryTexts.join('') + end);
+}
 
-  return async () => {
-    const texts = new Map<string, Buffer>();
-    for await (const event of readAllEvents(database)) {
-      const entry = toCalendarEntry(event, publicUrl);
-      const key = JSON.stringify(entry);
-      texts.set(key, previousTexts.get(key) ?? serializeEntry(entry));
-    }
-    previousTexts = texts;
-    return calendar
-      .toString()
-      .replace(/END:VCALENDAR$/, (end) => [...texts.values(), end].join(''));
-  };
+/** ical-generator's `foldLines` encodes each character separately, which would triple a render. */
+function foldLine(line: string): string {
+  const { read } = textEncoder.encodeInto(line, LINE_BUFFER);
+  return read === line.length ? line : `${line.slice(0, read)}\r\n ${foldLine(line.slice(read))}`;
 }
 
 /** It has no calendar name, so that a calendar app adds the entry to an existing calendar. */

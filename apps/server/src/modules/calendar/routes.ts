@@ -4,7 +4,7 @@ import { HOUR_MS } from '@combat/domain';
 import type { CachePolicy } from '../../http/response-cache';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { createFeedRenderer, renderEventCalendar } from './calendar';
+import { renderCalendarFeed, renderEventCalendar } from './calendar';
 
 const CACHE_POLICY: CachePolicy = {
   tags: ['events', 'fighters'],
@@ -13,7 +13,7 @@ const CACHE_POLICY: CachePolicy = {
 };
 
 export function registerCalendarRoutes(router: Router, { database, config }: ServerContext): void {
-  const renderFeed = createFeedRenderer(database, config.PUBLIC_URL);
+  const renderFeed = (): Promise<string> => renderCalendarFeed(database, config.PUBLIC_URL);
   router.app.get(
     CALENDAR_FEED_PATH,
     { config: { access: 'public' }, schema: { summary: 'Get the iCalendar feed of all events' } },
