@@ -1,11 +1,13 @@
 import path from 'node:path';
 
+import type { StaffRole } from '@combat/domain';
 import { registerBuiltSites } from '@combat/server/modules/sites';
 import { expect, type Page, test as base } from '@playwright/test';
 
 import { startDemoLiveSource } from '../../dev/server/demo/live-source';
 import type { DevServer } from '../../dev/server/dev-server';
 import { registerBundlerSites } from '../../dev/server/proxy-sites';
+import { readSignInCode } from './sign-in-code';
 import { startTestServer, type TestServer } from './test-server';
 
 export { expect };
@@ -79,7 +81,7 @@ export async function submitSignInForm(page: Page, server: TestServer, email: st
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
   await expect(codeField).toBeVisible();
-  await codeField.fill(String(/\d{6}/.exec(String(server.email.listEmails(email)[0]?.text))));
+  await codeField.fill(readSignInCode(server.email, email));
   await expect(codeField).toBeHidden();
 }
 
@@ -94,7 +96,7 @@ export async function signInToApp(page: Page, server: TestServer, email = 'fan@e
 export async function signInToConsole(
   page: Page,
   server: TestServer,
-  staffRole: 'admin' | 'editor' | 'ticket_scanner' = 'admin',
+  staffRole: StaffRole = 'admin',
 ) {
   const staffMember = await server.createUser({ staffRole, email: `${staffRole}@example.com` });
   await page.setViewportSize({ width: 1280, height: 900 });

@@ -15,8 +15,8 @@ export interface RevenueCatServer {
   >;
   /** What the REST API reports. Tests add to it. */
   transactions: StoreTransaction[];
-  /** `timeout` leaves each request unanswered until `close`. Null ends the failure. */
-  setFailure(failure: BillingFailureReason | null): void;
+  /** `timeout` leaves each request unanswered until `close`. Null ends the fault. */
+  setFault(fault: BillingFailureReason | null): void;
   getRequestCount(): number;
   close(): Promise<void>;
 }
@@ -25,13 +25,13 @@ export interface RevenueCatServer {
 export async function startRevenueCatServer(): Promise<RevenueCatServer> {
   const secretKey = `sk_${randomBytes(16).toString('hex')}`;
   const transactions: StoreTransaction[] = [];
-  let failure: BillingFailureReason | null = null;
+  let fault: BillingFailureReason | null = null;
   let requestCount = 0;
 
   function getResponse({ method, url = '', headers }: IncomingMessage): [number, object] {
     const userId = /^\/v1\/subscribers\/([^/]+)$/.exec(url)?.[1];
-    if (failure === 'rate_limited') return [429, { message: 'Too many requests' }];
-    if (failure === 'server_error') return [500, { message: 'Internal server error' }];
+    if (fault === 'rate_limited') return [429, { message: 'Too many requests' }];
+    if (fault === 'server_error') return [500, { message: 'Internal server error' }];
     if (headers.authorization !== `Bearer ${secretKey}`) return [401, { message: 'Invalid key' }];
     if (method !== 'GET' || userId === undefined) return [404, { message: 'Not found' }];
     const ownTransactions = transactions.filter((transaction) => transaction.userId === userId);
@@ -42,7 +42,7 @@ export async function startRevenueCatServer(): Promise<RevenueCatServer> {
 
   const server = createServer((request, response) => {
     requestCount += 1;
-    if (failure === 'timeout') return;
+    if (fault === 'timeout') return;
     const [status, body] = getResponse(request);
     response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
   }).listen(0, '127.0.0.1');
@@ -55,7 +55,7 @@ export async function startRevenueCatServer(): Promise<RevenueCatServer> {
       REVENUECAT_WEBHOOK_AUTHORIZATION: `Bearer ${randomBytes(16).toString('hex')}`,
     },
     transactions,
-    setFailure: (nextFailure) => void (failure = nextFailure),
+    setFault: (nextFault) => void (fault = nextFault),
     getRequestCount: () => requestCount,
     async close() {
       server.close().closeAllConnections();

@@ -1,9 +1,6 @@
 import type { BrowserContextOptions } from '@playwright/test';
 
-export interface SignedInUser {
-  id: string;
-  token: string;
-}
+import type { SignedInUser } from './factories/sessions';
 
 /** The browser storage of `user` after signing in to the app and the console at `origin`. */
 export function createStorageState(

@@ -1,8 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
 import { createApiClient } from '@combat/contract';
-import type { StaffRole } from '@combat/domain';
-import { createSession, upsertUser } from '@combat/server/modules/accounts';
 
 import {
   createDevServer,
@@ -11,6 +7,7 @@ import {
 } from '../../dev/server/dev-server';
 import { createTemporaryDatabase } from '../../dev/temporary-database';
 import { advanceClock, resetClock } from './clock';
+import { createSignedInUser, type UserValues } from './factories/sessions';
 import { getFreePort } from './ports';
 
 export interface TestServerOptions extends Partial<DevServerOptions> {
@@ -67,18 +64,9 @@ export async function startTestServer(options: TestServerOptions & { mediaDirect
     guest: createClient(),
 
     /** Creates a signed-in account. `call` calls a contract endpoint as that account. */
-    async createUser({
-      email = `${randomUUID()}@example.com`,
-      ...profile
-    }: { email?: string; displayName?: string; staffRole?: StaffRole } = {}) {
-      const { id } = await upsertUser(database, email);
-      await database
-        .updateTable('users')
-        .set({ email, ...profile })
-        .where('id', '=', id)
-        .execute();
-      const token = await createSession(database, id);
-      return { id, email, token, ...createClient(token) };
+    async createUser(values?: UserValues) {
+      const user = await createSignedInUser(database, values);
+      return { ...user, ...createClient(user.token) };
     },
 
     /** For requests that the typed client cannot make. `json` is sent as the body. */

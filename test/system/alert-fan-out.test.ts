@@ -1,28 +1,25 @@
 import { MINUTE_MS } from '@combat/domain';
-import { createDatabase, createPool } from '@combat/server/database/connection';
 import { enqueueJob } from '@combat/server/jobs/enqueue-job';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createMigratedDatabase } from '../../dev/temporary-database';
 import { startExpoPushServer } from '../support/expo-push-server';
 import { insertGuestDevices } from '../support/factories/alerts';
+import { createProductionStorage } from '../support/production-storage';
 import { startServerProcess } from '../support/server-process';
 
 const DEVICE_COUNT = 100_000;
 const BATCH_SIZE = 100;
 
 test('a worker killed during a fan-out to 100,000 devices loses none and repeats one batch', async () => {
-  const temporaryDatabase = await createMigratedDatabase();
-  onTestFinished(() => temporaryDatabase.drop());
-  const database = createDatabase(createPool(temporaryDatabase.url, 2, () => undefined));
-  onTestFinished(() => database.destroy());
+  const { database, databaseUrl, close } = await createProductionStorage();
+  onTestFinished(close);
   const expoServer = await startExpoPushServer();
   onTestFinished(() => expoServer.close());
   const countMessages = () => expoServer.acceptedMessages.length;
 
   async function startWorker() {
     const worker = await startServerProcess({
-      databaseUrl: temporaryDatabase.url,
+      databaseUrl,
       role: 'worker',
       // As for a project whose limit Expo has raised. At 600 a second this takes three minutes.
       environment: { ...expoServer.environment, PUSH_MESSAGES_PER_SECOND: '20000' },

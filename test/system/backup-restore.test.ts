@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startEmailSandbox } from '../../dev/server/sandbox/email-sandbox';
 import { createTemporaryDatabase } from '../../dev/temporary-database';
 import { createEventWithCard } from '../support/factories/events';
-import { createSignedInFans } from '../support/factories/sessions';
+import { createSignedInUser } from '../support/factories/sessions';
 import { buyTickets, createTier } from '../support/factories/tickets';
 import { createPlayableVideo } from '../support/factories/videos';
 import { startPlayback } from '../support/hls-client';
@@ -46,7 +46,7 @@ test('the documented backup of a running server restores its sessions, orders, j
   const event = await createEventWithCard(original);
   const tier = await createTier(original.database, { eventId: event.id, capacity: 3 });
   const video = await createPlayableVideo(original, { access: 'free' });
-  const [fan] = await createSignedInFans(original.database, 1);
+  const fan = await createSignedInUser(original.database);
 
   async function startServer(environment: Record<string, string>) {
     const server = await startServerProcess({

@@ -2,7 +2,6 @@
 import * as api from '@combat/contract';
 import { postBoutResult, publishArticle } from '@combat/contract/admin';
 import { MINUTE_MS, SECOND_MS } from '@combat/domain';
-import { createSession, setStaffRole } from '@combat/server/modules/accounts';
 import { difference } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
@@ -11,7 +10,11 @@ import { runConcurrently } from '../support/concurrency';
 import { insertGuestDevices } from '../support/factories/alerts';
 import { createArticle } from '../support/factories/content';
 import { createEventWithCard } from '../support/factories/events';
-import { createSignedInFans, type SignedInFan } from '../support/factories/sessions';
+import {
+  createSignedInFans,
+  createSignedInUser,
+  type SignedInUser,
+} from '../support/factories/sessions';
 import { createTier, getAvailableCount, reserveTickets } from '../support/factories/tickets';
 import { createPlayableVideo } from '../support/factories/videos';
 import { startCluster } from '../support/faults/cluster';
@@ -61,7 +64,7 @@ async function createAbandonedOrders() {
   return tier;
 }
 
-async function listEntitlements(fans: SignedInFan[]) {
+async function listEntitlements(fans: SignedInUser[]) {
   const entitlements = new Set<string>();
   await runConcurrently(fans.length, 8, async (index) => {
     entitlements.add((await createClient(fans[index].token).call(api.getMe)).entitlement);
@@ -76,11 +79,8 @@ test('every journey succeeds without a fault', async () => {
 });
 
 test('unresponsive providers delay neither scoring, alerts nor the release of expired seats', async () => {
-  const editorUser = await database
-    .transaction()
-    .execute((transaction) => setStaffRole(transaction, 'editor@example.com', 'editor'));
-  const editor = createClient(await createSession(database, editorUser.id));
-  const player = createClient((await createSignedInFans(database, 1))[0].token);
+  const editor = createClient((await createSignedInUser(database, { staffRole: 'editor' })).token);
+  const player = createClient((await createSignedInUser(database)).token);
   const params = { id: openingBout.id };
   const body = { winnerId: openingBout.redFighterId, method: 'ko_tko' } as const;
   await player.call(api.savePick, { params, body });
@@ -131,7 +131,7 @@ test('a killed worker’s jobs finish within 60 s, while an API process is kille
 });
 
 test('cached public responses and established playback continue through a 30 s database outage', async () => {
-  const [viewer] = await createSignedInFans(database, 1);
+  const viewer = await createSignedInUser(database);
   await postBillingWebhook(cluster, addSubscription(cluster, viewer.id));
   const apiUrls = cluster.processes.api.map(({ url }) => url);
   const playbacks = await Promise.all(

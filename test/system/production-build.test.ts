@@ -18,6 +18,7 @@ import { fetchStatus } from '../support/hls-client';
 import { getFreePort } from '../support/ports';
 import { getProductionSites } from '../support/production-sites';
 import { type ServerProcessOptions, startServerProcess } from '../support/server-process';
+import { readSignInCode } from '../support/sign-in-code';
 import { startTestServer } from '../support/test-server';
 
 const ADMIN_EMAIL = 'founder@example.com';
@@ -73,10 +74,6 @@ function startProcess({ environment, ...options }: Partial<ServerProcessOptions>
   });
 }
 
-function getSignInCode() {
-  return String(/\d{6}/.exec(email.listEmails(ADMIN_EMAIL)[0].text));
-}
-
 test('the first admin signs in by email and publishes an article, which the web app shows', async () => {
   await execaNode('apps/server/dist/cli.js', ['grant-role', ADMIN_EMAIL, 'admin'], {
     cwd: installDirectory,
@@ -103,7 +100,7 @@ test('the first admin signs in by email and publishes an article, which the web 
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
   await expectInBrowser(codeField).toBeVisible();
-  await codeField.fill(getSignInCode());
+  await codeField.fill(readSignInCode(email, ADMIN_EMAIL));
   await expectInBrowser(codeField).toBeHidden();
   await page.goto(`${server.url}/admin/#/articles/create`);
   await page.getByRole('textbox', { name: 'Headline' }).fill('Opening night is set');
@@ -177,6 +174,6 @@ test('the logs are JSON lines without a token, a sign-in code or an email addres
   expect(logText).toContain('Server stopped');
   expect(sessionTokens.size).toBe(1);
   expect(logText).not.toContain([...sessionTokens][0]);
-  expect(logText).not.toMatch(new RegExp(`\\b${getSignInCode()}\\b`));
+  expect(logText).not.toMatch(new RegExp(`\\b${readSignInCode(email, ADMIN_EMAIL)}\\b`));
   expect(logText).not.toContain('@example.com');
 });

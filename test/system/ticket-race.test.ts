@@ -1,37 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
 import * as api from '@combat/contract';
-import { createDatabase, createPool } from '@combat/server/database/connection';
 import { countBy, retry } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 
 import { postPaymentWebhook } from '../../dev/server/sandbox/payment-sandbox';
-import { createMigratedDatabase } from '../../dev/temporary-database';
 import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../payment-fake';
 import { runConcurrently } from '../support/concurrency';
-import { createSignedInFans } from '../support/factories/sessions';
+import { createSignedInFans, createSignedInUser } from '../support/factories/sessions';
 import { createTier, reserveTickets } from '../support/factories/tickets';
+import { createProductionStorage } from '../support/production-storage';
 import { startServerProcess } from '../support/server-process';
 import { startStripeServer } from '../support/stripe-server';
 import { expectSeatsAndChargesToBalance, expireReservations } from '../support/ticket-orders';
 
-const temporaryDatabase = await createMigratedDatabase();
-const pool = createPool(temporaryDatabase.url, 3, () => undefined);
-const database = createDatabase(pool);
+const storage = await createProductionStorage();
+const { database, databaseUrl } = storage;
 
 let webhookUrl: string | undefined;
 const stripe = await startStripeServer(
   async (webhook) => webhookUrl && (await postPaymentWebhook(webhookUrl, webhook)).text(),
 );
-const startProcess = () =>
-  startServerProcess({ databaseUrl: temporaryDatabase.url, environment: stripe.environment });
+const startProcess = () => startServerProcess({ databaseUrl, environment: stripe.environment });
 const processes = [await startProcess(), await startProcess()];
 
 afterAll(async () => {
   await Promise.all(processes.map((serverProcess) => serverProcess.stop()));
   await stripe.close();
-  await pool.end();
-  await temporaryDatabase.drop();
+  await storage.close();
 });
 
 /** Repeats a request that timed out on a slow machine, as a buyer would. Each is idempotent. */
@@ -126,7 +122,7 @@ test('payments at 10:01 take the seats that are still free, and the others are r
 test('an order is paid when its process is killed between charge and confirmation and no webhook arrives', async () => {
   webhookUrl = undefined;
   const tier = await createTier(database);
-  const [fan] = await createSignedInFans(database, 1);
+  const fan = await createSignedInUser(database);
   const client = createClient(processes[0].url, fan.token);
   const { clientSecret } = await client.call(api.startTicketPayment, {
     params: { id: (await reserveTickets(client, tier.id, 2)).id },

@@ -6,11 +6,11 @@ import path from 'node:path';
 import { createApiClient } from '@combat/contract';
 import { addMs, DAY_MS, type StaffRole } from '@combat/domain';
 import { createDatabase, createPool } from '@combat/server/database/connection';
-import { createSession, setStaffRole } from '@combat/server/modules/accounts';
 import { Agent, fetch, type RequestInit } from 'undici';
 
 import { startMediaMtx } from '../../../dev/server/mediamtx';
 import { createMigratedDatabase } from '../../../dev/temporary-database';
+import { createSignedInUser } from '../factories/sessions';
 import { getFreePort } from '../ports';
 import { getProductionSites } from '../production-sites';
 import { startServerProcess } from '../server-process';
@@ -88,13 +88,8 @@ async function startServices(variables: Record<string, string>, cleanups: Cleanu
   cleanups.push(nginx.stop, () => dispatcher.destroy());
 
   /** `call` reaches an API process directly, since Node's own fetch refuses the certificate. */
-  async function createUser(staffRole: StaffRole | null) {
-    const { id } = await database
-      .transaction()
-      .execute((transaction) =>
-        setStaffRole(transaction, `${randomUUID()}@example.com`, staffRole),
-      );
-    const token = await createSession(database, id);
+  async function createUser(staffRole?: StaffRole) {
+    const { id, token } = await createSignedInUser(database, { staffRole });
     const baseUrl = `http://127.0.0.1:${apiPorts[0]}`;
     return { id, token, ...createApiClient({ baseUrl, getToken: () => token }) };
   }
@@ -110,7 +105,7 @@ async function startServices(variables: Record<string, string>, cleanups: Cleanu
     startWorker: () => startProcess('worker'),
 
     async createSubscriber() {
-      const user = await createUser(null);
+      const user = await createUser();
       await database
         .insertInto('storeTransactions')
         .values({

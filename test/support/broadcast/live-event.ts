@@ -6,17 +6,14 @@ import { addMs, HOUR_MS } from '@combat/domain';
 import { findLastMediaSegment } from '@combat/server/modules/media';
 import { expect } from '@playwright/test';
 
+import { createPromotion } from '../factories/events';
 import type { Deployment, DeploymentUser } from './deployment';
 
 /** Creates an event and its broadcast. The prelims have started; the pay-per-view is in an hour. */
 export async function createLiveEvent({ database, admin }: Deployment) {
   const name = `Event ${randomUUID().slice(0, 8)}`;
   const startsAt = new Date();
-  const { id: promotionId } = await database
-    .insertInto('promotions')
-    .values({ name })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const { id: promotionId } = await createPromotion({ database }, name);
   const { id: eventId } = await database
     .insertInto('events')
     .values({ name, promotionId, startsAt, status: 'live', ppvProductId: randomUUID() })

@@ -4,7 +4,8 @@ import type { Browser, Page } from '@playwright/test';
 import { once } from 'es-toolkit';
 import { buildSync } from 'esbuild';
 
-import { createStorageState, type SignedInUser } from '../storage-state';
+import type { SignedInUser } from '../factories/sessions';
+import { createStorageState } from '../storage-state';
 import type { FrameReport } from './frame-clock';
 
 const buildFrameProbe = once(() => {

@@ -14,6 +14,18 @@ import type { Insertable } from 'kysely';
 
 import type { TestServer, TestStorage } from '../test-server';
 
+export function createPromotion(
+  { database }: Pick<TestStorage, 'database'>,
+  name = 'Test Promotion',
+) {
+  return database
+    .insertInto('promotions')
+    .values({ name })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
 export async function createFighter(
   server: TestStorage,
   values: Partial<Insertable<Fighters>> = {},
@@ -39,12 +51,7 @@ export async function createEventWithCard(
   boutValues: Partial<Insertable<Bouts>> = {},
 ) {
   const { database } = server;
-  const promotion = await database
-    .insertInto('promotions')
-    .values({ name: brand.name })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name: brand.name }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const promotion = await createPromotion(server, brand.name);
   const suffix = randomUUID().slice(0, 8);
   const event = await database
     .insertInto('events')

@@ -30,7 +30,7 @@ export async function importFile(
   return report;
 }
 
-interface Place {
+interface GeoNamesPosition {
   countryCode: string;
   lat: number;
   lng: number;
@@ -46,7 +46,7 @@ export function formatCityLine(
     lng,
     region = '',
     population = 5000,
-  }: Place & { region?: string; population?: number },
+  }: GeoNamesPosition & { region?: string; population?: number },
 ) {
   const [name, ...alternateNames] = names;
   return `${id}\t${name}\t\t${alternateNames.join()}\t${lat}\t${lng}\tP\tPPL\t${countryCode}\t\t${region}\t\t\t\t${population}\t\t0\tUTC\t2024-01-01`;
@@ -56,7 +56,7 @@ export function formatCityLine(
 export function formatPostcodeLine(
   postcode: string,
   placeName: string,
-  { countryCode, lat, lng }: Place,
+  { countryCode, lat, lng }: GeoNamesPosition,
 ) {
   return `${countryCode}\t${postcode}\t${placeName}\t\t\t\t\t\t\t${lat}\t${lng}\t4`;
 }

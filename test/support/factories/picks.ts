@@ -30,7 +30,10 @@ export function getStanding(fan: TestUser, leaderboard: { id: string }) {
 async function createRecord(server: TestServer, resourceName: string, json: object) {
   const { token } = await server.createUser({ staffRole: 'editor' });
   const response = await server.fetch(`/v1/admin/${resourceName}`, { token, json });
-  if (!response.ok) throw new Error(`Status ${response.status}: ${await response.text()}`);
+  if (!response.ok)
+    throw new Error(
+      `POST ${response.url} returned status ${response.status}: ${await response.text()}`,
+    );
   return (await response.json()) as { id: string; name: string; rowVersion: number };
 }
 

@@ -12,6 +12,7 @@ import type { TicketTiers } from '@combat/server/database/generated-types';
 import type { Insertable } from 'kysely';
 
 import { APPROVED_CARD_NUMBER, type PaymentProviderControls } from '../../payment-fake';
+import { createPromotion } from './events';
 
 /** Creates a tier that is on sale, and its event unless `eventId` is given. */
 export async function createTier(
@@ -35,11 +36,7 @@ export async function createTier(
 }
 
 async function insertEvent(database: Database) {
-  const promotion = await database
-    .insertInto('promotions')
-    .values({ name: randomUUID() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const promotion = await createPromotion({ database }, randomUUID());
   const event = await database
     .insertInto('events')
     .values({

@@ -11,7 +11,7 @@ import { extendDemoFeeds } from '../../../dev/server/demo/live-source';
 import { advanceClock } from '../clock';
 import type { TestServer, TestStorage } from '../test-server';
 import { setEntitlement } from './billing';
-import { createEventWithCard } from './events';
+import { createEventWithCard, createPromotion } from './events';
 
 const storeClipOnce = memoize(storeClip);
 
@@ -38,15 +38,6 @@ export async function createPlayableVideo(
     );
   await changes.flush();
   return { id, title, assetId, promotionId };
-}
-
-export function createPromotion(server: TestStorage, name = 'Test Promotion') {
-  return server.database
-    .insertInto('promotions')
-    .values({ name })
-    .onConflict((conflict) => conflict.column('name').doUpdateSet({ name }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }
 
 /**

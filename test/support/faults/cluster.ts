@@ -75,7 +75,7 @@ export async function startCluster() {
       createApiClient({ baseUrl, getToken: () => token }),
     setProviderFault(fault: keyof typeof SMTP_FAULTS | null) {
       smtpProxy.setFault(fault && SMTP_FAULTS[fault]);
-      revenueCat.setFailure(fault);
+      revenueCat.setFault(fault);
       push.setFault(fault);
       stripe.setFault(fault);
     },

@@ -6,15 +6,12 @@ import { addMs, DAY_MS } from '@combat/domain';
 import { BILLING_WEBHOOK_PATH } from '@combat/server/modules/billing';
 import { mapValues } from 'es-toolkit';
 
-import {
-  createStoreTransaction,
-  createWebhookBody,
-  getTransactionFields,
-  type StoreTransaction,
-} from '../../../dev/revenuecat-format';
+import { createStoreTransaction, type StoreTransaction } from '../../../dev/revenuecat-format';
 import { APPROVED_CARD_NUMBER } from '../../payment-fake';
-import { createSignedInFans, type SignedInFan } from '../factories/sessions';
+import { createTransactionWebhook } from '../factories/billing';
+import { createSignedInFans, type SignedInUser } from '../factories/sessions';
 import { createTier, reserveTickets } from '../factories/tickets';
+import { readSignInCode } from '../sign-in-code';
 import type { Cluster } from './cluster';
 
 const JOURNEY_INTERVAL_MS = 300;
@@ -38,10 +35,9 @@ export function addSubscription({ revenueCat }: Cluster, userId: string) {
 
 /** Resolves once the server has acknowledged the purchase or the refund of `transaction`. */
 export async function postBillingWebhook(cluster: Cluster, transaction: StoreTransaction) {
-  const fields = getTransactionFields(transaction);
   const body = transaction.refundedAt
-    ? createWebhookBody('CANCELLATION', { ...fields, cancel_reason: 'CUSTOMER_SUPPORT' })
-    : createWebhookBody('INITIAL_PURCHASE', fields);
+    ? createTransactionWebhook('CANCELLATION', transaction, { cancel_reason: 'CUSTOMER_SUPPORT' })
+    : createTransactionWebhook('INITIAL_PURCHASE', transaction);
   const response = await fetch(cluster.chooseApiUrl() + BILLING_WEBHOOK_PATH, {
     method: 'POST',
     body: JSON.stringify(body),
@@ -60,26 +56,26 @@ export async function postBillingWebhook(cluster: Cluster, transaction: StoreTra
 export function startMixedLoad(cluster: Cluster, { eventId, videoId, bout }: LoadTargets) {
   const { database, createClient } = cluster;
   const acknowledged = {
-    signedInFans: [] as SignedInFan[],
-    subscribers: [] as SignedInFan[],
-    refundedFans: [] as SignedInFan[],
+    signedInFans: [] as SignedInUser[],
+    subscribers: [] as SignedInUser[],
+    refundedFans: [] as SignedInUser[],
     reservedOrderIds: [] as string[],
     paidOrders: [] as { id: string; email: string }[],
     pickUserIds: [] as string[],
   };
   const unexpectedErrors: unknown[] = [];
 
-  const requestPlayback = (fan: SignedInFan) =>
+  const requestPlayback = (fan: SignedInUser) =>
     createClient(fan.token).call(api.createPlaybackSession, { params: { id: videoId } });
 
-  async function assertPlaybackRefused(fan: SignedInFan) {
+  async function assertPlaybackRefused(fan: SignedInUser) {
     const session = await requestPlayback(fan).catch((error: api.ApiError) => {
       if (error.code !== 'not_entitled') throw error;
     });
     if (session) throw new Error(`User ${fan.id} was granted playback without a subscription`);
   }
 
-  async function buyTwoSeats(fan: SignedInFan, tierId: string) {
+  async function buyTwoSeats(fan: SignedInUser, tierId: string) {
     const client = createClient(fan.token);
     const { id } = await reserveTickets(client, tierId, 2);
     acknowledged.reservedOrderIds.push(id);
@@ -104,24 +100,24 @@ export function startMixedLoad(cluster: Cluster, { eventId, videoId, bout }: Loa
     async signIn() {
       const email = `${randomUUID()}@example.com`;
       const { challengeId } = await createClient().call(api.requestSignInCode, { body: { email } });
-      const code = String(/\d{6}/.exec(cluster.email.listEmails(email)[0].text));
+      const code = readSignInCode(cluster.email, email);
       const session = await createClient().call(api.createSession, { body: { challengeId, code } });
       acknowledged.signedInFans.push({ id: session.user.id, token: session.token });
     },
-    async buySubscription(fan: SignedInFan) {
+    async buySubscription(fan: SignedInUser) {
       await assertPlaybackRefused(fan);
       await postBillingWebhook(cluster, addSubscription(cluster, fan.id));
       acknowledged.subscribers.push(fan);
       await requestPlayback(fan);
     },
-    async refundSubscription(fan: SignedInFan) {
+    async refundSubscription(fan: SignedInUser) {
       const transaction = addSubscription(cluster, fan.id);
       await postBillingWebhook(cluster, transaction);
       await postBillingWebhook(cluster, Object.assign(transaction, { refundedAt: new Date() }));
       acknowledged.refundedFans.push(fan);
       await assertPlaybackRefused(fan);
     },
-    async restoreSubscription(fan: SignedInFan) {
+    async restoreSubscription(fan: SignedInUser) {
       addSubscription(cluster, fan.id);
       await createClient(fan.token).call(api.refreshMyBilling);
       acknowledged.subscribers.push(fan);
@@ -133,7 +129,7 @@ export function startMixedLoad(cluster: Cluster, { eventId, videoId, bout }: Loa
       await Promise.all(purchases.map((purchase) => purchase.catch(recordError)));
       await Promise.any(purchases).catch(({ errors }: AggregateError) => Promise.reject(errors[0]));
     },
-    async savePick(fan: SignedInFan) {
+    async savePick(fan: SignedInUser) {
       const body = { winnerId: bout.redFighterId, method: 'ko_tko' } as const;
       await createClient(fan.token).call(api.savePick, { params: { id: bout.id }, body });
       acknowledged.pickUserIds.push(fan.id);

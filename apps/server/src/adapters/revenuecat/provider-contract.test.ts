@@ -29,16 +29,16 @@ describe.each([
     name: 'the fake',
     provider: fake,
     authorization: FAKE_WEBHOOK_AUTHORIZATION,
-    setFailure: (apiFailure: BillingFailureReason | null) => fake.updateSettings({ apiFailure }),
+    setFault: (apiFailure: BillingFailureReason | null) => fake.updateSettings({ apiFailure }),
   },
   {
     name: 'the RevenueCat adapter',
     provider: createRevenueCatProvider(revenueCat.environment),
     authorization: revenueCat.environment.REVENUECAT_WEBHOOK_AUTHORIZATION,
-    setFailure: revenueCat.setFailure,
+    setFault: revenueCat.setFault,
   },
-])('$name', ({ provider, authorization, setFailure }) => {
-  afterEach(() => setFailure(null));
+])('$name', ({ provider, authorization, setFault }) => {
+  afterEach(() => setFault(null));
 
   const transaction = createStoreTransaction({ userId: randomUUID(), productId: 'ppv_88' });
   const webhookBody = createTransactionWebhook('NON_RENEWING_PURCHASE', transaction);
@@ -61,13 +61,13 @@ describe.each([
   test.each(['rate_limited', 'server_error', 'timeout'] as const)(
     'rejects with the reason %s, and works again afterwards',
     async (reason) => {
-      await setFailure(reason);
+      await setFault(reason);
       await expect(provider.listTransactions(randomUUID())).rejects.toMatchObject({
         name: 'BillingProviderError',
         reason,
       });
 
-      await setFailure(null);
+      await setFault(null);
       expect(await provider.listTransactions(randomUUID())).toEqual([]);
     },
   );

@@ -5,8 +5,11 @@ import { setEventStatus } from '@combat/contract/admin';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 
-import { createEventWithCard, editEvent } from '../../../../../test/support/factories/events';
-import { createPromotion } from '../../../../../test/support/factories/videos';
+import {
+  createEventWithCard,
+  createPromotion,
+  editEvent,
+} from '../../../../../test/support/factories/events';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
 import { FEED_BATCH_SIZE } from './calendar';
 

@@ -2,8 +2,12 @@ import { type EndpointInput, listLibraryRows, listVideos } from '@combat/contrac
 import { brand } from '@combat/domain';
 import { expect, test } from 'vitest';
 
-import { createEventWithCard, createFighter } from '../../../../../test/support/factories/events';
-import { createPlayableVideo, createPromotion } from '../../../../../test/support/factories/videos';
+import {
+  createEventWithCard,
+  createFighter,
+  createPromotion,
+} from '../../../../../test/support/factories/events';
+import { createPlayableVideo } from '../../../../../test/support/factories/videos';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
 
 const server = await setUpTestServer();
