@@ -12,7 +12,7 @@ export const coreConfigSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** Root of the keys for sign-in codes, device tokens and media tokens. */
   SECRET_KEY: z.string().min(32),
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
   /** One arena's Wi-Fi puts thousands of fans behind one address. */
   ADDRESS_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300_000),
