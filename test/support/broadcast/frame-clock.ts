@@ -10,7 +10,6 @@ export interface FrameReport {
   latencyMs?: number;
   /** When the latest presented feed frame entered the encoder. It stops during a stall. */
   feedClockEpochMs?: number;
-  feedFrameCount: number;
   slateFrameCount: number;
   stallCount: number;
 }

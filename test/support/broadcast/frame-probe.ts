@@ -4,7 +4,7 @@ import { CLOCK_BIT_COUNT, CLOCK_HEIGHT_DIVISOR, type FrameReport } from './frame
 const CHANNEL_COUNT = 4;
 const MIN_BRIGHT_VALUE = 128;
 
-const report: FrameReport = { feedFrameCount: 0, slateFrameCount: 0, stallCount: 0 };
+const report: FrameReport = { slateFrameCount: 0, stallCount: 0 };
 const observedVideos = new WeakSet<HTMLVideoElement>();
 const canvas = new OffscreenCanvas(CLOCK_BIT_COUNT, CLOCK_HEIGHT_DIVISOR);
 const context = canvas.getContext('2d', { willReadFrequently: true })!;
@@ -25,8 +25,8 @@ function observeFrames(video: HTMLVideoElement) {
   video.requestVideoFrameCallback(() => {
     report.firstFrameAtMs ??= performance.now();
     report.latencyMs = readLatencyMs(video);
-    if (report.latencyMs !== undefined) report.feedClockEpochMs = Date.now() - report.latencyMs;
-    report[report.latencyMs === undefined ? 'slateFrameCount' : 'feedFrameCount'] += 1;
+    if (report.latencyMs === undefined) report.slateFrameCount += 1;
+    else report.feedClockEpochMs = Date.now() - report.latencyMs;
     observeFrames(video);
   });
 }

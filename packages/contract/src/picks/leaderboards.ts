@@ -10,7 +10,6 @@ import {
 
 /** An event or a season. Its id is also the id of its leaderboard. */
 const leaderboardOptionSchema = z.object({ id: idSchema, name: z.string() });
-export type LeaderboardOption = z.output<typeof leaderboardOptionSchema>;
 
 const pickGameSchema = z.object({
   /** Events that are live or take picks, earliest first. */
