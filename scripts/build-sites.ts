@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { addCompileHint } from './add-compile-hint';
 import { buildConsole, exportApp } from './bundlers';
 import { compressFiles } from './compress-files';
 import { generateServiceWorker } from './generate-service-worker';
@@ -11,6 +12,7 @@ export async function buildSites(outputDirectory: string): Promise<void> {
     exportApp('apps/mobile', ['web'], webDirectory),
     buildConsole(path.join(outputDirectory, 'console')),
   ]);
+  await addCompileHint(webDirectory);
   await generateServiceWorker(webDirectory);
   await compressFiles(outputDirectory);
 }
