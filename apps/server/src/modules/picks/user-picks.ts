@@ -50,11 +50,22 @@ function selectPicks(
 
 /** Derives points from the bout as it is now, so they never wait for the scoring job. */
 function toScoredPick(row: PickRow): ScoredPick {
-  const pick = { ...row, matchupVersion: row.pickedVersion };
+  const { winnerId, method, pickedVersion: matchupVersion } = row;
+  const { outcome, points } = scorePick({ winnerId, method, matchupVersion }, row);
   const { status, locksAt } = getPickWindow(row, new Date());
   return {
-    ...pick,
-    ...scorePick(pick, row),
+    id: row.id,
+    userId: row.userId,
+    eventId: row.eventId,
+    boutId: row.boutId,
+    winnerName: row.winnerName,
+    opponentName: row.opponentName,
+    pickedAt: row.pickedAt,
+    winnerId,
+    method,
+    matchupVersion,
+    outcome,
+    points,
     lockedAt: status === 'locked' ? locksAt : null,
     resultMethod: row.result?.method ?? null,
   };

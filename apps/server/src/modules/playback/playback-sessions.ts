@@ -81,9 +81,15 @@ function describePlaybackSession(
   const isLive = !timeline.isComplete && video.kind === 'live';
   const durationMs = getTimelineDurationMs(timeline);
   const lastSegment = timeline.segments.at(-1);
+  const { hlsUrl, expiresAt } = createHlsUrl(
+    config,
+    grant,
+    isLive && !isRewindable ? 'live' : 'full',
+  );
   return {
     id,
-    ...createHlsUrl(config, grant, isLive && !isRewindable ? 'live' : 'full'),
+    hlsUrl,
+    expiresAt,
     durationSec: durationMs / SECOND_MS,
     liveOriginAt:
       isLive && lastSegment ? new Date(getMediaSegmentEndMs(lastSegment) - durationMs) : null,
