@@ -36,7 +36,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     changes,
   };
 
-  const cache = new ResponseCache();
+  const cache = new ResponseCache((error) =>
+    context.logger.warn({ err: error }, 'Serving an expired response after a failed reload'),
+  );
   changes.on('change', ({ tags, userId }) => {
     if (userId === undefined) cache.evictTags(tags);
   });

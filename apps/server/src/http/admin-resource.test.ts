@@ -1,4 +1,4 @@
-import { listPresenters } from '@combat/contract';
+import { deleteMe, listPresenters } from '@combat/contract';
 import { getStaffIdentity, listAuditEntries, setStaffRole } from '@combat/contract/admin';
 import { MINUTE_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
@@ -105,6 +105,7 @@ test('the audit log holds no email address, and the last admin keeps the role', 
   await expect(
     admin.call(setStaffRole, { body: { email: admin.email, staffRole: null } }),
   ).rejects.toMatchObject({ code: 'last_admin' });
+  await expect(admin.call(deleteMe)).rejects.toMatchObject({ code: 'last_admin' });
 });
 
 test('staff access continues while it is used, and ends when idle', async () => {

@@ -1,4 +1,4 @@
-import escapeHtml from 'escape-html';
+import { escape as escapeHtml } from 'es-toolkit';
 
 /** Markup that `html` built, and that is therefore not escaped again. */
 export class Html {

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { ApiError } from '@combat/contract';
 import { afterEach, expect, test, vi } from 'vitest';
 
@@ -8,7 +9,7 @@ const POLICY = { tags: ['events'], ttlMs: 60_000, contentType: 'application/json
 afterEach(resetClock);
 
 test('parallel requests for one URL share one load', async () => {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(noop);
   const loadText = vi.fn(async () => '1');
 
   const responses = await Promise.all([
@@ -21,7 +22,7 @@ test('parallel requests for one URL share one load', async () => {
 });
 
 test('an eviction removes only the entries with that tag', async () => {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(noop);
   await cache.load('/events', POLICY, async () => '1');
   await cache.load('/articles', { ...POLICY, tags: ['articles'] }, async () => '2');
 
@@ -34,7 +35,7 @@ test('an eviction removes only the entries with that tag', async () => {
 });
 
 test('a load that began before an eviction is neither stored nor shared with later requests', async () => {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(noop);
   let finishOldLoad: (text: string) => void;
   const oldLoad = cache.load(
     '/a',
@@ -51,7 +52,8 @@ test('a load that began before an eviction is neither stored nor shared with lat
 });
 
 test('an expired entry is served when its reload fails, but not when the resource was deleted', async () => {
-  const cache = new ResponseCache();
+  const reportedErrors = [];
+  const cache = new ResponseCache((error) => reportedErrors.push(error));
   const response = await cache.load('/a', POLICY, async () => '1');
   advanceClock(POLICY.ttlMs);
   expect(cache.getFresh('/a')).toBeUndefined();
@@ -62,10 +64,11 @@ test('an expired entry is served when its reload fails, but not when the resourc
   await expect(
     cache.load('/a', POLICY, () => Promise.reject(new ApiError(404, 'not_found', ''))),
   ).rejects.toMatchObject({ status: 404 });
+  expect(reportedErrors).toEqual([new Error('ECONNREFUSED')]);
 });
 
 test('the least recently used entries leave when the size limit is reached', async () => {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(noop);
   for (let index = 0; index < 30; index++)
     await cache.load(`/${index}`, POLICY, async () => 'x'.repeat(1024 * 1024));
 

@@ -36,6 +36,8 @@ export class ResponseCache {
   });
   private readonly pendingLoads = new Map<string, PendingLoad>();
 
+  constructor(private readonly onStaleResponse: (error: unknown) => void) {}
+
   getFresh(url: string): CachedResponse | undefined {
     const entry = this.entries.get(url);
     if (!entry || Date.now() >= entry.expiresAtMs) return undefined;
@@ -87,6 +89,7 @@ export class ResponseCache {
     } catch (error) {
       const expiredEntry = this.entries.get(url);
       if (!expiredEntry || error instanceof ApiError) throw error;
+      this.onStaleResponse(error);
       return { ...expiredEntry, expiresAtMs: Date.now() + STALE_RETRY_MS };
     }
   }

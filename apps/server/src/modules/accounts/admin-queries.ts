@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
-import { escapeLikePattern, matchSubstring } from '../../database/like-pattern';
+import { matchPrefix, matchSubstring } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
 
@@ -22,14 +22,14 @@ export function listUsers(
   database: Database,
   query: HandlerInput<typeof api.listUsers>['query'],
 ): Promise<HandlerOutput<typeof api.listUsers>> {
-  const prefixPattern = `${escapeLikePattern(query.q ?? '').toLowerCase()}%`;
+  const { q: prefix = '' } = query;
   const selection = database
     .selectFrom('users')
     .selectAll()
     .$if(query.isStaff === true, (users) => users.where('staffRole', 'is not', null))
-    .$if(Boolean(query.q), (users) =>
+    .$if(prefix !== '', (users) =>
       users.where(
-        sql<boolean>`(email like ${prefixPattern} or lower(display_name) like ${prefixPattern})`,
+        sql<boolean>`(${matchPrefix(sql`email`, prefix)} or ${matchPrefix(sql`lower(display_name)`, prefix)})`,
       ),
     );
   return selectAdminList(database, selection, query);

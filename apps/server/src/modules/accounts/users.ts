@@ -65,9 +65,10 @@ export async function deleteUser(transaction: Transaction, userId: string): Prom
   const user = await transaction
     .deleteFrom('users')
     .where('id', '=', userId)
-    .returning('email')
+    .returning(['email', 'staffRole'])
     .executeTakeFirst();
   if (!user) return;
+  if (user.staffRole === 'admin') await assertOtherAdminExists(transaction, userId);
   await transaction.deleteFrom('signInChallenges').where('email', '=', user.email).execute();
   await publishUserChange(transaction, userId, ['my-account']);
 }

@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchPrefix } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import type { HandlerInput, HandlerOutput } from '../../http/router';
 import { selectCounter } from '../counters';
@@ -41,7 +41,7 @@ export function listPurchases(
 function matchIdOrBuyer(text: string): RawBuilder<boolean> {
   return sql`(
     purchases.id = ${text} or user_id = any(array(
-      select id from users where ${hasEmailPrefix(text)} order by email limit ${MAX_MATCHED_ACCOUNTS}
+      select id from users where ${matchPrefix(sql`email`, text)} order by email limit ${MAX_MATCHED_ACCOUNTS}
     ))
   )`;
 }
@@ -57,7 +57,7 @@ export function listPendingBuyers(
     .selectAll('checkouts')
     .select(['email', 'events.name as eventName'])
     .where('checkouts.status', '=', 'confirming')
-    .where(hasEmailPrefix(query.q ?? ''));
+    .where(matchPrefix(sql`email`, query.q ?? ''));
   return selectAdminList(database, selection, query);
 }
 
@@ -102,8 +102,4 @@ function isProductOfEvent(eventId: string, column = 'product_id'): RawBuilder<bo
   return sql`${sql.ref(column)} = any(array(
     select product_id from ppv_products where event_id = ${eventId}
   ))`;
-}
-
-function hasEmailPrefix(prefix: string): RawBuilder<boolean> {
-  return sql`email like ${`${escapeLikePattern(prefix).toLowerCase()}%`}`;
 }

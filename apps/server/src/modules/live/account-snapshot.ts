@@ -1,4 +1,8 @@
-import { type AccountSnapshot, accountSnapshotSchema } from '@combat/contract';
+import {
+  ACCOUNT_SNAPSHOT_ENDPOINTS,
+  type AccountSnapshot,
+  accountSnapshotSchema,
+} from '@combat/contract';
 import { DEFAULT_SPOILER_SETTINGS } from '@combat/domain';
 import { sql } from 'kysely';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -9,6 +13,8 @@ import type { Database } from '../../database/connection';
 import { selectBillingSummary } from '../billing';
 import { selectFavourites } from '../fighters';
 import { selectSpoilerSettings } from '../spoilers';
+
+const SNAPSHOT_TAGS = ACCOUNT_SNAPSHOT_ENDPOINTS.flatMap(({ endpoint }) => endpoint.tags);
 
 /**
  * The returned function resolves to undefined when the account is deleted or changes during the
@@ -29,8 +35,11 @@ export function createAccountSnapshotReader(
   );
 
   const validReads = new Set<{ userId: string }>();
-  changes.on('change', ({ userId }) => {
-    for (const read of validReads) if (read.userId === userId) validReads.delete(read);
+  changes.on('change', ({ tags, userId }) => {
+    if (!SNAPSHOT_TAGS.some((tag) => tags.includes(tag))) return;
+    for (const read of validReads) {
+      if (userId === undefined || userId === read.userId) validReads.delete(read);
+    }
   });
   changes.on('reset', () => validReads.clear());
 

@@ -67,27 +67,31 @@ test('the first message holds the account’s responses, and a guest’s holds n
   expect(await receiveSnapshot()).toBeUndefined();
 });
 
-test('the first message omits the snapshot of an account that changed during its read', async () => {
-  const fan = await server.createUser();
-  const countBlockedReads = async () =>
-    (
-      await sql`
+test.each(['this account', 'all accounts'])(
+  'the first message omits the snapshot after a change of %s during its read',
+  async (scope) => {
+    const fan = await server.createUser();
+    const countBlockedReads = async () =>
+      (
+        await sql`
         select from pg_locks join pg_database on pg_database.oid = database
         where datname = current_database() and relation = 'favourites'::regclass and not granted
       `.execute(server.database)
-    ).rows.length;
+      ).rows.length;
 
-  const [snapshot] = await server.database.transaction().execute(async (transaction) => {
-    await sql`lock table favourites`.execute(transaction);
-    const pendingSnapshot = receiveSnapshot(fan.token);
-    await expect.poll(countBlockedReads).toBe(1);
-    await publishUserChange(server.database, fan.id, ['my-billing']);
-    await server.context.changes.flush();
-    return [pendingSnapshot];
-  });
+    const [snapshot] = await server.database.transaction().execute(async (transaction) => {
+      await sql`lock table favourites`.execute(transaction);
+      const pendingSnapshot = receiveSnapshot(fan.token);
+      await expect.poll(countBlockedReads).toBe(1);
+      if (scope === 'all accounts') await publishChange(server.database, ['my-favourites']);
+      else await publishUserChange(server.database, fan.id, ['my-billing']);
+      await server.context.changes.flush();
+      return [pendingSnapshot];
+    });
 
-  expect(await snapshot).toBeUndefined();
-});
+    expect(await snapshot).toBeUndefined();
+  },
+);
 
 test('a result arrives as the event’s whole card, with a higher version', async () => {
   const { id, bouts } = await createEventWithCard(server);

@@ -13,11 +13,17 @@ import type { StoredVideo } from '../videos';
 import { revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
 import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
-import { isSessionFinishingBout } from './playback-status';
+import { isSessionFinishingBout, type PlaybackChecker } from './playback-status';
 import { compileSessionInsertion, type SessionInserter } from './session-insertion';
 
 /** Native players refuse a live playlist that is shorter than three target durations. */
 const MIN_LIVE_SEGMENT_COUNT = 3;
+
+interface PlaybackQueries {
+  catalog: MediaCatalog;
+  insertSession: SessionInserter;
+  checkPlaybackSession: PlaybackChecker;
+}
 
 interface PlaybackRequest extends PlaybackOptions {
   videoId: string;
@@ -31,8 +37,7 @@ interface PlaybackSource extends Pick<PlaybackOptions, 'isRewindable'> {
 
 export async function openPlaybackSession(
   { config, database }: ServerContext,
-  catalog: MediaCatalog,
-  insertSession: SessionInserter,
+  { catalog, insertSession, checkPlaybackSession }: PlaybackQueries,
   request: PlaybackRequest,
 ): Promise<HandlerOutput<typeof createPlaybackSession>> {
   const { videoId, session, previousSessionId, isRewindable } = request;
@@ -53,7 +58,7 @@ export async function openPlaybackSession(
     if (isEntitled) throw new ApiError(409, 'not_started', 'This stream hasn’t started yet.');
     if (timeline && session && previousSessionId) {
       const previousSession = { id: previousSessionId, videoId, sessionId: session.id };
-      if (await isSessionFinishingBout(database, previousSession))
+      if (await isSessionFinishingBout(database, checkPlaybackSession, previousSession))
         return describePlaybackSession(config, previousSessionId, {
           video,
           timeline,

@@ -5,16 +5,16 @@ import { createBatchedQuery } from '../../database/batched-query';
 import type { Database } from '../../database/connection';
 import { getEntitlement, selectEntitlement, selectPpvEventIds } from '../billing';
 
-export interface PlaybackCheck {
+interface PlaybackCheck {
   status: PlaybackStatus;
   /** Null for a guest and for a revoked playback session. */
   userId: string | null;
 }
 
-/** Returns a function that decides whether the viewer's payments still cover a playback session. */
-export function createPlaybackChecker(
-  database: Database,
-): (playbackSessionId: string) => Promise<PlaybackCheck> {
+/** Decides whether the viewer's payments still cover a playback session. */
+export type PlaybackChecker = (playbackSessionId: string) => Promise<PlaybackCheck>;
+
+export function createPlaybackChecker(database: Database): PlaybackChecker {
   const viewerId = sql.ref<string>('sessions.userId');
   const findSessions = createBatchedQuery(database, { id: 'uuid' }, ({ id }, now) =>
     database
@@ -50,6 +50,7 @@ export function createPlaybackChecker(
 /** False also when the playback session belongs to another video or another sign-in. */
 export async function isSessionFinishingBout(
   database: Database,
+  checkPlaybackSession: PlaybackChecker,
   playbackSession: { id: string; videoId: string; sessionId: string },
 ): Promise<boolean> {
   const row = await database
@@ -57,9 +58,7 @@ export async function isSessionFinishingBout(
     .select('id')
     .where((builder) => builder.and(playbackSession))
     .executeTakeFirst();
-  if (!row) return false;
-  const checkPlaybackSession = createPlaybackChecker(database);
-  return (await checkPlaybackSession(row.id)).status === 'finishing_bout';
+  return row !== undefined && (await checkPlaybackSession(row.id)).status === 'finishing_bout';
 }
 
 async function hasBoutToFinish(

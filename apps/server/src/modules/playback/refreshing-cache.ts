@@ -12,6 +12,8 @@ interface CacheOptions<Value> {
   onStaleValue: (error: unknown) => void;
 }
 
+type ValueLoader<Value> = (previous: Value | undefined) => Promise<Value>;
+
 interface CacheEntry<Value> {
   value: Value;
   loadedAtMs: number;
@@ -25,7 +27,7 @@ interface CacheEntry<Value> {
  */
 export class RefreshingCache<Value> {
   private readonly entries: LRUCache<string, CacheEntry<Value>>;
-  private readonly pendingLoads = new Map<string, Promise<Value>>();
+  private readonly pendingLoads = new Map<string, Promise<CacheEntry<Value>>>();
   private readonly minVersionByTag = new LRUCache<string, number>({
     maxSize: MAX_TRACKED_TAG_COUNT,
     sizeCalculation: () => 1,
@@ -43,17 +45,16 @@ export class RefreshingCache<Value> {
   /** `isUsable` can refuse a cached value that has not expired. */
   async getValue(
     key: string,
-    load: (previous: Value | undefined) => Promise<Value>,
+    load: ValueLoader<Value>,
     isUsable: (value: Value) => boolean = () => true,
   ): Promise<Value> {
     const entry = this.entries.get(key);
     if (entry && this.isFresh(entry) && isUsable(entry.value)) return entry.value;
-    let pendingLoad = this.pendingLoads.get(key);
-    if (!pendingLoad) {
-      pendingLoad = this.loadValue(key, load, entry).finally(() => this.pendingLoads.delete(key));
-      this.pendingLoads.set(key, pendingLoad);
-    }
-    return pendingLoad;
+    // A load that began before this call can predate what the caller needs.
+    const earlierLoad = this.pendingLoads.get(key);
+    const loaded = earlierLoad && (await earlierLoad);
+    if (loaded && this.isValid(loaded) && isUsable(loaded.value)) return loaded.value;
+    return (await (this.pendingLoads.get(key) ?? this.startLoad(key, load))).value;
   }
 
   invalidateTag(tag: string): void {
@@ -64,26 +65,34 @@ export class RefreshingCache<Value> {
     this.minVersion = ++this.version;
   }
 
-  private isFresh({ value, loadedAtMs, version }: CacheEntry<Value>): boolean {
+  private isValid({ value, version }: CacheEntry<Value>): boolean {
     const tagVersion = this.minVersionByTag.get(this.options.getTag?.(value) ?? '') ?? 0;
+    return version >= Math.max(this.minVersion, tagVersion);
+  }
+
+  private isFresh(entry: CacheEntry<Value>): boolean {
     return (
-      version >= Math.max(this.minVersion, tagVersion) &&
-      Date.now() - loadedAtMs < this.options.getMaxAgeMs(value)
+      this.isValid(entry) && Date.now() - entry.loadedAtMs < this.options.getMaxAgeMs(entry.value)
     );
   }
 
-  private async loadValue(
-    key: string,
-    load: (previous: Value | undefined) => Promise<Value>,
-    previous: CacheEntry<Value> | undefined,
-  ): Promise<Value> {
-    const metadata = { loadedAtMs: Date.now(), version: this.version };
+  private startLoad(key: string, load: ValueLoader<Value>): Promise<CacheEntry<Value>> {
+    const pendingLoad = this.loadEntry(key, load).finally(() => this.pendingLoads.delete(key));
+    this.pendingLoads.set(key, pendingLoad);
+    return pendingLoad;
+  }
+
+  private async loadEntry(key: string, load: ValueLoader<Value>): Promise<CacheEntry<Value>> {
+    const previous = this.entries.get(key);
+    const loadedAtMs = Date.now();
+    const { version } = this;
     const value = await load(previous?.value).catch((error: unknown) => {
       if (!previous) throw error;
       this.options.onStaleValue(error);
       return previous.value;
     });
-    this.entries.set(key, { ...metadata, value });
-    return value;
+    const entry = { value, loadedAtMs, version };
+    this.entries.set(key, entry);
+    return entry;
   }
 }

@@ -19,9 +19,10 @@ export function registerPlaybackRoutes(
   const { config, database, preparedDatabase } = context;
   const checkPlaybackSession = createPlaybackChecker(preparedDatabase);
   const insertSession = createSessionInserter(preparedDatabase, config.PLAYBACK_DEVICE_LIMIT);
+  const queries = { catalog, insertSession, checkPlaybackSession };
 
   router.register(api.createPlaybackSession, ({ params, body, session }) =>
-    openPlaybackSession(context, catalog, insertSession, { videoId: params.id, session, ...body }),
+    openPlaybackSession(context, queries, { videoId: params.id, session, ...body }),
   );
   router.register(api.getPlaybackStatus, async ({ params, session }) => {
     const { status, userId } = await checkPlaybackSession(params.id);

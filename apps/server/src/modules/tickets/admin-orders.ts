@@ -14,7 +14,7 @@ import type { z } from 'zod';
 import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
-import { escapeLikePattern } from '../../database/like-pattern';
+import { matchPrefix } from '../../database/like-pattern';
 import { createNotFoundError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import { type Order, selectOrders } from './order-queries';
@@ -71,7 +71,7 @@ function matchFilter({ q, eventId, userId, status }: OrderFilter): Expression<Sq
       select id from ticket_orders where code = ${normalizeOrderCode(q)}
       union all
       select ticket_orders.id from users join ticket_orders on user_id = users.id
-      where email like ${`${escapeLikePattern(q.toLowerCase())}%`}
+      where ${matchPrefix(sql`email`, q)}
     )
   `);
 }
