@@ -30,7 +30,7 @@ const ADMIN_ONLY_PATTERN =
   /users|staff-roles|audit|ticket-|billing|purchases|buyers|product|temporary-access|winners/;
 
 function getAllowedRoles({ method, path }: { method: string; path: string }) {
-  if (method === 'DELETE' && path === '/v1/admin/events/:id') return ['admin'];
+  if (method === 'DELETE' && /\/(events|media-assets)\/:id$/.test(path)) return ['admin'];
   if (path === '/v1/admin/me') return ['ticket_scanner', 'editor', 'admin'];
   if (path.startsWith('/v1/admin/check-in')) return ['ticket_scanner', 'admin'];
   return ADMIN_ONLY_PATTERN.test(path) ? ['admin'] : ['editor', 'admin'];

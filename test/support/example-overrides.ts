@@ -29,7 +29,7 @@ export async function loadExampleOverrides({
     },
     'PUT /v1/admin/bouts/:id/result': {
       params: { id: liveBout.id },
-      body: { winnerId: liveBout.redFighterId },
+      body: { winnerId: liveBout.redFighterId, expectedResult: null },
     },
     'GET /v1/me/league-invites/:code': { params: { code: 'ABCD2345' } },
     'POST /v1/me/leagues': { body: { code: 'ABCD2345' } },

@@ -1,4 +1,5 @@
 import { type AccessLevel, ApiError } from '@combat/contract';
+import { BACKGROUND_REQUEST_HEADER } from '@combat/contract/admin';
 import {
   addMs,
   hasPassed,
@@ -74,11 +75,15 @@ export function enforceAccessLevels(
     const session = token === undefined ? undefined : await sessions.findSession(token);
     if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
     await (session.staffRole ? limitStaffRequests : limitFanRequests)(session.userId);
-    if (isStaffAccessLevel(access)) await authorizeStaff(session, access);
+    if (isStaffAccessLevel(access)) await authorizeStaff(request, session, access);
     request.session = session;
   }
 
-  async function authorizeStaff(session: Session, access: StaffAccessLevel): Promise<void> {
+  async function authorizeStaff(
+    request: FastifyRequest,
+    session: Session,
+    access: StaffAccessLevel,
+  ): Promise<void> {
     if (!hasStaffAccess(session.staffRole, access)) {
       throw new ApiError(403, 'forbidden', 'Your account does not have the staff role for this.');
     }
@@ -89,6 +94,7 @@ export function enforceAccessLevels(
         'You were inactive for too long. Sign in again.',
       );
     }
+    if (BACKGROUND_REQUEST_HEADER in request.headers) return;
     if (hasPassed(addMs(session.staffActiveAt, MINUTE_MS), Date.now())) {
       await sessions.recordStaffActivity(session.id);
     }

@@ -5,6 +5,9 @@ import { emailSchema } from '../accounts';
 import { defineEndpoint, idParamsSchema, idSchema, timestampSchema } from '../core';
 import { adminListQuerySchema, createAdminListSchema } from './resource';
 
+/** Marks a request that no input caused, such as a poll. It does not postpone the idle timeout. */
+export const BACKGROUND_REQUEST_HEADER = 'x-background-request';
+
 const staffRoleSchema = z.enum(STAFF_ROLES);
 
 const adminUserSchema = z.object({

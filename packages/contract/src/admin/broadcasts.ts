@@ -83,10 +83,11 @@ export const createBroadcast = defineEndpoint({
   response: broadcastDetailsSchema,
 });
 
-export const getBroadcastPreview = defineEndpoint({
-  method: 'GET',
-  path: '/v1/admin/broadcasts/:id/preview',
-  summary: 'Get a staff-only stream URL for a broadcast',
+/** It is a write, so that the audit log records who watched. */
+export const createBroadcastPreview = defineEndpoint({
+  method: 'POST',
+  path: '/v1/admin/broadcasts/:id/previews',
+  summary: 'Preview a broadcast',
   access: 'editor',
   params: idParamsSchema,
   response: z.object({ hlsUrl: z.string() }),

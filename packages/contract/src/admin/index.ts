@@ -5,6 +5,7 @@ export * from './broadcasts';
 export * from './events';
 export * from './fighters';
 export * from './imports';
+export * from './leagues';
 export * from './news';
 export * from './pages';
 export * from './photos';

@@ -63,10 +63,11 @@ export const videoResource = defineAdminResource({
   tags: ['videos'],
 });
 
-export const getVideoPreview = defineEndpoint({
-  method: 'GET',
-  path: '/v1/admin/videos/:id/preview',
-  summary: 'Get a signed HLS URL that plays a video, also a hidden one',
+/** Also plays a hidden video. It is a write, so that the audit log records who watched. */
+export const createVideoPreview = defineEndpoint({
+  method: 'POST',
+  path: '/v1/admin/videos/:id/previews',
+  summary: 'Preview a video',
   access: 'editor',
   params: idParamsSchema,
   response: z.object({ hlsUrl: z.string() }),
@@ -77,7 +78,11 @@ const mediaAssetSchema = z.object({
   name: z.string(),
   source: z.enum(['broadcast', 'upload']),
   createdAt: timestampSchema,
+  /** Null while it is being recorded or transcoded. */
+  endedAt: timestampSchema.nullable(),
+  videoCount: z.int(),
 });
+export type AdminMediaAsset = z.output<typeof mediaAssetSchema>;
 
 export const listMediaAssets = defineEndpoint({
   method: 'GET',
@@ -85,10 +90,19 @@ export const listMediaAssets = defineEndpoint({
   summary: 'List recordings and uploads',
   access: 'editor',
   query: adminListQuerySchema.extend({
-    sort: mediaAssetSchema.keyof().default('createdAt'),
+    sort: z.enum(['id', 'name', 'source', 'createdAt']).default('createdAt'),
     source: mediaAssetSchema.shape.source.optional(),
   }),
   response: createAdminListSchema(mediaAssetSchema),
+});
+
+/** Refused with a 409 until the asset has ended, and while a video uses it. */
+export const deleteMediaAsset = defineEndpoint({
+  method: 'DELETE',
+  path: '/v1/admin/media-assets/:id',
+  summary: 'Delete a recording with its files',
+  access: 'admin',
+  params: idParamsSchema,
 });
 
 export const listViewerCounts = defineEndpoint({

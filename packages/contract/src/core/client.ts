@@ -7,6 +7,8 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 export interface ApiClientOptions {
   baseUrl: string;
   getToken: () => string | undefined;
+  /** Further headers of each request. */
+  getHeaders?: () => Record<string, string>;
   /** Called with the session token that the server refused. */
   onUnauthorized?: (token: string) => void;
 }
@@ -34,6 +36,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const { status, payload } = await fetchJson(options.baseUrl + buildPath(endpoint, input), {
       method: endpoint.method,
       headers: {
+        ...options.getHeaders?.(),
         ...input.headers,
         ...(token !== undefined && { authorization: `Bearer ${token}` }),
         ...(input.body !== undefined && { 'content-type': 'application/json' }),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { defineEndpoint, idParamsSchema, idSchema } from '../core';
 
-const leagueNameSchema = z
+export const leagueNameSchema = z
   .string()
   .trim()
   .min(2, 'Use at least 2 characters.')

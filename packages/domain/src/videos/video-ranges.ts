@@ -19,7 +19,7 @@ interface ScheduledSegment {
 }
 
 /** Staff can start a segment early. A late or missed click does not delay it. */
-function getSegmentStartMs({ broadcastAt, startedAt }: ScheduledSegment): number {
+export function getSegmentStartMs({ broadcastAt, startedAt }: ScheduledSegment): number {
   return Math.min(toEpochMs(broadcastAt), toEpochMs(startedAt ?? broadcastAt));
 }
 

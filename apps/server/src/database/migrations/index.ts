@@ -15,6 +15,7 @@ import imports from './14-imports';
 import spoilers from './15-spoilers';
 import pages from './16-pages';
 import spoilerModeTime from './17-spoiler-mode-time';
+import leagueModeration from './18-league-moderation';
 import counters from './19-counters';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
@@ -36,5 +37,6 @@ export const MIGRATIONS: Record<string, string> = {
   '15-spoilers': spoilers,
   '16-pages': pages,
   '17-spoiler-mode-time': spoilerModeTime,
+  '18-league-moderation': leagueModeration,
   '19-counters': counters,
 };

@@ -1,9 +1,11 @@
 import {
   type BroadcastDetails,
   createBroadcast,
+  createBroadcastPreview,
   endBroadcast,
   getBroadcast,
   getVideoPipelineStatus,
+  listAuditEntries,
   rotateStreamKey,
 } from '@combat/contract/admin';
 import { DAY_MS } from '@combat/domain';
@@ -53,6 +55,17 @@ async function openRecording() {
   const broadcast = await acquireLease(database, []);
   return broadcast && Recording.open(context, broadcast, new AbortController().signal);
 }
+
+test('the audit log records who previewed a broadcast', async () => {
+  const admin = await server.createUser({ staffRole: 'admin' });
+  const { id } = await createWeighIn();
+
+  await editor.call(createBroadcastPreview, { params: { id } });
+
+  expect((await admin.call(listAuditEntries, { query: { q: 'Preview' } })).items).toMatchObject([
+    { actorEmail: editor.email, targetId: id },
+  ]);
+});
 
 test('names the program that the server lacks', async () => {
   expect(await editor.call(getVideoPipelineStatus)).toEqual({

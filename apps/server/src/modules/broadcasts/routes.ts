@@ -1,9 +1,9 @@
 import { ApiError } from '@combat/contract';
 import {
   createBroadcast,
+  createBroadcastPreview,
   endBroadcast,
   getBroadcast,
-  getBroadcastPreview,
   getVideoPipelineStatus,
   listBroadcasts,
   rotateStreamKey,
@@ -55,8 +55,8 @@ export function registerBroadcastRoutes(router: Router, context: ServerContext):
     }
     return describeBroadcast(await insertBroadcast(transaction, body));
   });
-  router.register(getBroadcastPreview, async ({ params }) => {
-    const { assetId, endedAt } = await loadBroadcast(database, params.id);
+  router.register(createBroadcastPreview, async ({ transaction, params }) => {
+    const { assetId, endedAt } = await loadBroadcast(transaction, params.id);
     return { hlsUrl: createPreviewUrl(config, assetId, endedAt ? 'full' : 'live') };
   });
   router.register(rotateStreamKey, async ({ transaction, params }) =>

@@ -1,6 +1,7 @@
-import type { BoutResult } from '@combat/contract';
-import type { BoutResultInput } from '@combat/contract/admin';
+import { ApiError, type BoutResult } from '@combat/contract';
+import type { BoutResultInput, ResultPrecondition } from '@combat/contract/admin';
 import { formatRoundTime, parseRoundTime } from '@combat/domain';
+import { isMatch } from 'es-toolkit/compat';
 import type { Selectable } from 'kysely';
 
 import type { Bouts } from '../../database/generated-types';
@@ -32,4 +33,19 @@ export function toResultColumns(result: BoutResultInput | null): ResultColumns {
     resultRound: result?.round ?? null,
     resultTimeSec: result?.time ? parseRoundTime(result.time) : null,
   };
+}
+
+/** Throws a 409 unless the saved result is `expectedResult`, or already is `newResult`. */
+export function assertResultUnchanged(
+  bout: ResultColumns,
+  expectedResult: ResultPrecondition['expectedResult'],
+  newResult: BoutResultInput | null,
+): void {
+  if (expectedResult === undefined) return;
+  if ([expectedResult, newResult].some((result) => isMatch(bout, toResultColumns(result)))) return;
+  throw new ApiError(
+    409,
+    'edit_conflict',
+    'Someone else changed this result first, so your change was not saved.',
+  );
 }

@@ -1,9 +1,9 @@
-import type { BoutResultInput } from '@combat/contract/admin';
+import type { BoutResultInput, ResultPrecondition } from '@combat/contract/admin';
 import { formatCount } from '@combat/domain';
 
 import type { Transaction } from '../../database/connection';
 import { createFieldError } from '../../http/errors';
-import { toResultColumns } from './bout-results';
+import { assertResultUnchanged, toResultColumns } from './bout-results';
 import { type BoutRow, getBout, type LockedEvent, requireState } from './event-rows';
 import { startSegment } from './event-steps';
 
@@ -35,13 +35,14 @@ export async function postBoutResult(
   transaction: Transaction,
   event: LockedEvent,
   boutId: string,
-  result: BoutResultInput,
+  result: BoutResultInput & ResultPrecondition,
 ): Promise<void> {
   const bout = getContestableBout(event, boutId);
   if (![null, bout.redFighterId, bout.blueFighterId].includes(result.winnerId))
     throw createFieldError('winnerId', 'Expected one of the two fighters of the bout');
   if (result.round !== null && bout.rounds !== null && result.round > bout.rounds)
     throw createFieldError('round', `The bout has ${formatCount(bout.rounds, 'round')}`);
+  assertResultUnchanged(bout, result.expectedResult, result);
   await updateBout(transaction, boutId, {
     ...toResultColumns(result),
     status: 'completed',
@@ -55,9 +56,11 @@ export async function removeBoutResult(
   transaction: Transaction,
   event: LockedEvent,
   boutId: string,
+  expectedResult: ResultPrecondition['expectedResult'],
 ): Promise<void> {
-  const { status, startedAt } = getBout(event.bouts, boutId);
+  const { status, startedAt, ...resultColumns } = getBout(event.bouts, boutId);
   if (status !== 'completed') return;
+  assertResultUnchanged(resultColumns, expectedResult, null);
   const isResumed =
     event.status === 'live' &&
     startedAt !== null &&

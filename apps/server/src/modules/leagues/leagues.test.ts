@@ -1,4 +1,5 @@
 import * as api from '@combat/contract';
+import * as adminApi from '@combat/contract/admin';
 import { MAX_LEAGUE_MEMBERS, MAX_LEAGUES_PER_USER } from '@combat/domain';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -110,6 +111,43 @@ test('ownership passes on when the owner leaves or is deleted, and the last depa
   await expect(joinLeague(fans[0], league.inviteCode)).rejects.toMatchObject({
     code: 'invite_not_found',
   });
+});
+
+test('an editor finds a league by its code or name, renames it and deletes it', async () => {
+  const { league, fans } = await createLeagueWithMembers('Ana', 'Ben');
+  const editor = await server.createUser({ staffRole: 'editor' });
+  const findLeagues = async (q: string) =>
+    (await editor.call(adminApi.listLeagues, { query: { q } })).items;
+  const renameLeague = (name: string) =>
+    editor.call(adminApi.renameLeague, { params: league, body: { name, rowVersion: 1 } });
+  expect(await findLeagues(league.inviteCode.toLowerCase())).toEqual([
+    {
+      id: league.id,
+      rowVersion: 1,
+      name: 'Gym',
+      memberCount: 2,
+      ownerId: fans[0].id,
+      ownerName: 'Ana',
+    },
+  ]);
+
+  await renameLeague('Sunday sparring');
+  await expect(renameLeague('Open mat')).rejects.toMatchObject({ code: 'edit_conflict' });
+  expect((await getLeague(fans[1], league)).name).toBe('Sunday sparring');
+  expect(await findLeagues('sparring')).toHaveLength(1);
+
+  await editor.call(adminApi.deleteLeague, { params: league });
+  expect(await fans[1].call(api.getMyLeagues)).toEqual({ leagues: [] });
+});
+
+test('an admin finds a fan by display name and resets it, which removes it from the league', async () => {
+  const { league, fans } = await createLeagueWithMembers('Ana', 'Rude Name');
+  const admin = await server.createUser({ staffRole: 'admin' });
+  const { items } = await admin.call(adminApi.listUsers, { query: { q: 'rude' } });
+
+  await admin.call(adminApi.resetDisplayName, { params: items[0] });
+
+  expect((await getLeague(fans[0], league)).members[1].displayName).toMatch(/^Fan [\dA-F]{4}$/);
 });
 
 test('concurrent joins do not exceed the member limit', async () => {

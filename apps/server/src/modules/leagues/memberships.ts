@@ -90,7 +90,7 @@ export async function removeMember(
   const league = await getJoinedLeague(transaction, ownerId, leagueId);
   if (!league.isOwner)
     throw new ApiError(403, 'forbidden', 'Only the owner of the league can remove a member.');
-  await notifyUsers(transaction, await listMemberUserIds(transaction, leagueId));
+  await notifyMembers(transaction, leagueId);
   await transaction
     .deleteFrom('leagueMembers')
     .where('id', '=', memberId)
@@ -117,7 +117,7 @@ async function addMember(
       `You can be in ${MAX_LEAGUES_PER_USER} leagues at most. Leave one first.`,
     );
   await transaction.insertInto('leagueMembers').values({ leagueId, userId }).execute();
-  await notifyUsers(transaction, await listMemberUserIds(transaction, leagueId));
+  await notifyMembers(transaction, leagueId);
   return getJoinedLeague(transaction, userId, leagueId);
 }
 
@@ -137,6 +137,10 @@ async function listMemberUserIds(transaction: Transaction, leagueId: string): Pr
     .where('leagueId', '=', leagueId)
     .execute();
   return members.map((member) => member.userId);
+}
+
+export async function notifyMembers(transaction: Transaction, leagueId: string): Promise<void> {
+  await notifyUsers(transaction, await listMemberUserIds(transaction, leagueId));
 }
 
 async function notifyUsers(transaction: Transaction, userIds: string[]): Promise<void> {

@@ -12,21 +12,25 @@ type LeagueRecord = LeagueSummary & {
   isMember: boolean;
 };
 
-/** Selects leagues as `userId` sees them. The longest-standing member is the owner. */
+const MEMBER_ROWS = sql`league_members where league_id = leagues.id`;
+export const MEMBER_COUNT = sql<number>`(select count(*) from ${MEMBER_ROWS})`;
+
+/** The longest-standing member is the owner. */
+export const OWNER_ID = sql<string>`(select user_id from ${MEMBER_ROWS} order by join_order limit 1)`;
+
+/** Selects leagues as `userId` sees them. */
 function selectLeagues(
   database: Database,
   userId: string,
 ): SelectQueryBuilder<DB, 'leagues', LeagueRecord> {
-  const members = sql`league_members where league_id = leagues.id`;
-  const ownerId = sql<string>`(select user_id from ${members} order by join_order limit 1)`;
   return database
     .selectFrom('leagues')
     .selectAll('leagues')
     .select([
-      ownerId.as('ownerId'),
-      sql<boolean>`${ownerId} = ${userId}`.as('isOwner'),
-      sql<boolean>`exists (select from ${members} and user_id = ${userId})`.as('isMember'),
-      sql<number>`(select count(*) from ${members})`.as('memberCount'),
+      OWNER_ID.as('ownerId'),
+      sql<boolean>`${OWNER_ID} = ${userId}`.as('isOwner'),
+      sql<boolean>`exists (select from ${MEMBER_ROWS} and user_id = ${userId})`.as('isMember'),
+      MEMBER_COUNT.as('memberCount'),
     ]);
 }
 

@@ -1,10 +1,12 @@
 import * as api from '@combat/contract';
+import * as adminApi from '@combat/contract/admin';
 
 import type { Transaction } from '../../database/connection';
 import { createRateLimit } from '../../http/rate-limit';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
 import { createLeague, joinLeague, leaveLeague, removeMember } from './memberships';
+import { deleteLeague, listLeagues, renameLeague } from './moderation';
 import { getInvitedLeague, getLeagueStandings, listUserLeagues } from './queries';
 
 /** Per account. It makes guessing one of the 31^8 codes impractical. */
@@ -42,5 +44,13 @@ export function registerLeagueRoutes(router: Router, { database }: ServerContext
   );
   router.register(api.removeLeagueMember, ({ session, params }) =>
     runTransaction(removeMember, session.userId, params.id, params.memberId),
+  );
+
+  router.register(adminApi.listLeagues, ({ query }) => listLeagues(database, query));
+  router.register(adminApi.renameLeague, ({ transaction, params, body }) =>
+    renameLeague(transaction, params.id, body),
+  );
+  router.register(adminApi.deleteLeague, ({ transaction, params }) =>
+    deleteLeague(transaction, params.id),
   );
 }

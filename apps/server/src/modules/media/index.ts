@@ -1,7 +1,8 @@
 import * as api from '@combat/contract/admin';
 
 import type { ServerModule } from '../../server-module';
-import { listMediaAssets } from './media-assets';
+import { deleteUnusedAsset } from './delete-unused-asset';
+import { getAssetDirectory, listMediaAssets } from './media-assets';
 
 export {
   attachCaptions,
@@ -39,5 +40,12 @@ export {
 export const mediaModule: ServerModule = {
   registerRoutes(router, { database }) {
     router.register(api.listMediaAssets, ({ query }) => listMediaAssets(database, query));
+    router.register(api.deleteMediaAsset, ({ transaction, params }) =>
+      deleteUnusedAsset(transaction, params.id),
+    );
+  },
+  jobs: {
+    deleteAssetFiles: ({ mediaStore }, { assetId }) =>
+      mediaStore.deleteDirectory(getAssetDirectory(assetId)),
   },
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AdminListQuery } from '@combat/contract/admin';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 
 import { selectAdminList } from '../../database/admin-list';
 import type { Database } from '../../database/connection';
@@ -134,10 +134,13 @@ export async function deleteMediaAsset(
 export function listMediaAssets(
   database: Database,
   query: AdminListQuery & { source?: MediaSource },
-): Promise<{ items: Selectable<MediaAssets>[]; total: number }> {
+): Promise<{ items: (Selectable<MediaAssets> & { videoCount: number })[]; total: number }> {
   let selection = database
     .selectFrom('mediaAssets')
     .selectAll()
+    .select(
+      sql<number>`(select count(*) from videos where asset_id = media_assets.id)`.as('videoCount'),
+    )
     .where(matchSubstring('name', query.q));
   if (query.source) selection = selection.where('source', '=', query.source);
   return selectAdminList(database, selection, query);

@@ -34,7 +34,7 @@ export function registerPlaybackRoutes(
   router.register(api.savePlaybackProgress, ({ session: { userId }, params: { videoId }, body }) =>
     saveProgress(preparedDatabase, { userId, videoId }, body.positionSec),
   );
-  router.register(adminApi.getVideoPreview, ({ params }) => ({
+  router.register(adminApi.createVideoPreview, ({ params }) => ({
     hlsUrl: createPreviewUrl(context.config, params.id, 'full'),
   }));
   router.register(adminApi.listViewerCounts, async ({ params }) => ({

@@ -1,5 +1,10 @@
 import { getVideo } from '@combat/contract';
-import { getAdminEvent, getVideoPreview, updateEvent } from '@combat/contract/admin';
+import {
+  createVideoPreview,
+  getAdminEvent,
+  listAuditEntries,
+  updateEvent,
+} from '@combat/contract/admin';
 import { addMs, HOUR_MS } from '@combat/domain';
 import { expect, test } from 'vitest';
 
@@ -104,9 +109,21 @@ test('hiding a video stops its viewers, and staff can still preview it', async (
 
   const editor = await server.createUser({ staffRole: 'editor' });
   expect(await playback.fetchStatus()).toBe(403);
-  expect(await fetchStatus((await editor.call(getVideoPreview, { params: { id } })).hlsUrl)).toBe(
-    200,
-  );
+  expect(
+    await fetchStatus((await editor.call(createVideoPreview, { params: { id } })).hlsUrl),
+  ).toBe(200);
+});
+
+test('the audit log records who previewed a video', async () => {
+  const editor = await server.createUser({ staffRole: 'editor' });
+  const admin = await server.createUser({ staffRole: 'admin' });
+  const { id } = event.streams[0];
+
+  await editor.call(createVideoPreview, { params: { id } });
+
+  expect((await admin.call(listAuditEntries, { query: { q: editor.email } })).items).toMatchObject([
+    { action: 'Preview a video', targetId: id },
+  ]);
 });
 
 test('a scheduled video is not found until its publication time', async () => {

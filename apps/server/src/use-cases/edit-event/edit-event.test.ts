@@ -15,8 +15,14 @@ import {
   postResult,
 } from '../../../../../test/support/factories/events';
 import { submitPick } from '../../../../../test/support/factories/picks';
-import { createStreamedEvent } from '../../../../../test/support/factories/videos';
+import {
+  createStreamedEvent,
+  createSubscriber,
+} from '../../../../../test/support/factories/videos';
+import { startPlayback } from '../../../../../test/support/hls-client';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
+import type { TestUser } from '../../../../../test/support/test-server';
+import { findLastMediaSegment } from '../../modules/media';
 
 const server = await setUpTestServer();
 const admin = await server.createUser({ staffRole: 'admin' });
@@ -172,23 +178,35 @@ test.each<[string, string, GetChanges]>([
   await expect(admin.call(api.updateEvent, input)).resolves.toMatchObject({ rowVersion: 2 });
 });
 
-test('an editor delays a pay-per-view for an overrun, but cannot move one that has aired', async () => {
-  const startsAt = addMs(Date.now(), -4 * HOUR_MS - 10 * MINUTE_MS);
-  const params = { id: (await createEventWithCard(server, { startsAt })).id };
-  async function delayMainCard(staffRole: 'editor' | 'admin', delayMs: number) {
-    const user = await server.createUser({ staffRole });
-    const event = await user.call(api.getAdminEvent, { params });
-    const mainCard = event.segments[2]!;
-    mainCard.broadcastAt = addMs(mainCard.broadcastAt, delayMs).toISOString();
-    return user.call(api.updateEvent, { params, body: event });
-  }
-  expect(await delayMainCard('editor', 20 * MINUTE_MS)).toMatchObject({ rowVersion: 2 });
+async function delayMainCard(staffMember: TestUser, params: { id: string }, delayMs: number) {
+  const event = await staffMember.call(api.getAdminEvent, { params });
+  const mainCard = event.segments[2]!;
+  mainCard.broadcastAt = addMs(mainCard.broadcastAt, delayMs).toISOString();
+  return staffMember.call(api.updateEvent, { params, body: event });
+}
 
-  await delayMainCard('admin', -41 * MINUTE_MS);
+test('an editor cannot extend the prelims over pay-per-view media that has aired', async () => {
+  const event = await createStreamedEvent(server, { elapsedMs: 4 * HOUR_MS + 2 * MINUTE_MS });
+  const { sequence } = (await findLastMediaSegment(server.database, event.assetId))!;
 
-  await expect(delayMainCard('editor', HOUR_MS)).rejects.toThrow('broadcastAt: Only an admin');
-  expect(await delayMainCard('editor', 0)).toMatchObject({ rowVersion: 4 });
-  expect(await delayMainCard('admin', HOUR_MS)).toMatchObject({ rowVersion: 5 });
+  await expect
+    .soft(delayMainCard(editor, event, HOUR_MS))
+    .rejects.toThrow('broadcastAt: Only an admin');
+
+  const prelims = await startPlayback(await createSubscriber(server), event.streams[1]!.id);
+  expect(await prelims.fetchSegmentStatus(sequence)).toBe(403);
+});
+
+test('an editor delays a pay-per-view until it starts, and later only an admin does', async () => {
+  const startsAt = addMs(Date.now(), -4 * HOUR_MS + 5 * MINUTE_MS);
+  const event = await createEventWithCard(server, { startsAt });
+  expect(await delayMainCard(editor, event, 20 * MINUTE_MS)).toMatchObject({ rowVersion: 2 });
+
+  await editor.call(api.startSegment, { params: event.segments[0]! });
+
+  await expect(delayMainCard(editor, event, HOUR_MS)).rejects.toThrow('broadcastAt: Only an admin');
+  expect(await delayMainCard(editor, event, 0)).toMatchObject({ rowVersion: 3 });
+  expect(await delayMainCard(admin, event, HOUR_MS)).toMatchObject({ rowVersion: 4 });
 });
 
 test.each<[string, GetChanges]>([

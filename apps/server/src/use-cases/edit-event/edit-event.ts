@@ -7,7 +7,7 @@ import type { Session } from '../../http/access-control';
 import { createEditConflictError } from '../../http/errors';
 import * as events from '../../modules/events';
 import { setSegmentStream } from '../../modules/videos';
-import { checkAdminOnlyFields } from './admin-only-fields';
+import { checkAdminOnlyFields } from './admin-only-changes';
 import { changeEvent } from './change-event';
 
 /** Returns the new event's id. */

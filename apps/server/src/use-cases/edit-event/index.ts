@@ -5,6 +5,7 @@ import { countActivePicks, reopenPicks } from '../../modules/picks';
 import type { ServerModule } from '../../server-module';
 import { createEvent, deleteEvent, updateEvent } from './edit-event';
 
+export { checkSegmentStartUndo } from './admin-only-changes';
 export { changeEvent } from './change-event';
 
 export const editEventUseCase: ServerModule = {

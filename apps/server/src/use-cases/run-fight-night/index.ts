@@ -1,17 +1,28 @@
 import * as api from '@combat/contract/admin';
 
+import type { Transaction } from '../../database/connection';
 import * as events from '../../modules/events';
 import type { ServerModule } from '../../server-module';
-import { changeEvent } from '../edit-event';
+import { changeEvent, checkSegmentStartUndo } from '../edit-event';
 
 /** The steps that take only an id: the endpoint, what the id identifies, and the write. */
 const STEPS = [
   [api.startSegment, 'segment', events.startSegment],
-  [api.undoSegmentStart, 'segment', events.undoSegmentStart],
   [api.startBout, 'bout', events.startBout],
   [api.undoBoutStart, 'bout', events.undoBoutStart],
-  [api.removeBoutResult, 'bout', events.removeBoutResult],
 ] as const;
+
+/** Runs `changeEvent` on the event of a segment or bout, and returns the event's id. */
+async function changeParentEvent(
+  transaction: Transaction,
+  childType: 'segment' | 'bout',
+  childId: string,
+  write: (event: events.LockedEvent) => Promise<void>,
+): Promise<string> {
+  const eventId = await events.getParentEventId(transaction, childType, childId);
+  await changeEvent(transaction, eventId, write);
+  return eventId;
+}
 
 export const runFightNightUseCase: ServerModule = {
   registerRoutes(router) {
@@ -21,21 +32,30 @@ export const runFightNightUseCase: ServerModule = {
       ),
     );
 
-    for (const [endpoint, child, writeStep] of STEPS) {
-      router.register(endpoint, async ({ transaction, params }) => {
-        const eventId = await events.getParentEventId(transaction, child, params.id);
-        await changeEvent(transaction, eventId, (event) =>
-          writeStep(transaction, event, params.id),
-        );
-      });
+    for (const [endpoint, childType, writeStep] of STEPS) {
+      router.register(endpoint, ({ transaction, params: { id } }) =>
+        changeParentEvent(transaction, childType, id, (event) => writeStep(transaction, event, id)),
+      );
     }
 
-    router.register(api.postBoutResult, async ({ transaction, params, body }) => {
-      const eventId = await events.getParentEventId(transaction, 'bout', params.id);
-      await changeEvent(transaction, eventId, (event) =>
-        events.postBoutResult(transaction, event, params.id, body),
+    router.register(api.undoSegmentStart, ({ transaction, session, params: { id } }) =>
+      changeParentEvent(transaction, 'segment', id, (event) => {
+        checkSegmentStartUndo(session, event, id);
+        return events.undoSegmentStart(transaction, event, id);
+      }),
+    );
+
+    router.register(api.postBoutResult, async ({ transaction, params: { id }, body }) => {
+      const eventId = await changeParentEvent(transaction, 'bout', id, (event) =>
+        events.postBoutResult(transaction, event, id, body),
       );
-      return events.getBout(await events.listEventBouts(transaction, eventId), params.id);
+      return events.getBout(await events.listEventBouts(transaction, eventId), id);
     });
+
+    router.register(api.removeBoutResult, ({ transaction, params: { id }, body }) =>
+      changeParentEvent(transaction, 'bout', id, (event) =>
+        events.removeBoutResult(transaction, event, id, body?.expectedResult),
+      ),
+    );
   },
 };

@@ -1,6 +1,7 @@
 import { getMyPoints } from '@combat/contract';
 import * as api from '@combat/contract/admin';
 import { type EventStatus, findNextBout, formatRecord, MINUTE_MS } from '@combat/domain';
+import { sortBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import {
@@ -92,6 +93,65 @@ test('a correction or a removal recomputes records and points, and a repeat chan
   expect(await getRedRecordAndPoints()).toEqual(['0-0-0 (1 NC)', 0]);
   await editor.call(api.removeBoutResult, { params: { id } });
   expect(await getRedRecordAndPoints()).toEqual(['0-0-0', 0]);
+});
+
+test('of two different results that are posted at once, one is saved and the other is refused', async () => {
+  const event = await createEventWithCard(server);
+  const { id, redFighterId, blueFighterId } = event.bouts[0]!;
+
+  const responses = await Promise.allSettled(
+    [redFighterId, blueFighterId].map((winnerId) =>
+      postResult(server, id, { winnerId, expectedResult: null }),
+    ),
+  );
+
+  const { result } = (await fetchEvent(server, event.id)).bouts[0]!;
+  expect(sortBy(responses, ['status'])).toMatchObject([
+    { value: { result } },
+    { reason: { status: 409, code: 'edit_conflict' } },
+  ]);
+  expect(await postResult(server, id, { ...result, expectedResult: null })).toMatchObject({
+    result,
+  });
+});
+
+test('a correction or a removal is refused when the result that it read is out of date', async () => {
+  const event = await createEventWithCard(server);
+  const { id, redFighterId: winnerId } = event.bouts[0]!;
+  const removeResult = (expectedResult: api.BoutResultInput) =>
+    editor.call(api.removeBoutResult, { params: { id }, body: { expectedResult } });
+  const { result: expectedResult } = await postResult(server, id, { winnerId });
+  const { result: correctedResult } = await postResult(server, id, {
+    winnerId,
+    round: 2,
+    expectedResult,
+  });
+
+  await expect(postResult(server, id, { winnerId, round: 3, expectedResult })).rejects.toThrow(
+    'Someone else changed this result',
+  );
+  await expect(removeResult(expectedResult)).rejects.toThrow('Someone else changed this result');
+
+  await removeResult(correctedResult);
+  expect((await fetchEvent(server, event.id)).bouts[0]!.result).toBeNull();
+});
+
+test('an editor undoes the early start of a pay-per-view at once, and later only an admin does', async () => {
+  const event = await createEventWithCard(server);
+  const input = { params: { id: event.segments[0]!.id } };
+  await editor.call(api.startSegment, input);
+  await editor.call(api.undoSegmentStart, input);
+  await editor.call(api.startSegment, input);
+
+  await server.advanceTime(MINUTE_MS);
+
+  await expect(editor.call(api.undoSegmentStart, input)).rejects.toMatchObject({ status: 403 });
+  const admin = await server.createUser({ staffRole: 'admin' });
+  await admin.call(api.undoSegmentStart, input);
+  expect((await fetchEvent(server, event.id)).segments.at(-1)).toMatchObject({
+    channel: 'ppv',
+    startedAt: null,
+  });
 });
 
 test('removing an earlier result keeps the bout’s times and the running order', async () => {

@@ -43,23 +43,31 @@ export const undoBoutStart = defineEndpoint({
   summary: 'Undo the start of a bout',
 });
 
-const boutResultInputSchema = z
-  .object({
-    winnerId: idSchema.nullable().default(null),
-    method: z.enum(RESULT_METHODS).nullable().default(null),
-    methodDetail: createTextSchema(100).nullable().default(null),
-    round: z.int().min(1).max(MAX_ROUND_COUNT).nullable().default(null),
-    time: z
-      .string()
-      .regex(/^\d{1,2}:[0-5]\d$/, 'Expected minutes and seconds, such as 3:41')
-      .nullable()
-      .default(null),
-  })
+const resultFieldsSchema = z.object({
+  winnerId: idSchema.nullable().default(null),
+  method: z.enum(RESULT_METHODS).nullable().default(null),
+  methodDetail: createTextSchema(100).nullable().default(null),
+  round: z.int().min(1).max(MAX_ROUND_COUNT).nullable().default(null),
+  time: z
+    .string()
+    .regex(/^\d{1,2}:[0-5]\d$/, 'Expected minutes and seconds, such as 3:41')
+    .nullable()
+    .default(null),
+});
+export type BoutResultInput = z.output<typeof resultFieldsSchema>;
+
+const resultPreconditionSchema = z.object({
+  /** The result that the caller read, or null for none. When absent, any saved result is replaced. */
+  expectedResult: resultFieldsSchema.nullish(),
+});
+export type ResultPrecondition = z.output<typeof resultPreconditionSchema>;
+
+const boutResultInputSchema = resultFieldsSchema
+  .extend(resultPreconditionSchema.shape)
   .refine(({ winnerId, method }) => (winnerId !== null) === (!method || isWinningMethod(method)), {
     path: ['winnerId'],
     error: 'A draw or no contest has no winner, and every other result has one',
   });
-export type BoutResultInput = z.output<typeof boutResultInputSchema>;
 
 export const postBoutResult = defineEndpoint({
   ...stepOptions,
@@ -75,4 +83,5 @@ export const removeBoutResult = defineEndpoint({
   method: 'DELETE',
   path: '/v1/admin/bouts/:id/result',
   summary: 'Remove the result of a bout',
+  body: resultPreconditionSchema.nullish(),
 });

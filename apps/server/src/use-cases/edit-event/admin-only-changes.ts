@@ -1,6 +1,7 @@
 import { ApiError } from '@combat/contract';
 import {
   addMs,
+  getSegmentStartMs,
   hasPassed,
   MINUTE_MS,
   SEGMENT_KINDS,
@@ -10,9 +11,10 @@ import {
 import { findKey, isEqual } from 'es-toolkit';
 
 import type { Session } from '../../http/access-control';
+import type { LockedEvent } from '../../modules/events';
 
-/** For this long after a restricted segment's time, an editor can delay it for an overrun. */
-const OVERRUN_PERIOD_MS = 30 * MINUTE_MS;
+/** Long enough to undo a wrong click. Subscribers gain at most this much restricted media. */
+const START_UNDO_PERIOD_MS = MINUTE_MS;
 
 /** The part of an event that decides who pays for what. */
 interface AccessSettings {
@@ -31,19 +33,40 @@ const NEW_EVENT_SETTINGS: AccessSettings = {
 export function checkAdminOnlyFields(
   session: Session,
   input: AccessSettings,
-  saved = NEW_EVENT_SETTINGS,
+  saved?: LockedEvent,
 ): void {
   if (session.staffRole === 'admin') return;
-  const hasAired = saved.segments.some(
-    ({ channel, broadcastAt }) =>
-      channel !== 'subscription' && hasPassed(addMs(broadcastAt, OVERRUN_PERIOD_MS), Date.now()),
+  const hasAired = (saved?.segments ?? []).some(
+    (segment) =>
+      segment.channel !== 'subscription' && hasPassed(getSegmentStartMs(segment), Date.now()),
   );
-  const savedValues = getAdminOnlyValues(saved, hasAired);
+  const savedValues = getAdminOnlyValues(saved ?? NEW_EVENT_SETTINGS, hasAired);
   const field = findKey(
     getAdminOnlyValues(input, hasAired),
     (value, key) => !isEqual(value, savedValues[key]),
   );
   if (field) throw new ApiError(403, 'forbidden', `${field}: Only an admin can change this field.`);
+}
+
+/**
+ * Undoing the early start of a restricted segment gives its media so far to the previous segment.
+ * After `START_UNDO_PERIOD_MS`, this throws a 403 for a role other than admin.
+ */
+export function checkSegmentStartUndo(
+  session: Session,
+  event: LockedEvent,
+  segmentId: string,
+): void {
+  const segment = event.segments.find(({ id }) => id === segmentId);
+  if (session.staffRole === 'admin' || !segment?.startedAt) return;
+  const { channel, startedAt, broadcastAt } = segment;
+  if (channel === 'subscription' || startedAt >= broadcastAt) return;
+  if (hasPassed(addMs(startedAt, START_UNDO_PERIOD_MS), Date.now()))
+    throw new ApiError(
+      403,
+      'forbidden',
+      'This segment is on air. Only an admin can undo its start.',
+    );
 }
 
 /** `hasAired`: the times divide a recording, so a change would give restricted media to subscribers. */
