@@ -1,6 +1,7 @@
 import { listFighters } from '@combat/contract';
 
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
+import { openConsolePage, selectOption } from '../support/console-actions';
 import { createWorkbook, formatSheetRows, importFile } from '../support/factories/imports';
 
 test.use({ hasDemoData: false });
@@ -26,12 +27,8 @@ test('staff map the columns of a workbook, resolve a shared name and apply the i
     page
       .getByLabel('Choose file')
       .setInputFiles({ name, buffer, mimeType: 'application/octet-stream' });
-  async function selectOption(label: string, option: string) {
-    await page.getByRole('combobox', { name: label }).click();
-    await page.getByRole('option', { name: option }).click();
-  }
   await signInToConsole(page, server, 'editor');
-  await page.getByRole('menuitem', { name: 'Import' }).click();
+  await openConsolePage(page, 'Import');
   await page.getByRole('radio', { name: /^Bouts/ }).check();
 
   await uploadFile('huge.csv', Buffer.alloc(10 * 1024 ** 2 + 1));
@@ -39,9 +36,9 @@ test('staff map the columns of a workbook, resolve a shared name and apply the i
 
   await uploadFile('results.xlsx', workbook);
   await expect(page.getByText('Map a column to red and blue (or to matchup)')).toBeVisible();
-  await selectOption('Matchup', 'Fight');
+  await selectOption(page, 'Matchup', 'Fight');
   await expect(page.getByText('Day and month are ambiguous in the whole file')).toBeVisible();
-  await selectOption('Date order', 'Day, month, year');
+  await selectOption(page, 'Date order', 'Day, month, year');
 
   const invalidRows = page.getByRole('region', { name: 'Invalid rows' });
   await expect(invalidRows.getByRole('row', { name: /^4 Method .* found "Magic"/ })).toBeVisible();

@@ -1,6 +1,16 @@
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
-import { chooseOption } from '../support/console-actions';
-import { createEventWithCard, editEvent, fetchEvent } from '../support/factories/events';
+import {
+  chooseOption,
+  confirmAction,
+  openConsolePage,
+  selectOption,
+} from '../support/console-actions';
+import {
+  createEventWithCard,
+  editEvent,
+  fetchEvent,
+  postResult,
+} from '../support/factories/events';
 import { submitPick } from '../support/factories/picks';
 
 test('staff create an event, see what a replacement voids, and cannot overwrite a colleague', async ({
@@ -16,8 +26,7 @@ test('staff create an event, see what a replacement voids, and cannot overwrite 
   await chooseOption(page, page, 'Time zone', 'Asia/Tokyo');
   await page.getByLabel(/^Start/).fill('2099-03-07T18:00');
   await page.getByRole('button', { name: 'Add main card' }).click();
-  await page.getByRole('combobox', { name: 'Channel' }).click();
-  await page.getByRole('option', { name: 'Pay-per-view' }).click();
+  await selectOption(page, 'Channel', 'Pay-per-view');
   const firstBout = page.getByRole('group', { name: 'Bout 1' });
   const secondBout = page.getByRole('group', { name: 'Bout 2' });
   await page.getByRole('button', { name: 'Add bout' }).click();
@@ -58,14 +67,14 @@ test('staff create an event, see what a replacement voids, and cannot overwrite 
   expect(await fetchEvent(server, event.id)).toMatchObject({ name: 'Ironclad 100', city: 'Osaka' });
 });
 
-test('an editor runs a fight night from the keyboard, corrects a result and undoes each step', async ({
+test('an editor runs a fight night from the keyboard, corrects a result after a colleague and undoes each step', async ({
   page,
   server,
 }) => {
   const event = await createEventWithCard(server);
   await signInToConsole(page, server, 'editor');
-  await page.getByRole('menuitem', { name: 'Fight night' }).click();
-  await page.getByRole('link', { name: event.name }).click();
+  await openConsolePage(page, 'Fight night');
+  await page.getByRole('cell', { name: event.name }).click();
   const earlyPrelims = page.getByRole('region', { name: 'Early prelims' });
   const prelims = page.getByRole('region', { name: 'Prelims', exact: true });
 
@@ -86,14 +95,16 @@ test('an editor runs a fight night from the keyboard, corrects a result and undo
 
   await page.getByRole('button', { name: 'Correct result' }).click();
   await page.getByRole('combobox', { name: 'Winner' }).selectOption('No contest');
+  await postResult(server, event.bouts[2]!.id, { winnerId: event.bouts[2]!.redFighterId });
   await page.getByRole('button', { name: 'Post result' }).click();
+  await expect(earlyPrelims.getByRole('alert')).toContainText(/Someone else saved “.+ R1 1:00”/);
+  await page.getByRole('button', { name: 'Replace result' }).click();
   await expect(earlyPrelims).toContainText('No contest · R2 3:41');
 
   await page.getByRole('button', { name: 'Finish event' }).click();
   await page.getByRole('button', { name: 'Undo finish' }).click();
   await expect(page.getByRole('button', { name: 'Finish event' })).toBeVisible();
-  await page.getByRole('button', { name: 'Undo result' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Undo result' }).click();
+  await confirmAction(page, 'Undo result');
   for (const name of ['Undo bout start', 'Undo segment start', 'Undo event start']) {
     await page.getByRole('button', { name }).click();
   }

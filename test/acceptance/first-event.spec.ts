@@ -3,7 +3,12 @@ import { addMs, DAY_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
 
 import { expect, signInToConsole, submitSignInForm, test } from '../support/browser-fixtures';
-import { chooseOption } from '../support/console-actions';
+import {
+  chooseOption,
+  confirmAction,
+  openConsolePage,
+  selectOption,
+} from '../support/console-actions';
 import { buyPpv } from '../support/sandbox-store';
 
 /** Markup and a spreadsheet formula, which must stay text everywhere. */
@@ -36,10 +41,9 @@ async function postResult(staffPage: Page, winner: 'Red' | 'Blue') {
 
 test('from an empty database, staff run a first event in the console while a fan follows it in the open app', async ({
   page: staffPage,
-  context,
+  secondPage: fanPage,
   server,
 }) => {
-  const fanPage = await context.newPage();
   await fanPage.goto('/');
   await expect(fanPage.getByText('No news yet')).toBeVisible();
   await signInToConsole(staffPage, server);
@@ -69,8 +73,7 @@ test('from an empty database, staff run a first event in the console while a fan
         .getByRole('textbox', { name: 'Pay-per-view product' })
         .fill('ppv_opening_night');
       await pressButton(staffPage, 'Add main card');
-      await staffPage.getByRole('combobox', { name: 'Channel' }).click();
-      await staffPage.getByRole('option', { name: 'Pay-per-view' }).click();
+      await selectOption(staffPage, 'Channel', 'Pay-per-view');
       await pressButton(staffPage, 'Add bout');
       await chooseOption(staffPage, boutEditor, 'Red corner', 'Irina Volkova');
       await chooseOption(staffPage, boutEditor, 'Blue corner', 'Lucia Reyes');
@@ -87,8 +90,7 @@ test('from an empty database, staff run a first event in the console while a fan
       const priceField = staffPage.getByRole('spinbutton', { name: 'Price' });
       await priceField.fill('5000');
       for (const currency of ['JPY', 'EUR']) {
-        await staffPage.getByRole('combobox', { name: 'Currency' }).click();
-        await staffPage.getByRole('option', { name: currency }).click();
+        await selectOption(staffPage, 'Currency', currency);
         await expect(priceField).toHaveValue('5000');
       }
       await priceField.fill('49.50');
@@ -152,8 +154,8 @@ test('from an empty database, staff run a first event in the console while a fan
   });
 
   await test.step('staff post and correct the result', async () => {
-    await staffPage.getByRole('menuitem', { name: 'Fight night' }).click();
-    await staffPage.getByRole('link', { name: EVENT_NAME }).click();
+    await openConsolePage(staffPage, 'Fight night');
+    await staffPage.getByRole('cell', { name: EVENT_NAME }).click();
     await pressButton(staffPage, 'Start event');
     await pressButton(staffPage, 'Start bout');
     await postResult(staffPage, 'Blue');
@@ -172,7 +174,7 @@ test('from an empty database, staff run a first event in the console while a fan
     await fanPage.getByRole('tab', { name: 'More' }).click();
     await fanPage.getByRole('link', { name: 'My tickets' }).click();
     await staffPage.route(`${listCheckInEvents.path}*`, (route) => route.abort());
-    await staffPage.getByRole('menuitem', { name: 'Check-in' }).click();
+    await openConsolePage(staffPage, 'Check-in');
     await expect(staffPage.getByText('The server did not answer.')).toBeVisible();
     await staffPage.unroute(`${listCheckInEvents.path}*`);
     await pressButton(staffPage, 'Try again');
@@ -185,12 +187,11 @@ test('from an empty database, staff run a first event in the console while a fan
   });
 
   await test.step('support finds the fan and refunds the order', async () => {
-    await staffPage.getByRole('menuitem', { name: 'Fans' }).click();
+    await openConsolePage(staffPage, 'Fans');
     await staffPage.getByRole('cell', { name: 'fan@example.com' }).click();
-    await pressButton(staffPage, 'Refund');
-    await staffPage.getByRole('dialog').getByRole('button', { name: 'Refund' }).click();
+    await confirmAction(staffPage, 'Refund');
     await expect(fanPage.getByRole('link', { name: `${orderCode} Refunded` })).toBeVisible();
-    await staffPage.getByRole('menuitem', { name: 'Audit log' }).click();
+    await openConsolePage(staffPage, 'Audit log');
     await expect(
       staffPage.getByRole('row', { name: 'admin@example.com Refund a ticket order' }),
     ).toBeVisible();

@@ -54,7 +54,7 @@ test.describe('from an empty database', () => {
 
   test('an editor previews and publishes breaking news, in which markup stays text', async ({
     page,
-    context,
+    secondPage: fanPage,
     server,
   }) => {
     const rawHtml = '<img src="x" onerror="throw new Error()">';
@@ -63,7 +63,6 @@ test.describe('from an empty database', () => {
     await createFighter(server, { name: 'Vít Procházka' });
     await createEventWithCard(server, { name: 'Opening Night' });
 
-    const fanPage = await context.newPage();
     await fanPage.goto('/');
     await expect(fanPage.getByText('No news yet')).toBeVisible();
     await expect(fanPage.getByRole('region', { name: 'Next event: Opening Night' })).toBeVisible();

@@ -17,6 +17,8 @@ interface Fixtures {
   hasDemoData: boolean;
   /** This test's own server and database, with a running worker. */
   server: TestServer;
+  /** A page in its own window and storage. Chromium draws a background tab about once a second. */
+  secondPage: Page;
   /** Moves the server's and the page's clocks forward, and runs the jobs and timers that fall due. */
   advanceTime: (durationMs: number) => Promise<void>;
 }
@@ -28,11 +30,12 @@ export const test = base.extend<Fixtures>({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  async page({ page }, provide) {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error));
-    await provide(page);
-    expect(uncaughtErrors).toEqual([]);
+  page: ({ page }, provide) => provideCheckedPage(page, provide),
+
+  async secondPage({ browser, baseURL }, provide) {
+    const page = await browser.newPage({ baseURL });
+    await provideCheckedPage(page, provide);
+    await page.close();
   },
 
   async advanceTime({ server, page }, provide) {
@@ -45,6 +48,14 @@ export const test = base.extend<Fixtures>({
     });
   },
 });
+
+/** Fails the test when `page` has had an uncaught error. */
+async function provideCheckedPage(page: Page, provide: (page: Page) => Promise<void>) {
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error));
+  await provide(page);
+  expect(uncaughtErrors).toEqual([]);
+}
 
 /** Runs a server with its sites, worker and demo feeds until `provide` resolves. */
 export async function provideServer(

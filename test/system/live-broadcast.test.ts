@@ -101,6 +101,7 @@ test('replacing the key in the console disconnects the encoder, and another form
   const page = await openViewerPage(browser, pageUrl, admin);
   onTestFinished(() => page.close());
   await page.getByText('Connected over RTMP').waitFor();
+  await page.getByRole('button', { name: 'Play preview' }).click();
   await expectVideoToPlay(page);
 
   await page.getByRole('button', { name: 'Replace stream key' }).click();

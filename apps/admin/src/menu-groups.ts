@@ -31,3 +31,5 @@ export const MENU_GROUPS: readonly { label: string; pages: readonly ConsolePage[
   { label: 'Sales', pages: [...ticketPages, ...billingPages] },
   { label: 'People', pages: accountPages },
 ];
+
+export const CONSOLE_PAGES = MENU_GROUPS.flatMap((group) => group.pages);

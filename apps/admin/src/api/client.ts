@@ -1,5 +1,7 @@
 import { ApiError, createApiClient, errorResponseSchema } from '@combat/contract';
 
+import { getActivityHeaders } from './user-activity';
+
 const TOKEN_KEY = 'console-token';
 
 export function getToken(): string | undefined {
@@ -14,7 +16,7 @@ export function clearToken(): void {
   localStorage.removeItem(TOKEN_KEY);
 }
 
-export const api = createApiClient({ baseUrl: '', getToken });
+export const api = createApiClient({ baseUrl: '', getToken, getHeaders: getActivityHeaders });
 
 /** Posts `file` as the request body, and returns the JSON response. */
 export async function uploadFile<Result>(path: string, file: Blob): Promise<Result> {

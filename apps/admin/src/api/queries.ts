@@ -81,7 +81,8 @@ export function useNotifyingMutation<Input, Output>(
   });
 }
 
-function useEndpointCall<E extends Endpoint>(
+/** Returns a function that calls `endpoint`, and signs out when the session has ended. */
+export function useEndpointCall<E extends Endpoint>(
   endpoint: E,
 ): (input: EndpointInput<E>) => Promise<EndpointResponse<E>> {
   const signOutIfUnauthorized = useLogoutIfAccessDenied();

@@ -7,7 +7,10 @@ export function InputRow({ children }: { children: ReactNode }): ReactNode {
     <Box
       sx={{
         display: 'grid',
-        gridTemplateColumns: 'repeat(auto-fit, minmax(min(200px, 100%), 1fr))',
+        gridTemplateColumns: 'repeat(auto-fit, minmax(min(12rem, 100%), 1fr))',
+        '&:has([type=datetime-local])': {
+          gridTemplateColumns: 'repeat(auto-fit, minmax(min(15rem, 100%), 1fr))',
+        },
         alignItems: 'start',
         columnGap: 2,
         width: '100%',

@@ -1,11 +1,11 @@
 import type { AdminResource } from '@combat/contract/admin';
+import { Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   Create,
   DeleteButton,
   Edit,
   type RaRecord,
-  RecordRepresentation,
   type ResourceProps,
   SaveButton,
   SimpleForm,
@@ -17,12 +17,12 @@ import {
 import type { ConsolePage } from '../console-page';
 import { RecordList } from './record-list';
 
-interface ResourcePageOptions extends Pick<ConsolePage, 'label' | 'icon'> {
+interface ResourcePageOptions extends Required<Pick<ConsolePage, 'label' | 'recordName' | 'icon'>> {
   resource: Pick<AdminResource, 'name' | 'access'>;
   /** Names a record in titles and pickers. */
   recordRepresentation: ResourceProps['recordRepresentation'];
   sort: SortPayload;
-  /** `DataTable.Col` elements. */
+  /** `ListColumn` elements. */
   columns: ReactNode;
   /** The inputs of the create and edit forms. The server's validation errors appear beside them. */
   inputs: ReactNode;
@@ -30,12 +30,18 @@ interface ResourcePageOptions extends Pick<ConsolePage, 'label' | 'icon'> {
   defaultValues?: object;
   /** Hides Save and Delete for a record that can no longer change. */
   isReadOnly?: (record: RaRecord) => boolean;
+  canDelete?: (record: RaRecord) => boolean;
+  /** Shown below the edit form. */
+  editFooter?: ReactNode;
 }
+
+const FORM_PAGE_STYLE = { maxWidth: '54rem', gap: 2 };
 
 /** The list, create and edit pages of a plain resource. */
 export function createResourcePage({
   resource,
   label,
+  recordName,
   icon,
   recordRepresentation,
   sort,
@@ -44,13 +50,14 @@ export function createResourcePage({
   filters,
   defaultValues,
   isReadOnly,
+  canDelete,
+  editFooter,
 }: ResourcePageOptions): ConsolePage {
   const form = (
     <SimpleForm
       warnWhenUnsavedChanges
       defaultValues={defaultValues}
-      toolbar={<FormToolbar isReadOnly={isReadOnly} />}
-      sx={{ maxWidth: 860 }}
+      toolbar={<FormToolbar isReadOnly={isReadOnly} canDelete={canDelete} />}
     >
       {inputs}
     </SimpleForm>
@@ -59,31 +66,44 @@ export function createResourcePage({
     name: resource.name,
     access: resource.access,
     label,
+    recordName,
     icon,
     routes: {
       recordRepresentation,
       list: (
-        <RecordList sort={sort} filters={filters}>
+        <RecordList
+          emptyText={`No ${recordName} has been added yet.`}
+          sort={sort}
+          filters={filters}
+        >
           {columns}
         </RecordList>
       ),
-      create: <Create redirect="list">{form}</Create>,
-      edit: (
-        <Edit mutationMode="pessimistic" title={<RecordRepresentation />}>
+      create: (
+        <Create redirect="list" sx={FORM_PAGE_STYLE}>
           {form}
-        </Edit>
+        </Create>
+      ),
+      edit: (
+        <Stack sx={FORM_PAGE_STYLE}>
+          <Edit mutationMode="pessimistic">{form}</Edit>
+          {editFooter}
+        </Stack>
       ),
     },
   };
 }
 
-function FormToolbar({ isReadOnly }: Pick<ResourcePageOptions, 'isReadOnly'>): ReactNode {
+function FormToolbar({
+  isReadOnly,
+  canDelete = () => true,
+}: Pick<ResourcePageOptions, 'isReadOnly' | 'canDelete'>): ReactNode {
   const record = useRecordContext();
   if (record && isReadOnly?.(record)) return null;
   return (
     <Toolbar sx={{ justifyContent: 'space-between' }}>
       <SaveButton />
-      <DeleteButton mutationMode="pessimistic" />
+      {record && canDelete(record) && <DeleteButton mutationMode="pessimistic" />}
     </Toolbar>
   );
 }

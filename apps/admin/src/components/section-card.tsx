@@ -10,7 +10,7 @@ interface SectionCardProps {
 
 export function SectionCard({ title, gap = 1, children }: SectionCardProps): ReactNode {
   return (
-    <Card component="section" aria-label={title} sx={{ p: 2 }}>
+    <Card component="section" aria-label={title} sx={{ p: 2, minWidth: 0 }}>
       <Stack sx={{ gap }}>
         <Typography component="h2" variant="h6">
           {title}

@@ -3,8 +3,10 @@ import { Card, Stack, Typography } from '@mui/material';
 import { LineChart } from '@mui/x-charts/LineChart';
 import type { ReactNode } from 'react';
 
-const SERIES_COLORS = ['#3B82F6', '#E8B84A', '#FF5966'];
-const CHART_HEIGHT = 170;
+import { COLORS } from './colors';
+
+const SERIES_COLORS = [COLORS.blueCorner, COLORS.gold, COLORS.error];
+const CHART_HEIGHT = 150;
 
 interface TimeSeriesChartProps<Field extends string> {
   title: string;
@@ -23,7 +25,7 @@ export function TimeSeriesChart<Field extends string>({
 }: TimeSeriesChartProps<Field>): ReactNode {
   const hasValues = points.some((point) => series.some(({ field }) => point[field] > 0));
   return (
-    <Card component="section" aria-label={title} sx={{ p: 2, pb: 1, minWidth: 0 }}>
+    <Card component="section" aria-label={title} sx={{ p: 2, minWidth: 0 }}>
       <Stack
         direction="row"
         sx={{
@@ -38,29 +40,31 @@ export function TimeSeriesChart<Field extends string>({
         </Typography>
         <Typography color="textSecondary">{headline}</Typography>
       </Stack>
-      <LineChart
-        height={CHART_HEIGHT}
-        colors={SERIES_COLORS}
-        hideLegend={series.length === 1}
-        skipAnimation
-        margin={{ left: 0, bottom: 0 }}
-        xAxis={[
-          {
-            scaleType: 'time',
-            tickNumber: 3,
-            tickMinStep: MINUTE_MS,
-            data: points.map((point) => new Date(point.time)),
-            valueFormatter: (time: Date) => time.toLocaleTimeString([], { timeStyle: 'short' }),
-          },
-        ]}
-        yAxis={[{ min: 0, max: hasValues ? undefined : 1, tickMinStep: 1 }]}
-        series={series.map(({ field, label }) => ({
-          label,
-          curve: 'linear',
-          showMark: points.length === 1,
-          data: points.map((point) => point[field]),
-        }))}
-      />
+      {hasValues && (
+        <LineChart
+          height={CHART_HEIGHT}
+          colors={SERIES_COLORS}
+          hideLegend={series.length === 1}
+          skipAnimation
+          margin={{ left: 0, bottom: 0 }}
+          xAxis={[
+            {
+              scaleType: 'time',
+              tickNumber: 3,
+              tickMinStep: MINUTE_MS,
+              data: points.map((point) => new Date(point.time)),
+              valueFormatter: (time: Date) => time.toLocaleTimeString([], { timeStyle: 'short' }),
+            },
+          ]}
+          yAxis={[{ min: 0, tickMinStep: 1 }]}
+          series={series.map(({ field, label }) => ({
+            label,
+            curve: 'linear',
+            showMark: points.length === 1,
+            data: points.map((point) => point[field]),
+          }))}
+        />
+      )}
     </Card>
   );
 }

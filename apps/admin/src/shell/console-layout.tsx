@@ -1,43 +1,52 @@
-import { hasStaffAccess } from '@combat/domain';
-import { ListSubheader } from '@mui/material';
+import { Box } from '@mui/material';
+import { ChevronLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Layout, Menu } from 'react-admin';
+import { AppBar, type AppBarProps, Layout, Link, TitlePortal } from 'react-admin';
+import { useMatch } from 'react-router-dom';
 
-import { useStaffRole } from '../components/use-staff-role';
-import { MENU_GROUPS } from '../menu-groups';
+import { CONSOLE_PAGES } from '../menu-groups';
+import { BrandMark } from './brand-mark';
+import { ConsoleMenu } from './console-menu';
 
 export function ConsoleLayout({ children }: { children: ReactNode }): ReactNode {
-  return <Layout menu={ConsoleMenu}>{children}</Layout>;
+  return (
+    <Layout appBar={ConsoleAppBar} appBarAlwaysOn menu={ConsoleMenu}>
+      <PageHeading />
+      {children}
+    </Layout>
+  );
 }
 
-function ConsoleMenu(): ReactNode {
-  const role = useStaffRole();
+function ConsoleAppBar(props: AppBarProps): ReactNode {
   return (
-    <Menu>
-      {MENU_GROUPS.flatMap((group) => {
-        const items = group.pages
-          .filter((page) => hasStaffAccess(role, page.access))
-          .map(({ name, label, icon: Icon }) => (
-            <Menu.Item
-              key={name}
-              dense
-              to={`/${name}`}
-              primaryText={label}
-              leftIcon={<Icon size={18} />}
-            />
-          ));
-        const heading = (
-          <ListSubheader
-            key={group.label}
-            role="presentation"
-            disableSticky
-            sx={{ lineHeight: 2.6 }}
-          >
-            {group.label}
-          </ListSubheader>
-        );
-        return items.length > 0 ? [heading, ...items] : [];
-      })}
-    </Menu>
+    <AppBar {...props} elevation={0}>
+      <BrandMark component="p" variant="h6" noWrap sx={{ flex: 1 }} />
+    </AppBar>
+  );
+}
+
+/** The page's `Title`. Above it, a record's page links to its list. */
+function PageHeading(): ReactNode {
+  const resourceName = useMatch('/:resourceName/:id/*')?.params.resourceName;
+  const listPage = CONSOLE_PAGES.find(({ name }) => name === resourceName);
+  return (
+    <Box sx={{ pt: listPage ? 1 : 2.5 }}>
+      {listPage && (
+        <Link
+          to={`/${listPage.name}`}
+          variant="overline"
+          underline="hover"
+          sx={{ display: 'inline-flex', alignItems: 'center' }}
+        >
+          <ChevronLeft size="1.3em" />
+          {listPage.label}
+        </Link>
+      )}
+      <TitlePortal
+        component="h1"
+        variant="h4"
+        sx={{ whiteSpace: 'normal', overflowWrap: 'anywhere' }}
+      />
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
 import { requestSignInCode, signInCodeSchema } from '@combat/contract';
-import { brand } from '@combat/domain';
 import { Box, Button, Paper, Stack, TextField, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
@@ -8,6 +7,7 @@ import { useSearchParams } from 'react-router-dom';
 
 import { api } from '../api/client';
 import { ErrorAlert } from '../components/error-alert';
+import { BrandMark } from './brand-mark';
 
 export function SignInPage(): ReactNode {
   const logIn = useLogin();
@@ -52,8 +52,11 @@ export function SignInPage(): ReactNode {
     >
       <Paper component="form" onSubmit={submitForm} sx={{ width: '100%', maxWidth: 380, p: 3 }}>
         <Stack spacing={2}>
-          <Typography component="h1" variant="h4">
-            {brand.name} console
+          <BrandMark component="h1" variant="h4" />
+          <Typography color="textSecondary">
+            {challengeId
+              ? `Enter the code${email && ` that we sent to ${email}`}.`
+              : 'Sign in with the email address of your staff account.'}
           </Typography>
           {challengeId ? (
             <TextField

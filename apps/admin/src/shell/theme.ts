@@ -2,66 +2,41 @@ import { brand } from '@combat/domain';
 import { toMerged } from 'es-toolkit';
 import { defaultDarkTheme, type RaThemeOptions } from 'react-admin';
 
+import { COLORS } from '../components/colors';
+import { COMPONENT_STYLES } from './component-styles';
+
 const HEADING_STYLE = {
   fontFamily: '"Barlow Condensed", sans-serif',
   fontWeight: 700,
+  lineHeight: 1.15,
   textTransform: 'uppercase',
 } as const;
 
 export const theme: RaThemeOptions = toMerged(defaultDarkTheme, {
   palette: {
-    primary: { main: brand.accentTextColor, contrastText: '#0B0C0F' },
-    secondary: { main: '#A0A6B2' },
-    error: { main: '#FF6B76', contrastText: '#0B0C0F' },
-    background: { default: '#0B0C0F', paper: '#16181D' },
-    text: { primary: '#F5F6F8', secondary: '#A0A6B2' },
-    divider: '#272A32',
+    primary: { main: brand.accentTextColor, contrastText: COLORS.background },
+    secondary: { main: COLORS.secondaryText },
+    error: { main: COLORS.error, contrastText: COLORS.background },
+    background: { default: COLORS.background, paper: COLORS.surface },
+    text: { primary: COLORS.text, secondary: COLORS.secondaryText },
+    divider: COLORS.border,
   },
+  // In em, so that large text gets the layout of a narrower window.
+  breakpoints: { unit: 'em', values: { xs: 0, sm: 42, md: 56, lg: 75, xl: 96 } },
+  motion: { reducedMotion: 'system' },
   shape: { borderRadius: 10 },
-  sidebar: { width: 210, closedWidth: 0 },
+  sidebar: {
+    width: 14 * parseFloat(getComputedStyle(document.documentElement).fontSize),
+    closedWidth: 0,
+  },
   typography: {
     fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
     h3: HEADING_STYLE,
-    h4: HEADING_STYLE,
+    h4: { ...HEADING_STYLE, fontSize: 'clamp(1.25rem, 8vw, 2.125rem)' },
     h5: HEADING_STYLE,
     h6: HEADING_STYLE,
+    overline: { fontWeight: 700, letterSpacing: '0.08em' },
     button: { textTransform: 'none', fontWeight: 600 },
   },
-  components: {
-    MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
-    MuiButton: {
-      styleOverrides: {
-        root: {
-          variants: [
-            {
-              props: { variant: 'contained', color: 'primary' },
-              style: { backgroundColor: brand.accentColor, color: '#FFFFFF' },
-            },
-          ],
-        },
-      },
-    },
-    MuiTextField: { defaultProps: { variant: 'outlined' } },
-    MuiFormControl: { defaultProps: { variant: 'outlined' } },
-    RaLayout: {
-      styleOverrides: {
-        root: { minWidth: 0, '& .RaLayout-content': { minWidth: 0, paddingBottom: 24 } },
-      },
-    },
-    RaToolbar: { styleOverrides: { root: { backgroundColor: '#16181D' } } },
-    MuiFormHelperText: { styleOverrides: { root: { marginBottom: 4 } } },
-    RaList: {
-      styleOverrides: {
-        root: {
-          '& .RaList-main': { minWidth: 0 },
-          '& .RaList-content': { overflowX: 'auto' },
-          '& .RaList-actions, & .RaList-actions .MuiToolbar-root': {
-            minHeight: 0,
-            backgroundColor: 'transparent',
-          },
-        },
-      },
-    },
-    RaEdit: { styleOverrides: { root: { '& .RaEdit-card': { minWidth: 0 } } } },
-  },
+  components: COMPONENT_STYLES,
 } satisfies RaThemeOptions);

@@ -1,8 +1,9 @@
 import type { AuditEntry } from '@combat/contract/admin';
 import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable, useRecordContext } from 'react-admin';
+import { useRecordContext } from 'react-admin';
 
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
 import { TimeField } from '../../components/time-field';
 
@@ -12,19 +13,19 @@ export function AuditList(): ReactNode {
       sort={{ field: 'id', order: 'DESC' }}
       rowClick="expand"
       expand={AuditDetails}
-      empty={false}
+      emptyText="No staff member has changed anything yet."
     >
-      <DataTable.Col source="id" label="Time">
+      <ListColumn source="id" label="Time">
         <TimeField source="createdAt" />
-      </DataTable.Col>
-      <DataTable.Col<AuditEntry>
+      </ListColumn>
+      <ListColumn<AuditEntry>
         label="Staff member"
         render={({ actorEmail, route }) =>
           actorEmail ?? (route.startsWith('cli') ? 'Command line' : 'Deleted account')
         }
       />
-      <DataTable.Col source="action" disableSort />
-      <DataTable.Col source="targetId" label="Record" disableSort />
+      <ListColumn source="action" disableSort />
+      <ListColumn source="targetId" label="Record" disableSort />
     </RecordList>
   );
 }
@@ -34,7 +35,7 @@ function AuditDetails(): ReactNode {
   return (
     <Box
       component="pre"
-      sx={{ m: 0, whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
+      sx={{ my: 1, whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
     >{`${entry?.route}\n${JSON.stringify(entry?.details, null, 2)}`}</Box>
   );
 }

@@ -2,10 +2,11 @@ import { type AdminUser, setStaffRole } from '@combat/contract/admin';
 import type { StaffRole } from '@combat/domain';
 import { Button, Card, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable, Form, required, SelectInput, TextInput } from 'react-admin';
+import { Form, required, SelectInput, TextInput } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
 
 const ROLE_LABELS: Record<StaffRole, string> = {
@@ -49,12 +50,12 @@ export function StaffList(): ReactNode {
         sort={{ field: 'email', order: 'ASC' }}
         rowClick={false}
       >
-        <DataTable.Col source="email" />
-        <DataTable.Col<AdminUser>
+        <ListColumn source="email" />
+        <ListColumn<AdminUser>
           label="Role"
           render={({ staffRole }) => staffRole && ROLE_LABELS[staffRole]}
         />
-        <DataTable.Col<AdminUser>
+        <ListColumn<AdminUser>
           label="Access"
           render={({ email }) => (
             <ConfirmButton

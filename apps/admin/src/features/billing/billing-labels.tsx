@@ -17,7 +17,9 @@ export function PurchaseStatusChip({ status }: Pick<Purchase, 'status'>): ReactN
 
 export function BuyerLink(buyer: { userId: string | null; email: string | null }): ReactNode {
   return buyer.userId ? (
-    <Link to={`/users/${buyer.userId}/show`}>{buyer.email}</Link>
+    <Link to={`/users/${buyer.userId}/show`} sx={{ overflowWrap: 'anywhere' }}>
+      {buyer.email}
+    </Link>
   ) : (
     'No account'
   );

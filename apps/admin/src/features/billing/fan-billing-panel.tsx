@@ -7,6 +7,7 @@ import { Link } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
+import { SectionCard } from '../../components/section-card';
 import { formatTimestamp } from '../../components/time-field';
 import { formatStore, PurchaseStatusChip } from './billing-labels';
 
@@ -19,10 +20,7 @@ export function FanBillingPanel({ userId }: { userId: string }): ReactNode {
   useApiQuery(getUserBilling, input, { ...POLLING, enabled: billing?.isRefreshPending === true });
   const refresh = useApiMutation(refreshUserBilling);
   return (
-    <Stack component="section" aria-label="Purchases" spacing={1} sx={{ alignItems: 'flex-start' }}>
-      <Typography component="h2" variant="h5">
-        Subscription and purchases
-      </Typography>
+    <SectionCard title="Subscription and purchases">
       <ErrorAlert error={error} />
       {!billing && !error && <Skeleton width={280} />}
       {billing && (
@@ -31,6 +29,7 @@ export function FanBillingPanel({ userId }: { userId: string }): ReactNode {
           <Button
             variant="outlined"
             disabled={refresh.isPending}
+            sx={{ alignSelf: 'start' }}
             onClick={() => refresh.mutate(input)}
           >
             Refresh from the store
@@ -42,7 +41,7 @@ export function FanBillingPanel({ userId }: { userId: string }): ReactNode {
           </Typography>
         </>
       )}
-    </Stack>
+    </SectionCard>
   );
 }
 
@@ -66,7 +65,11 @@ function BillingDetails({ billing }: { billing: BillingSummary }): ReactNode {
         <Typography color="textSecondary">No pay-per-view purchases.</Typography>
       )}
       {billing.purchases.map((purchase) => (
-        <Stack key={purchase.id} direction="row" spacing={1} sx={{ overflowWrap: 'anywhere' }}>
+        <Stack
+          key={purchase.id}
+          direction="row"
+          sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1, overflowWrap: 'anywhere' }}
+        >
           <PurchaseStatusChip status={purchase.status} />
           <Typography>
             {joinDetails(

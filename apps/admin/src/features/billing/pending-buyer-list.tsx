@@ -7,15 +7,15 @@ import {
 import { SECOND_MS, TEMPORARY_ACCESS_HOURS } from '@combat/domain';
 import { Alert, Card, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
-import { formatTimestamp } from '../../components/time-field';
+import { formatTimestamp, TimeField } from '../../components/time-field';
 import { BuyerLink } from './billing-labels';
 
-const Column = DataTable.Col<PendingBuyer>;
+const Column = ListColumn<PendingBuyer>;
 
 const POLLING = { refetchInterval: 10 * SECOND_MS };
 const ACCESS_TERMS = `can watch what they were buying for ${TEMPORARY_ACCESS_HOURS} hours, or until the store confirms or denies the payment.`;
@@ -26,15 +26,12 @@ export function PendingBuyerList(): ReactNode {
     <>
       <ProviderStatus />
       <RecordList
+        emptyText="No fan is waiting."
         sort={{ field: 'createdAt', order: 'ASC' }}
         queryOptions={POLLING}
         rowClick={false}
       >
-        <Column
-          source="createdAt"
-          label="Waiting since"
-          render={({ createdAt }) => formatTimestamp(createdAt)}
-        />
+        <Column source="createdAt" label="Waiting since" field={TimeField} />
         <Column label="Fan" render={(buyer) => <BuyerLink {...buyer} />} />
         <Column label="Buying" render={({ eventName }) => eventName ?? 'Subscription'} />
         <Column

@@ -1,19 +1,19 @@
 import {
   type BroadcastDetails,
+  createBroadcastPreview,
   endBroadcast,
   getBroadcast,
-  getBroadcastPreview,
 } from '@combat/contract/admin';
 import { SECOND_MS } from '@combat/domain';
-import { Box, Button, Card, Stack, Typography } from '@mui/material';
+import { Box, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Loading, Title } from 'react-admin';
 import { useParams } from 'react-router-dom';
 
-import { getErrorMessage, useApiMutation, useApiQuery } from '../../api/queries';
+import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { ErrorAlert } from '../../components/error-alert';
-import { PreviewPlayer } from '../../components/preview-player';
+import { MediaPreview } from '../../components/media-preview';
 import { BroadcastStatusChip } from './broadcast-status-chip';
 import { EncoderSettings } from './encoder-settings';
 import { IngestHealth } from './ingest-health';
@@ -30,13 +30,10 @@ export function BroadcastPage(): ReactNode {
   if (!broadcast) return errorAlert ?? <Loading />;
 
   return (
-    <Stack sx={{ gap: 2, my: 2 }}>
-      <Title title="Broadcast" />
+    <Stack sx={{ gap: 2, mt: 1 }}>
+      <Title title={<>{broadcast.name}</>} />
       {errorAlert}
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 2 }}>
-        <Typography variant="h5" component="h2" sx={{ overflowWrap: 'anywhere' }}>
-          {broadcast.name}
-        </Typography>
         <Box role="status" sx={{ flexGrow: 1 }}>
           <BroadcastStatusChip status={broadcast.status} />
         </Box>
@@ -50,51 +47,14 @@ export function BroadcastPage(): ReactNode {
         )}
       </Stack>
       <Box sx={{ display: 'grid', gap: 2, gridTemplateColumns: { md: '3fr 2fr' } }}>
-        <BroadcastPreview broadcast={broadcast} />
+        <MediaPreview
+          endpoint={createBroadcastPreview}
+          id={broadcast.id}
+          hasMedia={broadcast.ladder !== null && broadcast.status !== 'waiting'}
+        />
         <IngestHealth broadcast={broadcast} />
       </Box>
       {broadcast.ingest && <EncoderSettings broadcastId={broadcast.id} ingest={broadcast.ingest} />}
     </Stack>
-  );
-}
-
-function BroadcastPreview({ broadcast }: { broadcast: BroadcastDetails }): ReactNode {
-  const hasRecording = broadcast.ladder !== null && broadcast.status !== 'waiting';
-  const preview = useApiQuery(
-    getBroadcastPreview,
-    { params: { id: broadcast.id } },
-    { enabled: hasRecording },
-  );
-  return (
-    <Card>
-      {preview.data ? (
-        <PreviewPlayer url={preview.data.hlsUrl} autoPlay />
-      ) : (
-        <Box
-          sx={{
-            aspectRatio: '16 / 9',
-            bgcolor: 'common.black',
-            display: 'grid',
-            placeItems: 'center',
-          }}
-        >
-          <Typography sx={{ color: 'grey.400' }}>
-            {preview.error ? getErrorMessage(preview.error) : 'No picture has arrived'}
-          </Typography>
-        </Box>
-      )}
-      <Stack direction="row" sx={{ alignItems: 'center', gap: 2, px: 2, py: 1 }}>
-        <Typography variant="body2" sx={{ color: 'text.secondary', flexGrow: 1 }}>
-          Only staff see this preview. Fans see the feed from the start of each stream.
-        </Typography>
-        <Button
-          disabled={!hasRecording}
-          sx={{ flexShrink: 0 }}
-          onClick={() => void preview.refetch()}
-        >
-          Reload
-        </Button>
-      </Stack>
-    </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { type BroadcastDetails, rotateStreamKey } from '@combat/contract/admin';
-import { Button, Card, IconButton, Stack, TextField, Typography } from '@mui/material';
+import { Button, IconButton, Stack, TextField, Typography } from '@mui/material';
 import { Copy } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import { useApiMutation, useNotifyingMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { SectionCard } from '../../components/section-card';
 
 interface EncoderSettingsProps {
   broadcastId: string;
@@ -15,13 +16,10 @@ export function EncoderSettings({ broadcastId, ingest }: EncoderSettingsProps): 
   const [isMasked, setIsMasked] = useState(true);
   const rotation = useApiMutation(rotateStreamKey, 'Stream key replaced');
   return (
-    <Card sx={{ p: 2 }}>
-      <Typography variant="h6" component="h3">
-        Encoder settings
-      </Typography>
+    <SectionCard title="Encoder settings">
       <Typography sx={{ color: 'text.secondary', mb: 1 }}>
         Send H.264 video with a keyframe every 1 or 2 seconds, and AAC audio. SRT copes better than
-        RTMP with a poor connection.
+        RTMP with a poor connection. Fans see the feed only from the start of each stream.
       </Typography>
       <CopyField label="SRT URL" value={ingest.srtUrl} isMasked={isMasked} />
       <CopyField label="RTMP server" value={ingest.rtmpUrl} />
@@ -35,7 +33,7 @@ export function EncoderSettings({ broadcastId, ingest }: EncoderSettingsProps): 
           onConfirm={() => rotation.mutate({ params: { id: broadcastId } })}
         />
       </Stack>
-    </Card>
+    </SectionCard>
   );
 }
 

@@ -1,8 +1,10 @@
-import { RadioTower, Upload } from 'lucide-react';
+import { deleteMediaAsset } from '@combat/contract/admin';
+import { HardDrive, RadioTower, Upload } from 'lucide-react';
 
 import type { ConsolePage } from '../../console-page';
 import { BroadcastList } from './broadcast-list';
 import { BroadcastPage } from './broadcast-page';
+import { RecordingList } from './recording-list';
 import { UploadList } from './upload-list';
 
 export const broadcastPages: ConsolePage[] = [
@@ -19,5 +21,12 @@ export const broadcastPages: ConsolePage[] = [
     icon: Upload,
     access: 'editor',
     routes: { list: UploadList },
+  },
+  {
+    name: 'media-assets',
+    label: 'Recordings',
+    icon: HardDrive,
+    access: deleteMediaAsset.access,
+    routes: { list: RecordingList },
   },
 ];

@@ -1,7 +1,9 @@
 import type { BroadcastDetails } from '@combat/contract/admin';
-import { Alert, Box, Card, Stack, Typography } from '@mui/material';
+import { Alert, Box, Typography } from '@mui/material';
 import { round } from 'es-toolkit';
 import { Fragment, type ReactNode } from 'react';
+
+import { SectionCard } from '../../components/section-card';
 
 const MAX_NORMAL_DELAY_SEC = 5;
 
@@ -16,44 +18,36 @@ export function IngestHealth({ broadcast }: { broadcast: BroadcastDetails }): Re
     Renditions: ladder?.map(describePicture).reverse().join('\n'),
   };
   return (
-    <Card component="section" aria-label="Ingest health">
-      <Stack sx={{ gap: 2, p: 2 }}>
-        <Typography variant="h6" component="h3">
-          Ingest health
-        </Typography>
-        {problem && (
-          <Alert severity="error" sx={{ overflowWrap: 'anywhere' }}>
-            {problem}
-          </Alert>
-        )}
-        {status === 'signal_lost' && (
-          <Alert severity="warning">The slate replaces the feed for up to 30 minutes.</Alert>
-        )}
-        {status === 'receiving' && !feedFormat?.hasAudio && (
-          <Alert severity="warning">The feed has no audio track.</Alert>
-        )}
-        {status === 'receiving' && (delaySec ?? 0) > MAX_NORMAL_DELAY_SEC && (
-          <Alert severity="warning">
-            The stream is falling behind. Check the venue’s uplink and the server’s CPU.
-          </Alert>
-        )}
-        <Box
-          component="dl"
-          sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'auto 1fr', m: 0 }}
-        >
-          {Object.entries(rows).map(([label, value]) => (
-            <Fragment key={label}>
-              <Typography component="dt" sx={{ color: 'text.secondary' }}>
-                {label}
-              </Typography>
-              <Typography component="dd" sx={{ textAlign: 'right', whiteSpace: 'pre-line' }}>
-                {value ?? '–'}
-              </Typography>
-            </Fragment>
-          ))}
-        </Box>
-      </Stack>
-    </Card>
+    <SectionCard title="Ingest health" gap={2}>
+      {problem && (
+        <Alert severity="error" sx={{ overflowWrap: 'anywhere' }}>
+          {problem}
+        </Alert>
+      )}
+      {status === 'signal_lost' && (
+        <Alert severity="warning">The slate replaces the feed for up to 30 minutes.</Alert>
+      )}
+      {status === 'receiving' && !feedFormat?.hasAudio && (
+        <Alert severity="warning">The feed has no audio track.</Alert>
+      )}
+      {status === 'receiving' && (delaySec ?? 0) > MAX_NORMAL_DELAY_SEC && (
+        <Alert severity="warning">
+          The stream is falling behind. Check the venue’s uplink and the server’s CPU.
+        </Alert>
+      )}
+      <Box component="dl" sx={{ display: 'grid', gap: 1.5, gridTemplateColumns: 'auto 1fr', m: 0 }}>
+        {Object.entries(rows).map(([label, value]) => (
+          <Fragment key={label}>
+            <Typography component="dt" sx={{ color: 'text.secondary' }}>
+              {label}
+            </Typography>
+            <Typography component="dd" sx={{ textAlign: 'right', whiteSpace: 'pre-line' }}>
+              {value ?? '–'}
+            </Typography>
+          </Fragment>
+        ))}
+      </Box>
+    </SectionCard>
   );
 }
 

@@ -1,12 +1,12 @@
 import { deleteUpload, type VideoUpload } from '@combat/contract/admin';
 import { Box, Button, Card, LinearProgress, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { FileButton } from '../../components/file-button';
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
 import { TimeField } from '../../components/time-field';
 import { CaptionsButton } from './captions-button';
@@ -49,26 +49,23 @@ export function UploadList(): ReactNode {
         sort={{ field: 'createdAt', order: 'DESC' }}
         queryOptions={{ refetchInterval: REFETCH_INTERVAL_MS }}
         rowClick={false}
-        empty={false}
       >
-        <DataTable.Col
+        <ListColumn
           source="fileName"
           label="File"
           sx={{ minWidth: 160, overflowWrap: 'anywhere' }}
         />
-        <DataTable.Col<VideoUpload>
+        <ListColumn<VideoUpload>
           label="Size"
           sx={{ whiteSpace: 'nowrap' }}
           render={({ sizeBytes }) => megabyteFormat.format(sizeBytes / 1e6)}
         />
-        <DataTable.Col source="createdAt" label="Added">
-          <TimeField source="createdAt" />
-        </DataTable.Col>
-        <DataTable.Col<VideoUpload>
+        <ListColumn source="createdAt" label="Added" field={TimeField} />
+        <ListColumn<VideoUpload>
           label="Status"
           render={(upload) => <UploadStatus upload={upload} />}
         />
-        <DataTable.Col<VideoUpload>
+        <ListColumn<VideoUpload>
           label="Actions"
           render={(upload) => <UploadActions upload={upload} />}
         />

@@ -1,19 +1,21 @@
-import { type FighterSummary, MAX_PAGE_SIZE } from '@combat/contract';
+import type { FighterSummary } from '@combat/contract';
 import { MAX_ROUND_COUNT, reopenBoutPicks } from '@combat/contract/admin';
 import { joinDetails, SEGMENT_KIND_LABELS } from '@combat/domain';
-import { Box } from '@mui/material';
+import { Box, Stack } from '@mui/material';
 import { ArrowLeftRight, Trash2 } from 'lucide-react';
 import { type ReactNode, useId } from 'react';
-import { BooleanInput, NumberInput, SelectInput, TextInput, useGetList } from 'react-admin';
+import { BooleanInput, NumberInput, SelectInput, TextInput } from 'react-admin';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { useApiMutation } from '../../api/queries';
 import { createChoices } from '../../components/choices';
 import { ConfirmButton } from '../../components/confirm-button';
 import { InputRow } from '../../components/input-row';
+import { ItemAction } from '../../components/item-actions';
 import { RecordPicker } from '../../components/record-picker';
+import { useWeightClasses } from '../../components/use-weight-classes';
 import type { BoutDraft, EventDraft } from './event-draft';
-import { ItemAction, ItemGroup } from './item-group';
+import { ItemGroup } from './item-group';
 
 interface BoutInputsProps {
   bout: Pick<BoutDraft, 'id' | 'status' | 'hasPickLock'>;
@@ -48,14 +50,6 @@ export function BoutInputs({
 
   const actions = (
     <>
-      {id !== null && hasPickLock && status === 'scheduled' && <ReopenPicksButton boutId={id} />}
-      <BooleanInput source={`${path}.isTitleBout`} label="Title bout" helperText={false} />
-      <BooleanInput
-        source={`${path}.isCancelled`}
-        label="Cancelled"
-        helperText={false}
-        readOnly={hasStarted}
-      />
       <ItemAction label="Swap corners" icon={ArrowLeftRight} onClick={swapCorners} />
       {children}
       <ItemAction label="Remove bout" icon={Trash2} disabled={hasStarted} onClick={onRemove} />
@@ -84,6 +78,17 @@ export function BoutInputs({
           helperText={false}
         />
       </InputRow>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap' }}>
+        {' '}
+        <BooleanInput source={`${path}.isTitleBout`} label="Title bout" helperText={false} />
+        <BooleanInput
+          source={`${path}.isCancelled`}
+          label="Cancelled"
+          helperText={false}
+          readOnly={hasStarted}
+        />
+        {id !== null && hasPickLock && status === 'scheduled' && <ReopenPicksButton boutId={id} />}
+      </Stack>
     </ItemGroup>
   );
 }
@@ -98,13 +103,7 @@ function formatFighterOption(
 /** Suggests the divisions, and accepts any text, such as "Catchweight". */
 function WeightClassInput({ source }: { source: string }): ReactNode {
   const listId = useId();
-  const divisions = useGetList<{ id: string; name: string; isPoundForPound: boolean }>(
-    'divisions',
-    {
-      pagination: { page: 1, perPage: MAX_PAGE_SIZE },
-      sort: { field: 'sortOrder', order: 'ASC' },
-    },
-  ).data?.filter((division) => !division.isPoundForPound);
+  const divisions = useWeightClasses().data;
   return (
     <Box>
       <TextInput
@@ -133,7 +132,6 @@ function ReopenPicksButton({ boutId }: { boutId: string }): ReactNode {
       disabled={useFormState().isDirty}
       loading={reopening.isPending}
       onConfirm={() => reopening.mutate({ params: { id: boutId } })}
-      sx={{ mr: 2 }}
     />
   );
 }

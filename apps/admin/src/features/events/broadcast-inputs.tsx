@@ -13,12 +13,13 @@ import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
 import { createChoices } from '../../components/choices';
 import { InputRow } from '../../components/input-row';
+import { ItemAction } from '../../components/item-actions';
 import { MediaPicker } from '../../components/media-picker';
 import { SectionCard } from '../../components/section-card';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import type { EventDraft } from './event-draft';
-import { ItemAction, ItemGroup } from './item-group';
+import { ItemGroup } from './item-group';
 
 const CHANNEL_CHOICES = createChoices(SEGMENT_CHANNELS, SEGMENT_CHANNEL_LABELS);
 

@@ -3,10 +3,10 @@ import { ArrowDown, ArrowUp, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
+import { MoveActions } from '../../components/item-actions';
 import { SectionCard } from '../../components/section-card';
 import { BoutInputs } from './bout-inputs';
 import type { EventDraft } from './event-draft';
-import { ItemAction } from './item-group';
 
 export function CardInputs(): ReactNode {
   const { control, getValues } = useFormContext<EventDraft>();
@@ -39,17 +39,10 @@ export function CardInputs(): ReactNode {
       </Typography>
       {fields.map((bout, index) => (
         <BoutInputs key={bout.key} bout={bout} index={index} onRemove={() => remove(index)}>
-          <ItemAction
-            label="Move up"
-            icon={ArrowUp}
-            disabled={index === 0}
-            onClick={() => move(index, index - 1)}
-          />
-          <ItemAction
-            label="Move down"
-            icon={ArrowDown}
-            disabled={index === fields.length - 1}
-            onClick={() => move(index, index + 1)}
+          <MoveActions
+            index={index}
+            itemCount={fields.length}
+            onMove={(newIndex) => move(index, newIndex)}
           />
         </BoutInputs>
       ))}

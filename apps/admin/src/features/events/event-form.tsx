@@ -2,9 +2,10 @@ import { type AdminEvent, eventInputSchema } from '@combat/contract/admin';
 import { formatCount } from '@combat/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Confirm, Form, SaveButton, useRecordContext, useSaveContext } from 'react-admin';
+import { Confirm, Form, SaveButton, Toolbar, useRecordContext, useSaveContext } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 
+import { SidebarLayout } from '../../components/sidebar-layout';
 import { BROWSER_TIME_ZONE } from '../../components/zoned-time-input';
 import { BroadcastInputs } from './broadcast-inputs';
 import { CardInputs } from './card-inputs';
@@ -13,7 +14,6 @@ import { DetailInputs } from './detail-inputs';
 import { EventActions } from './event-actions';
 import { EventChecklist } from './event-checklist';
 import { type EventDraft, omitUnchangedStreams } from './event-draft';
-import { SidebarLayout } from './sidebar-layout';
 import { VoidedPicks } from './voided-picks';
 
 const NEW_EVENT = {
@@ -65,7 +65,6 @@ export function EventForm(): ReactNode {
       <SidebarLayout
         sidebar={
           <>
-            <SaveButton />
             <EventChecklist />
             {event && <EventActions event={event} />}
           </>
@@ -75,6 +74,9 @@ export function EventForm(): ReactNode {
         <BroadcastInputs />
         <CardInputs />
       </SidebarLayout>
+      <Toolbar sx={{ mt: 2, border: 1, borderColor: 'divider', borderRadius: 1 }}>
+        <SaveButton />
+      </Toolbar>
       {pendingSave && <SaveConfirmation {...pendingSave} />}
     </Form>
   );

@@ -1,7 +1,8 @@
 import { listAdminEvents, promotionResource } from '@combat/contract/admin';
 import { CalendarDays, Flag } from 'lucide-react';
-import { Create, DataTable, Edit, required, TextInput } from 'react-admin';
+import { Create, Edit, required, TextInput } from 'react-admin';
 
+import { ListColumn } from '../../components/list-column';
 import { createResourcePage } from '../../components/resource-page';
 import type { ConsolePage } from '../../console-page';
 import { EventForm } from './event-form';
@@ -14,6 +15,7 @@ export const eventPages: ConsolePage[] = [
   {
     name: 'events',
     label: 'Events',
+    recordName: 'event',
     icon: CalendarDays,
     access: listAdminEvents.access,
     routes: {
@@ -39,10 +41,11 @@ export const eventPages: ConsolePage[] = [
   createResourcePage({
     resource: promotionResource,
     label: 'Promotions',
+    recordName: 'promotion',
     icon: Flag,
     recordRepresentation: 'name',
     sort: { field: 'name', order: 'ASC' },
-    columns: <DataTable.Col source="name" />,
+    columns: <ListColumn source="name" />,
     inputs: <TextInput source="name" validate={required()} />,
   }),
 ];

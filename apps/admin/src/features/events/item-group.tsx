@@ -1,5 +1,4 @@
-import { Box, IconButton, type IconButtonProps, Stack, Typography } from '@mui/material';
-import type { LucideIcon } from 'lucide-react';
+import { Box, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 
 interface ItemGroupProps {
@@ -20,17 +19,5 @@ export function ItemGroup({ title, actions, children }: ItemGroupProps): ReactNo
       </Stack>
       {children}
     </Box>
-  );
-}
-
-export function ItemAction({
-  label,
-  icon: Icon,
-  ...props
-}: IconButtonProps & { label: string; icon: LucideIcon }): ReactNode {
-  return (
-    <IconButton aria-label={label} title={label} {...props}>
-      <Icon size={18} />
-    </IconButton>
   );
 }

@@ -6,7 +6,9 @@ import { type ReactNode, useState } from 'react';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { Matchup } from './matchup';
 import { ResultForm } from './result-form';
+import { getSavedResult } from './result-values';
 import { StepButton } from './step-button';
 
 interface BoutControlsProps {
@@ -25,14 +27,28 @@ export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): Rea
   const input = { params: { id: bout.id } };
   const isPending = status === 'scheduled' && blueFighter !== null;
   return (
-    <Box role="group" aria-label={title} sx={{ py: 1, borderTop: 1, borderColor: 'divider' }}>
+    <Box
+      role="group"
+      aria-label={title}
+      sx={{
+        px: 1.5,
+        pt: 1.5,
+        pb: 0.5,
+        mb: 1.5,
+        border: 1,
+        borderRadius: 1,
+        borderColor: status === 'live' ? 'primary.main' : 'divider',
+      }}
+    >
+      <Matchup bout={bout} />
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
-        <Box sx={{ flex: '1 1 220px' }}>
-          <Typography sx={{ fontWeight: 600 }}>{title}</Typography>
-          <Typography variant="body2" color={status === 'live' ? 'primary' : 'textSecondary'}>
-            {describeBout(bout)}
-          </Typography>
-        </Box>
+        <Typography
+          variant="body2"
+          color={status === 'live' ? 'primary' : 'textPrimary'}
+          sx={{ flex: '1 1 14rem', py: 1 }}
+        >
+          {describeBout(bout)}
+        </Typography>
         {(isPending || status === 'completed') && !isEditing && (
           <Button color="secondary" onClick={() => setIsEditing(true)}>
             {isPending ? 'Enter result' : 'Correct result'}
@@ -62,7 +78,9 @@ export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): Rea
             variant="text"
             color="secondary"
             loading={removal.isPending}
-            onConfirm={() => removal.mutate(input)}
+            onConfirm={() =>
+              removal.mutate({ ...input, body: { expectedResult: getSavedResult(bout) } })
+            }
           />
         )}
       </Stack>

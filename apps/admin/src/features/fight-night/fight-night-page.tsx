@@ -1,6 +1,12 @@
 import { type FightEvent, getEvent } from '@combat/contract';
 import { setEventStatus } from '@combat/contract/admin';
-import { type EventStatus, findLiveBout, findNextBout, SECOND_MS } from '@combat/domain';
+import {
+  type EventStatus,
+  findLiveBout,
+  findNextBout,
+  joinDetails,
+  SECOND_MS,
+} from '@combat/domain';
 import { Button, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Loading, Title } from 'react-admin';
@@ -8,10 +14,11 @@ import { Link, useParams } from 'react-router-dom';
 
 import { useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
+import { SidebarLayout } from '../../components/sidebar-layout';
 import { AlertDeliveryChart } from '../alerts/alert-delivery-chart';
 import { PurchaseChart } from '../billing/purchase-chart';
 import { EventStatusChip } from '../events/event-status-chip';
-import { SidebarLayout } from '../events/sidebar-layout';
+import { formatEventStart } from '../events/format-event-start';
 import { ViewerChart } from '../videos/viewer-chart';
 import { RunningOrder } from './running-order';
 import { StepButton } from './step-button';
@@ -27,8 +34,8 @@ export function FightNightPage(): ReactNode {
     { refetchInterval: REFETCH_INTERVAL_MS },
   );
   return (
-    <Stack sx={{ gap: 2, pt: 2 }}>
-      <Title title="Fight night" />
+    <Stack sx={{ gap: 2, pt: 0.5 }}>
+      <Title title={<>{event?.name}</>} />
       <ErrorAlert error={error} />
       {!event && !error && <Loading />}
       {event && (
@@ -52,7 +59,7 @@ export function FightNightPage(): ReactNode {
 }
 
 function EventControls({ event }: { event: FightEvent }): ReactNode {
-  const { id, name, status, segments, bouts } = event;
+  const { id, status, segments, bouts } = event;
   const hasLaterSteps = [...segments, ...bouts].some(({ startedAt }) => startedAt !== null);
   const hasLiveBout = findLiveBout(bouts) !== undefined;
   const isCardOver = !hasLiveBout && !findNextBout(bouts);
@@ -73,11 +80,11 @@ function EventControls({ event }: { event: FightEvent }): ReactNode {
 
   return (
     <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5 }}>
-      <Typography component="h1" variant="h4">
-        {name}
-      </Typography>
       <EventStatusChip status={status} />
-      <Button component={Link} to={`/events/${id}`} color="secondary" sx={{ ml: 'auto' }}>
+      <Typography color="textSecondary" sx={{ flexGrow: 1 }}>
+        {joinDetails(formatEventStart(event), event.city)}
+      </Typography>
+      <Button component={Link} to={`/events/${id}`} color="secondary" variant="outlined">
         Edit event
       </Button>
       {status === 'scheduled' && renderStep('Start event', 'live', true)}

@@ -1,11 +1,17 @@
 import { ApiError, type Bout } from '@combat/contract';
 import { postBoutResult } from '@combat/contract/admin';
-import { isWinningMethod, RESULT_METHOD_LABELS, RESULT_METHODS } from '@combat/domain';
-import { Button, Stack, TextField, type TextFieldProps, Typography } from '@mui/material';
+import {
+  formatBoutResult,
+  isWinningMethod,
+  RESULT_METHOD_LABELS,
+  RESULT_METHODS,
+} from '@combat/domain';
+import { Alert, Button, Stack, TextField, type TextFieldProps, Typography } from '@mui/material';
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, type SyntheticEvent, useState } from 'react';
 
 import { useApiMutation } from '../../api/queries';
-import { type ResultValues, toResultInput, toResultValues } from './result-values';
+import { getSavedResult, type ResultValues, toResultInput, toResultValues } from './result-values';
 
 interface ResultFormProps {
   bout: Bout;
@@ -17,31 +23,46 @@ interface ResultFormProps {
 export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
   const [values, setValues] = useState(() => toResultValues(bout));
   const posting = useApiMutation(postBoutResult);
-  const fieldErrors = posting.error instanceof ApiError ? posting.error.fields : undefined;
+  const refusal = posting.error instanceof ApiError ? posting.error : undefined;
+  const fieldErrors = refusal?.fields;
+  // The page polls `bout`, so a colleague's result can arrive while the form is open.
+  const savedResult = getSavedResult(bout);
+  const [initialResult] = useState(savedResult);
+  const isOutdated = !isEqual(savedResult, initialResult);
+  const canReplace = isOutdated && refusal?.code === 'edit_conflict';
 
-  function getFieldProps(name: keyof ResultValues, minWidth: number): TextFieldProps {
+  function getFieldProps(name: keyof ResultValues, widthRem: number): TextFieldProps {
     return {
       value: values[name],
       onChange: ({ target }) => setValues({ ...values, [name]: target.value }),
       error: fieldErrors?.[name] !== undefined,
       helperText: fieldErrors?.[name],
       slotProps: { select: { native: true }, inputLabel: { shrink: true } },
-      sx: { flex: `${minWidth} 1 ${minWidth}px` },
+      sx: { flex: `${widthRem} 1 ${widthRem}rem` },
     };
   }
 
   function submitResult(submission: SyntheticEvent): void {
     submission.preventDefault();
+    const expectedResult = canReplace ? savedResult : initialResult;
     posting.mutate(
-      { params: { id: bout.id }, body: toResultInput(values, bout) },
+      { params: { id: bout.id }, body: { ...toResultInput(values, bout), expectedResult } },
       { onSuccess: onClose },
     );
   }
 
   return (
-    <Stack component="form" aria-label="Result" onSubmit={submitResult} sx={{ gap: 1, pt: 1 }}>
+    <Stack component="form" aria-label="Result" onSubmit={submitResult} sx={{ gap: 1, pb: 1 }}>
+      {canReplace && (
+        <Alert severity="warning">
+          {bout.result
+            ? `Someone else saved “${formatBoutResult(bout.result, [bout.redFighter, bout.blueFighter])}” first.`
+            : 'Someone else removed the result.'}{' '}
+          Check with them before you replace it.
+        </Alert>
+      )}
       <Stack direction="row" sx={{ flexWrap: 'wrap', columnGap: 1 }}>
-        <TextField select autoFocus required label="Winner" {...getFieldProps('outcome', 170)}>
+        <TextField select autoFocus required label="Winner" {...getFieldProps('outcome', 11)}>
           <option value="" />
           <option value="red">Red: {bout.redFighter.name}</option>
           <option value="blue">Blue: {bout.blueFighter?.name}</option>
@@ -52,7 +73,7 @@ export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
           select
           label="Method"
           disabled={values.outcome === 'draw' || values.outcome === 'no_contest'}
-          {...getFieldProps('method', 130)}
+          {...getFieldProps('method', 8)}
         >
           <option value="" />
           {RESULT_METHODS.filter(isWinningMethod).map((method) => (
@@ -61,16 +82,20 @@ export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
             </option>
           ))}
         </TextField>
-        <TextField label="Round" type="number" {...getFieldProps('round', 70)} />
-        <TextField label="Time" {...getFieldProps('time', 70)} />
-        <TextField label="Detail" {...getFieldProps('methodDetail', 130)} />
+        <TextField label="Round" type="number" {...getFieldProps('round', 4.5)} />
+        <TextField label="Time" {...getFieldProps('time', 4.5)} />
+        <TextField label="Detail" {...getFieldProps('methodDetail', 8)} />
       </Stack>
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1 }}>
         <Button type="submit" variant="contained" loading={posting.isPending}>
-          Post result
+          {canReplace ? 'Replace result' : 'Post result'}
         </Button>
         {onClose && <Button onClick={onClose}>Cancel</Button>}
-        <Typography variant="caption" color="textSecondary">
+        <Typography
+          variant="caption"
+          color="textSecondary"
+          sx={{ '@media (pointer: coarse)': { display: 'none' } }}
+        >
           Keys: R, Tab, S, Tab, 2, Tab, 341, Enter is red by submission at 3:41 of round 2.
         </Typography>
       </Stack>

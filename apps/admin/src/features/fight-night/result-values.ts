@@ -11,9 +11,10 @@ export interface ResultValues {
   methodDetail: string;
 }
 
-export function toResultValues({ result, redFighterId }: Bout): ResultValues {
-  const method = result?.method === 'unknown' ? '' : (result?.method ?? '');
-  const winningCorner = result?.winnerId === redFighterId ? 'red' : 'blue';
+export function toResultValues(bout: Bout): ResultValues {
+  const result = getSavedResult(bout);
+  const method = result?.method ?? '';
+  const winningCorner = result?.winnerId === bout.redFighterId ? 'red' : 'blue';
   return {
     ...(method === '' || isWinningMethod(method)
       ? { outcome: result?.winnerId ? winningCorner : '', method }
@@ -34,6 +35,11 @@ export function toResultInput(values: ResultValues, bout: Bout): BoutResultInput
     time: expandTime(time.trim()) || null,
     methodDetail: methodDetail.trim() || null,
   };
+}
+
+/** The `expectedResult` of a write that replaces the result of `bout`. */
+export function getSavedResult({ result }: Bout): BoutResultInput | null {
+  return result && { ...result, method: result.method === 'unknown' ? null : result.method };
 }
 
 /** Supplies the colon: "341" is 3:41 and "58" is 0:58. */

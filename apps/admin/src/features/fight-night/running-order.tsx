@@ -25,9 +25,9 @@ export function RunningOrder({ event }: { event: FightEvent }): ReactNode {
       const title = segment ? SEGMENT_KIND_LABELS[segment.kind] : 'No segment';
       const hasStartedBout = bouts.some((bout) => bout.startedAt !== null);
       return (
-        <Card key={title} component="section" aria-label={title} sx={{ px: 2 }}>
-          <Stack direction="row" sx={{ alignItems: 'center', gap: 1, py: 1.5 }}>
-            <Box sx={{ flex: 1 }}>
+        <Card key={title} component="section" aria-label={title} sx={{ px: 1.5 }}>
+          <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1, py: 1.5 }}>
+            <Box sx={{ flex: '1 1 10rem' }}>
               <Typography component="h2" variant="h6">
                 {title}
               </Typography>

@@ -1,27 +1,26 @@
 import { divisionResource } from '@combat/contract/admin';
 import { Weight } from 'lucide-react';
-import {
-  BooleanField,
-  BooleanInput,
-  DataTable,
-  NumberInput,
-  required,
-  TextInput,
-} from 'react-admin';
+import { BooleanInput, NumberInput, required, TextInput } from 'react-admin';
 
+import { ListColumn } from '../../components/list-column';
 import { createResourcePage } from '../../components/resource-page';
 
 export const divisionPage = createResourcePage({
   resource: divisionResource,
   label: 'Divisions',
+  recordName: 'division',
   icon: Weight,
   recordRepresentation: 'name',
   sort: { field: 'sortOrder', order: 'ASC' },
   columns: (
     <>
-      <DataTable.Col source="name" />
-      <DataTable.Col source="sortOrder" label="Position" />
-      <DataTable.Col source="isPoundForPound" label="Pound-for-pound" field={BooleanField} />
+      <ListColumn source="name" />
+      <ListColumn source="sortOrder" label="Position" />
+      <ListColumn
+        source="isPoundForPound"
+        label="Type"
+        render={({ isPoundForPound }) => (isPoundForPound ? 'Pound-for-pound' : 'Weight class')}
+      />
     </>
   ),
   inputs: (

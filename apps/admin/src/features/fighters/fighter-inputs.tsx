@@ -1,6 +1,4 @@
-import { MAX_PAGE_SIZE } from '@combat/contract';
-import { divisionResource } from '@combat/contract/admin';
-import { Stack, Typography } from '@mui/material';
+import { Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import {
   DateInput,
@@ -10,10 +8,11 @@ import {
   type SelectInputProps,
   TextArrayInput,
   TextInput,
-  useGetList,
 } from 'react-admin';
 
 import { ImageUploadInput } from '../../components/image-upload-input';
+import { InputRow } from '../../components/input-row';
+import { useWeightClasses } from '../../components/use-weight-classes';
 
 export function FighterInputs(): ReactNode {
   return (
@@ -61,11 +60,7 @@ export function FighterInputs(): ReactNode {
 }
 
 export function WeightClassInput(props: SelectInputProps): ReactNode {
-  const { data: divisions, isPending } = useGetList(divisionResource.name, {
-    filter: { isPoundForPound: false },
-    sort: { field: 'sortOrder', order: 'ASC' },
-    pagination: { page: 1, perPage: MAX_PAGE_SIZE },
-  });
+  const { data: divisions, isPending } = useWeightClasses();
   return (
     <SelectInput
       {...props}
@@ -74,16 +69,5 @@ export function WeightClassInput(props: SelectInputProps): ReactNode {
       optionValue="name"
       translateChoice={false}
     />
-  );
-}
-
-function InputRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Stack
-      direction={{ sm: 'row' }}
-      sx={{ width: '100%', columnGap: 2, alignItems: { sm: 'baseline' } }}
-    >
-      {children}
-    </Stack>
   );
 }

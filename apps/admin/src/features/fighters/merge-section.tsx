@@ -1,6 +1,5 @@
 import { type AdminFighter, fighterResource, mergeFighters } from '@combat/contract/admin';
 import { joinDetails } from '@combat/domain';
-import { Card, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { Form, useGetOne, useGetRecordId } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { RecordPicker } from '../../components/record-picker';
+import { SectionCard } from '../../components/section-card';
 
 interface MergeValues {
   duplicateId: string | null;
@@ -16,14 +16,11 @@ interface MergeValues {
 /** Merges another record of the same person into the fighter whose page is open. */
 export function MergeSection(): ReactNode {
   return (
-    <Card component="section" aria-label="Merge a duplicate" sx={{ my: 2, p: 2, flexShrink: 0 }}>
-      <Typography component="h2" variant="h6" gutterBottom>
-        Merge a duplicate
-      </Typography>
+    <SectionCard title="Merge a duplicate">
       <Form>
         <MergeInputs survivorId={String(useGetRecordId())} />
       </Form>
-    </Card>
+    </SectionCard>
   );
 }
 
@@ -59,7 +56,6 @@ function MergeInputs({ survivorId }: { survivorId: string }): ReactNode {
         label="Duplicate"
         reference={fighterResource.name}
         optionText={describeFighter}
-        sx={{ maxWidth: 828 }}
       />
       <ConfirmButton
         label="Merge fighters"

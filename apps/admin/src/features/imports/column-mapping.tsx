@@ -62,7 +62,7 @@ export function ColumnMapping({ kind, layout, options, onChange }: ColumnMapping
       <Box
         sx={{
           display: 'grid',
-          gridTemplateColumns: 'repeat(auto-fill, minmax(180px, 1fr))',
+          gridTemplateColumns: 'repeat(auto-fill, minmax(min(11rem, 100%), 1fr))',
           columnGap: 2,
           rowGap: 1,
         }}

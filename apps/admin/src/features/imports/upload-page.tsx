@@ -48,7 +48,7 @@ export function UploadPage(): ReactNode {
   });
 
   return (
-    <Card sx={{ mt: 2, p: 3, maxWidth: 860 }}>
+    <Card sx={{ mt: 2, p: 2, maxWidth: '54rem' }}>
       <Title title="Import" />
       <Stack sx={{ gap: 2, alignItems: 'flex-start' }}>
         <Typography id="import-kind" variant="h6" component="h2">

@@ -1,6 +1,6 @@
-import { type AdminArticle, fighterResource, unpublishArticle } from '@combat/contract/admin';
-import { Box, Button, Stack, Typography } from '@mui/material';
-import { type ReactNode, useState } from 'react';
+import { type AdminArticle, fighterResource } from '@combat/contract/admin';
+import { Box, Stack } from '@mui/material';
+import type { ReactNode } from 'react';
 import {
   BooleanInput,
   DeleteButton,
@@ -12,20 +12,21 @@ import {
   Toolbar,
   useRecordContext,
 } from 'react-admin';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 
-import { useApiMutation, useNotifyingMutation } from '../../api/queries';
-import { ConfirmButton } from '../../components/confirm-button';
+import { useNotifyingMutation } from '../../api/queries';
+import { EventPicker } from '../../components/event-picker';
 import { FileButton } from '../../components/file-button';
 import { IMAGE_TYPES, ImageUploadInput, uploadImage } from '../../components/image-upload-input';
-import { RecordArrayPicker, RecordPicker } from '../../components/record-picker';
+import { RecordArrayPicker } from '../../components/record-picker';
 import { ArticlePreview } from './article-preview';
-import { ArticleStatus } from './article-status';
-import { PublishDialog } from './publish-dialog';
+import { PublicationControls } from './publication-controls';
 
 export function ArticleForm(): ReactNode {
+  const article = useRecordContext<AdminArticle>();
   return (
     <SimpleForm warnWhenUnsavedChanges toolbar={<ArticleToolbar />}>
+      {article?.id && <PublicationControls article={article} />}
       <Stack
         direction="row"
         sx={{ width: '100%', flexWrap: 'wrap', alignItems: 'flex-start', gap: 3 }}
@@ -50,12 +51,7 @@ export function ArticleForm(): ReactNode {
             label="Related fighters"
             reference={fighterResource.name}
           />
-          <RecordPicker
-            source="eventId"
-            label="Event"
-            reference="events"
-            sort={{ field: 'startsAt', order: 'DESC' }}
-          />
+          <EventPicker source="eventId" />
           <BooleanInput
             source="containsResults"
             label="Reveals results of this event"
@@ -92,39 +88,9 @@ function BodyImageButton(): ReactNode {
 function ArticleToolbar(): ReactNode {
   const article = useRecordContext<AdminArticle>();
   return (
-    <Toolbar sx={{ flexWrap: 'wrap', gap: 2 }}>
+    <Toolbar>
       <SaveButton label={article?.publishedAt ? 'Save' : 'Save draft'} />
-      {article?.id && <PublicationControls article={article} />}
       <DeleteButton mutationMode="pessimistic" sx={{ ml: 'auto' }} />
     </Toolbar>
-  );
-}
-
-/** Disabled while the form has unsaved changes, so that what is published is what the preview shows. */
-function PublicationControls({ article }: { article: AdminArticle }): ReactNode {
-  const { dirtyFields } = useFormState();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const withdrawal = useApiMutation(unpublishArticle, 'Article returned to draft');
-  const isDirty = Object.keys(dirtyFields).length > 0;
-  return (
-    <>
-      <Button variant="outlined" disabled={isDirty} onClick={() => setIsDialogOpen(true)}>
-        {article.publishedAt ? 'Change time or alert' : 'Publish'}
-      </Button>
-      {article.publishedAt && (
-        <ConfirmButton
-          label="Return to draft"
-          disabled={isDirty}
-          consequence="The article leaves the app, and an alert that has not been sent is cancelled."
-          onConfirm={() => withdrawal.mutate({ params: { id: article.id } })}
-        />
-      )}
-      {isDirty ? (
-        <Typography color="textSecondary">Unsaved changes</Typography>
-      ) : (
-        <ArticleStatus article={article} />
-      )}
-      {isDialogOpen && <PublishDialog article={article} onClose={() => setIsDialogOpen(false)} />}
-    </>
   );
 }

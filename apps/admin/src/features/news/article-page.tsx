@@ -1,8 +1,10 @@
 import { type AdminArticle, articleResource } from '@combat/contract/admin';
 import { Newspaper } from 'lucide-react';
-import { Create, DataTable, Edit } from 'react-admin';
+import { Create, Edit } from 'react-admin';
 
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
+import { ThumbnailField } from '../../components/thumbnail';
 import { TimeField } from '../../components/time-field';
 import type { ConsolePage } from '../../console-page';
 import { ArticleForm } from './article-form';
@@ -12,19 +14,20 @@ export const articlePage: ConsolePage = {
   name: articleResource.name,
   access: articleResource.access,
   label: 'Articles',
+  recordName: 'article',
   icon: Newspaper,
   routes: {
     recordRepresentation: 'title',
     list: (
       <RecordList sort={{ field: 'publishedAt', order: 'DESC' }}>
-        <DataTable.Col source="title" label="Headline" />
-        <DataTable.Col<AdminArticle>
+        <ListColumn source="title" label="Headline">
+          <ThumbnailField source="title" imageSource="imageUrl" />
+        </ListColumn>
+        <ListColumn<AdminArticle>
           label="Status"
           render={(article) => <ArticleStatus article={article} />}
         />
-        <DataTable.Col source="publishedAt" label="Publication time">
-          <TimeField source="publishedAt" />
-        </DataTable.Col>
+        <ListColumn source="publishedAt" label="Publication time" field={TimeField} />
       </RecordList>
     ),
     create: (

@@ -16,7 +16,7 @@ export function getArticleStatus({ publishedAt }: AdminArticle): keyof typeof ST
 
 export function ArticleStatus({ article }: { article: AdminArticle }): ReactNode {
   return (
-    <Stack direction="row" sx={{ gap: 1 }}>
+    <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1 }}>
       <Chip size="small" {...STATUS_CHIPS[getArticleStatus(article)]} />
       {(article.alertSentAt !== null || article.isAlertRequested) && (
         <Chip

@@ -1,4 +1,5 @@
 import type { ConsolePage } from '../../console-page';
-import { galleryPage, presenterPage } from './photo-pages';
+import { galleryPage } from './gallery-page';
+import { presenterPage } from './presenter-page';
 
 export const photoPages: ConsolePage[] = [galleryPage, presenterPage];

@@ -1,12 +1,13 @@
 import { getImageVariantUrl } from '@combat/domain';
 import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
-import { ArrayInput, SimpleFormIterator, TextInput, useInput } from 'react-admin';
+import { ArrayInput, TextInput, useInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 
 import { useNotifyingMutation } from '../../api/queries';
 import { FileButton } from '../../components/file-button';
 import { IMAGE_TYPES, uploadImage } from '../../components/image-upload-input';
+import { ItemIterator } from '../../components/item-iterator';
 
 interface PhotoListInputProps {
   source: string;
@@ -44,10 +45,10 @@ export function PhotoListInput({ source, hasCaptions }: PhotoListInputProps): Re
         onFiles={upload.mutate}
       />
       <ArrayInput source={source} label={false} helperText="The first photo is the cover.">
-        <SimpleFormIterator inline disableAdd disableClear>
+        <ItemIterator>
           <PhotoThumbnail source={hasCaptions ? 'url' : ''} />
-          {hasCaptions ? <TextInput source="caption" /> : null}
-        </SimpleFormIterator>
+          {hasCaptions ? <TextInput source="caption" helperText={false} /> : null}
+        </ItemIterator>
       </ArrayInput>
     </>
   );

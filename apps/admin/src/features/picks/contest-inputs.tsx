@@ -1,11 +1,14 @@
 import { type AdminContest, closeContest } from '@combat/contract/admin';
 import { Alert, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
-import { ArrayInput, required, SimpleFormIterator, TextInput, useRecordContext } from 'react-admin';
+import { ArrayInput, required, TextInput, useRecordContext } from 'react-admin';
 import { useFormState } from 'react-hook-form';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
+import { EventPicker } from '../../components/event-picker';
+import { InputRow } from '../../components/input-row';
+import { ItemIterator } from '../../components/item-iterator';
 import { RecordPicker } from '../../components/record-picker';
 import { TimeField } from '../../components/time-field';
 import { useStaffRole } from '../../components/use-staff-role';
@@ -17,20 +20,14 @@ export function ContestInputs(): ReactNode {
   return (
     <>
       <TextInput source="name" validate={required()} />
-      <Stack direction="row" sx={{ gap: 2, width: '100%' }}>
-        <RecordPicker
-          source="eventId"
-          label="Event"
-          reference="events"
-          sort={{ field: 'startsAt', order: 'DESC' }}
-          helperText="Choose either an event or a season."
-        />
+      <InputRow>
+        <EventPicker source="eventId" helperText="Choose either an event or a season." />
         <RecordPicker source="seasonId" label="Season" reference="seasons" />
-      </Stack>
+      </InputRow>
       <ArrayInput source="prizeTitles" label="Prizes, first place first" validate={required()}>
-        <SimpleFormIterator getItemLabel={(index) => `#${index + 1}`}>
+        <ItemIterator addLabel="Add prize">
           <TextInput source="" label="Prize" validate={required()} helperText={false} />
-        </SimpleFormIterator>
+        </ItemIterator>
       </ArrayInput>
       <TextInput
         source="terms"

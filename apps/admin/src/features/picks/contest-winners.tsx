@@ -1,5 +1,13 @@
 import { getContestWinners } from '@combat/contract/admin';
-import { Alert, Table, TableBody, TableCell, TableHead, TableRow } from '@mui/material';
+import {
+  Alert,
+  Table,
+  TableBody,
+  TableCell,
+  TableContainer,
+  TableHead,
+  TableRow,
+} from '@mui/material';
 import type { ReactNode } from 'react';
 
 import { useApiQuery } from '../../api/queries';
@@ -15,27 +23,29 @@ export function ContestWinners({ contestId }: { contestId: string }): ReactNode 
     return <Alert severity="info">No eligible fan scored a point.</Alert>;
   return (
     <div>
-      <Table size="small" aria-label="Winners" sx={{ mb: 1 }}>
-        <TableHead>
-          <TableRow>
-            {COLUMN_LABELS.map((label) => (
-              <TableCell key={label}>{label}</TableCell>
-            ))}
-          </TableRow>
-        </TableHead>
-        <TableBody>
-          {data?.winners.map((winner) => (
-            <TableRow key={winner.position}>
-              <TableCell>{winner.position}</TableCell>
-              <TableCell>{winner.title}</TableCell>
-              <TableCell>{winner.displayName}</TableCell>
-              <TableCell>{winner.email}</TableCell>
-              <TableCell>{winner.points}</TableCell>
-              <TableCell>{winner.methodCount}</TableCell>
+      <TableContainer tabIndex={0}>
+        <Table size="small" aria-label="Winners" sx={{ mb: 1 }}>
+          <TableHead>
+            <TableRow>
+              {COLUMN_LABELS.map((label) => (
+                <TableCell key={label}>{label}</TableCell>
+              ))}
             </TableRow>
-          ))}
-        </TableBody>
-      </Table>
+          </TableHead>
+          <TableBody>
+            {data?.winners.map((winner) => (
+              <TableRow key={winner.position}>
+                <TableCell>{winner.position}</TableCell>
+                <TableCell>{winner.title}</TableCell>
+                <TableCell>{winner.displayName}</TableCell>
+                <TableCell>{winner.email}</TableCell>
+                <TableCell>{winner.points}</TableCell>
+                <TableCell>{winner.methodCount}</TableCell>
+              </TableRow>
+            ))}
+          </TableBody>
+        </Table>
+      </TableContainer>
       <DownloadButton
         label="Export winners as CSV"
         path={`/v1/admin/contests/${contestId}/winners.csv`}

@@ -1,4 +1,19 @@
-import type { ConsolePage } from '../../console-page';
-import { contestPage, seasonPage } from './pages';
+import { listLeagues } from '@combat/contract/admin';
+import { Trophy } from 'lucide-react';
 
-export const pickPages: ConsolePage[] = [seasonPage, contestPage];
+import type { ConsolePage } from '../../console-page';
+import { contestPage } from './contest-page';
+import { LeagueList } from './league-list';
+import { seasonPage } from './season-page';
+
+export const pickPages: ConsolePage[] = [
+  seasonPage,
+  contestPage,
+  {
+    name: 'leagues',
+    label: 'Leagues',
+    icon: Trophy,
+    access: listLeagues.access,
+    routes: { list: LeagueList },
+  },
+];

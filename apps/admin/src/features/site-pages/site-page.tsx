@@ -1,19 +1,21 @@
 import { SITE_PAGE_SLUGS, sitePageResource } from '@combat/contract/admin';
 import { FileText } from 'lucide-react';
-import { DataTable, required, SelectInput, TextInput } from 'react-admin';
+import { required, SelectInput, TextInput } from 'react-admin';
 
+import { ListColumn } from '../../components/list-column';
 import { createResourcePage } from '../../components/resource-page';
 
 export const sitePage = createResourcePage({
   resource: sitePageResource,
   label: 'Legal and support',
+  recordName: 'page',
   icon: FileText,
   recordRepresentation: 'title',
   sort: { field: 'title', order: 'ASC' },
   columns: (
     <>
-      <DataTable.Col source="title" />
-      <DataTable.Col<{ slug: string }>
+      <ListColumn source="title" />
+      <ListColumn<{ slug: string }>
         source="slug"
         label="Address"
         render={({ slug }) => `${window.location.origin}/${slug}`}

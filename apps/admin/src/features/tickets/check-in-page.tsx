@@ -7,6 +7,7 @@ import { Form, Loading, Title } from 'react-admin';
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
 import { RecordPicker } from '../../components/record-picker';
+import { formatTimestamp } from '../../components/time-field';
 import { CameraScanner } from './camera-scanner';
 
 const OUTCOME_TEXTS: Record<
@@ -16,7 +17,7 @@ const OUTCOME_TEXTS: Record<
   admitted: ({ quantity, tier }) => [`Admit ${quantity}`, `${tier}`],
   already_used: ({ checkedInAt }) => [
     'Already used',
-    `Checked in on ${new Date(String(checkedInAt)).toLocaleString()}.`,
+    `Checked in on ${formatTimestamp(String(checkedInAt))}.`,
   ],
   refunded: () => ['Refunded', 'This order was refunded and admits no one.'],
   unpaid: () => ['Not paid', 'This order was never paid.'],
@@ -46,13 +47,13 @@ export function CheckInPage(): ReactNode {
     submitCode(code);
   }
 
-  if (!events)
-    return error ? <ErrorAlert error={error} onRetry={() => void refetch()} /> : <Loading />;
+  if (!events && !error) return <Loading />;
   return (
-    <Stack spacing={2} sx={{ maxWidth: 520, p: 2 }}>
+    <Stack spacing={2} sx={{ maxWidth: '32rem', mt: 2 }}>
       <Title title="Check-in" />
-      {events.length === 0 && <Alert severity="info">No upcoming event has tickets.</Alert>}
-      <Form defaultValues={{ eventId: events[0]?.id }}>
+      <ErrorAlert error={error} onRetry={() => void refetch()} />
+      {events?.length === 0 && <Alert severity="info">No upcoming event has tickets.</Alert>}
+      <Form defaultValues={{ eventId: events?.[0]?.id }}>
         <RecordPicker
           source="eventId"
           reference="check-in-events"
@@ -72,13 +73,12 @@ export function CheckInPage(): ReactNode {
           value={code}
           onChange={(event) => setCode(event.target.value)}
         />
-        <Stack direction="row" spacing={2}>
-          <Button type="submit" variant="contained" size="large" fullWidth disabled={!eventId}>
+        <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 2, '& > *': { flex: '1 1 9rem' } }}>
+          <Button type="submit" variant="contained" size="large" disabled={!eventId}>
             Check in
           </Button>
           <Button
             variant="outlined"
-            fullWidth
             startIcon={<Camera size={18} />}
             onClick={() => setIsCameraOn(!isCameraOn)}
           >

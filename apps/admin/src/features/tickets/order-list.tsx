@@ -4,23 +4,24 @@ import {
   TICKET_ORDER_EXPORT_PATH,
 } from '@combat/contract/admin';
 import { formatMinorAmount, TICKET_ORDER_STATUSES } from '@combat/domain';
+import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { DataTable, SelectInput, TopToolbar, useListContext } from 'react-admin';
+import { SelectInput, useListContext } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
 import { DownloadButton } from '../../components/download-button';
+import { EventPicker } from '../../components/event-picker';
+import { ListColumn } from '../../components/list-column';
 import { RecordList } from '../../components/record-list';
-import { RecordPicker } from '../../components/record-picker';
 import { TimeField } from '../../components/time-field';
 
 const FILTERS = [
-  <RecordPicker key="event" source="eventId" reference="events" label="Event" alwaysOn />,
+  <EventPicker key="event" source="eventId" alwaysOn />,
   <SelectInput
     key="status"
     source="status"
-    choices={[...TICKET_ORDER_STATUSES]}
-    translateChoice={false}
+    choices={TICKET_ORDER_STATUSES.map((id) => ({ id, name: capitalize(id) }))}
     alwaysOn
   />,
 ];
@@ -34,31 +35,29 @@ export function OrderList({ userId }: { userId?: string }): ReactNode {
         title: false as const,
         disableSyncWithLocation: true,
       }
-    : { filters: FILTERS, actions: <ExportActions /> };
+    : { filters: FILTERS, actions: <ExportButton /> };
   return (
     <RecordList
       resource="ticket-orders"
       sort={{ field: 'createdAt', order: 'DESC' }}
       rowClick={false}
-      empty={false}
       {...listProps}
     >
-      <DataTable.Col source="createdAt" label="Ordered">
-        <TimeField source="createdAt" />
-      </DataTable.Col>
-      <DataTable.Col source="code" disableSort sx={{ whiteSpace: 'nowrap' }} />
-      <DataTable.Col<AdminTicketOrder>
+      <ListColumn source="createdAt" label="Ordered" field={TimeField} />
+      <ListColumn source="code" disableSort sx={{ whiteSpace: 'nowrap' }} />
+      <ListColumn<AdminTicketOrder>
         label="Fan"
+        sx={{ minWidth: '9rem', overflowWrap: 'anywhere' }}
         render={(order) => order.email ?? 'Deleted account'}
       />
-      <DataTable.Col source="event.name" label="Event" disableSort />
-      <DataTable.Col<AdminTicketOrder>
+      <ListColumn source="event.name" label="Event" disableSort />
+      <ListColumn<AdminTicketOrder>
         label="Tickets"
         render={(order) => `${order.quantity} × ${order.tier}`}
       />
-      <DataTable.Col<AdminTicketOrder> label="Total" align="right" render={formatTotal} />
-      <DataTable.Col<AdminTicketOrder> label="Status" render={describeStatus} />
-      <DataTable.Col<AdminTicketOrder>
+      <ListColumn<AdminTicketOrder> label="Total" align="right" render={formatTotal} />
+      <ListColumn<AdminTicketOrder> label="Status" render={describeStatus} />
+      <ListColumn<AdminTicketOrder>
         label="Action"
         render={(order) => <RefundButton order={order} />}
       />
@@ -66,16 +65,14 @@ export function OrderList({ userId }: { userId?: string }): ReactNode {
   );
 }
 
-function ExportActions(): ReactNode {
+function ExportButton(): ReactNode {
   const query = new URLSearchParams(useListContext().filterValues as Record<string, string>);
   return (
-    <TopToolbar>
-      <DownloadButton
-        label="Export CSV"
-        path={`${TICKET_ORDER_EXPORT_PATH}?${query}`}
-        fileName="ticket-orders.csv"
-      />
-    </TopToolbar>
+    <DownloadButton
+      label="Export CSV"
+      path={`${TICKET_ORDER_EXPORT_PATH}?${query}`}
+      fileName="ticket-orders.csv"
+    />
   );
 }
 
@@ -97,7 +94,7 @@ function formatTotal({ totalMinor, currency }: AdminTicketOrder): string {
 }
 
 function describeStatus({ status, refundStatus, checkedInAt }: AdminTicketOrder): string {
-  if (status !== 'refunded') return checkedInAt ? 'checked in' : status;
-  if (refundStatus === null) return 'disputed';
-  return refundStatus === 'succeeded' ? 'refunded' : `refund ${refundStatus}`;
+  if (status !== 'refunded') return checkedInAt ? 'Checked in' : capitalize(status);
+  if (refundStatus === null) return 'Disputed';
+  return refundStatus === 'succeeded' ? 'Refunded' : `Refund ${refundStatus}`;
 }

@@ -1,9 +1,11 @@
 import { type AdminTicketTier, ticketTierResource } from '@combat/contract/admin';
 import { formatMinorAmount } from '@combat/domain';
 import { Armchair } from 'lucide-react';
-import { DataTable, NumberInput, ReferenceField, required, TextInput } from 'react-admin';
+import { NumberField, NumberInput, ReferenceField, required, TextInput } from 'react-admin';
 
-import { RecordPicker } from '../../components/record-picker';
+import { EventPicker } from '../../components/event-picker';
+import { InputRow } from '../../components/input-row';
+import { ListColumn } from '../../components/list-column';
 import { createResourcePage } from '../../components/resource-page';
 import { TimeField } from '../../components/time-field';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
@@ -12,39 +14,38 @@ import { PriceInputs } from './price-inputs';
 export const tierPage = createResourcePage({
   resource: ticketTierResource,
   label: 'Ticket tiers',
+  recordName: 'ticket tier',
   icon: Armchair,
   recordRepresentation: 'name',
   sort: { field: 'onSaleAt', order: 'DESC' },
   defaultValues: () => ({ currency: 'EUR', onSaleAt: new Date().toISOString() }),
-  filters: [
-    <RecordPicker key="event" source="eventId" reference="events" label="Event" alwaysOn />,
-  ],
+  filters: [<EventPicker key="event" source="eventId" alwaysOn />],
   columns: (
     <>
-      <DataTable.Col source="eventId" label="Event" disableSort>
+      <ListColumn source="eventId" label="Event" disableSort>
         <ReferenceField source="eventId" reference="events" link={false} />
-      </DataTable.Col>
-      <DataTable.Col source="name" />
-      <DataTable.Col<AdminTicketTier>
+      </ListColumn>
+      <ListColumn source="name" />
+      <ListColumn<AdminTicketTier>
         source="priceMinor"
         label="Price"
         align="right"
         render={(tier) => formatMinorAmount(tier.priceMinor, tier.currency)}
       />
-      <DataTable.NumberCol source="capacity" />
-      <DataTable.NumberCol source="availableCount" label="Available" />
-      <DataTable.Col source="onSaleAt" label="On sale">
-        <TimeField source="onSaleAt" />
-      </DataTable.Col>
+      <ListColumn source="capacity" align="right" field={NumberField} />
+      <ListColumn source="availableCount" label="Available" align="right" field={NumberField} />
+      <ListColumn source="onSaleAt" label="On sale" field={TimeField} />
     </>
   ),
   inputs: (
     <>
-      <RecordPicker source="eventId" reference="events" label="Event" validate={required()} />
+      <EventPicker source="eventId" validate={required()} />
       <TextInput source="name" validate={required()} />
       <PriceInputs />
-      <NumberInput source="capacity" validate={required()} />
-      <ZonedTimeInput source="onSaleAt" label="On sale from" validate={required()} />
+      <InputRow>
+        <NumberInput source="capacity" validate={required()} />
+        <ZonedTimeInput source="onSaleAt" label="On sale from" validate={required()} />
+      </InputRow>
     </>
   ),
 });

@@ -1,5 +1,5 @@
 import { getEvent } from '@combat/contract';
-import { getVideoPreview, type VideoRecord } from '@combat/contract/admin';
+import { createVideoPreview, type VideoRecord } from '@combat/contract/admin';
 import { formatMatchup } from '@combat/domain';
 import { Alert, Box } from '@mui/material';
 import type { ReactNode } from 'react';
@@ -15,12 +15,12 @@ import {
 
 import { useApiQuery } from '../../api/queries';
 import { DisciplineInput } from '../../components/discipline-input';
+import { EventPicker } from '../../components/event-picker';
 import { ImageUploadInput } from '../../components/image-upload-input';
 import { InputRow } from '../../components/input-row';
 import { MediaPicker } from '../../components/media-picker';
-import { PreviewPlayer } from '../../components/preview-player';
+import { MediaPreview } from '../../components/media-preview';
 import { PromotionPicker } from '../../components/promotion-picker';
-import { RecordPicker } from '../../components/record-picker';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
@@ -29,7 +29,11 @@ export function VideoInputs(): ReactNode {
   const video = useRecordContext<VideoRecord>();
   return (
     <>
-      {video?.durationSec ? <VideoPreview key={video.rowVersion} videoId={video.id} /> : null}
+      {video?.durationSec ? (
+        <Box key={video.rowVersion} sx={{ mb: 2, width: '100%', maxWidth: 560 }}>
+          <MediaPreview endpoint={createVideoPreview} id={video.id} hasMedia />
+        </Box>
+      ) : null}
       {video?.segmentId || video?.streamId ? (
         <Alert severity="info" sx={{ mb: 2, width: '100%' }}>
           The title, time and access level of this video follow its event’s card.
@@ -76,7 +80,7 @@ function StandaloneInputs(): ReactNode {
         <DisciplineInput />
       </InputRow>
       <InputRow>
-        <RecordPicker source="eventId" label="Event" reference="events" />
+        <EventPicker source="eventId" />
         <FormDataConsumer<VideoRecord>>
           {({ formData: { eventId } }) => eventId && <BoutInput eventId={eventId} />}
         </FormDataConsumer>
@@ -110,14 +114,5 @@ function OffsetInput(props: { source: string; label: string }): ReactNode {
       validate={required()}
       helperText="A negative number is earlier"
     />
-  );
-}
-
-function VideoPreview({ videoId }: { videoId: string }): ReactNode {
-  const { data, isFetchedAfterMount } = useApiQuery(getVideoPreview, { params: { id: videoId } });
-  return (
-    <Box sx={{ mb: 2, width: '100%', maxWidth: 560, aspectRatio: '16 / 9' }}>
-      {data && isFetchedAfterMount && <PreviewPlayer url={data.hlsUrl} />}
-    </Box>
   );
 }

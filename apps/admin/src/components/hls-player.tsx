@@ -2,7 +2,7 @@ import { Alert, Box } from '@mui/material';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 /** Plays an HLS URL, muted at first. */
-export function PreviewPlayer({ url, autoPlay }: { url: string; autoPlay?: boolean }): ReactNode {
+export function HlsPlayer({ url }: { url: string }): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [failedUrl, setFailedUrl] = useState<string>();
 
@@ -20,7 +20,7 @@ export function PreviewPlayer({ url, autoPlay }: { url: string; autoPlay?: boole
         component="video"
         ref={videoRef}
         aria-label="Preview"
-        autoPlay={autoPlay}
+        autoPlay
         controls
         muted
         playsInline

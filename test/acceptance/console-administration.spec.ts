@@ -1,0 +1,73 @@
+import { createLeague, getMyLeagues } from '@combat/contract';
+import { getBillingStatus } from '@combat/contract/admin';
+import { MINUTE_MS, SECOND_MS } from '@combat/domain';
+
+import { expect, signInToConsole, test } from '../support/browser-fixtures';
+import { confirmAction, openConsolePage } from '../support/console-actions';
+import { createPlayableVideo } from '../support/factories/videos';
+
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+
+test.use({ hasDemoData: false });
+
+test('input postpones the idle timeout, and a page that polls does not', async ({
+  page,
+  server,
+  advanceTime,
+}) => {
+  await signInToConsole(page, server);
+  await openConsolePage(page, 'Pending buyers');
+  const statusText = page.getByText('Last message from the provider');
+  async function pollAfter(durationMs: number) {
+    await advanceTime(durationMs);
+    const request = page.waitForRequest(getBillingStatus.path);
+    await page.clock.fastForward(POLL_INTERVAL_MS);
+    return (await (await request).response())?.status();
+  }
+
+  await statusText.click();
+  expect(await pollAfter(40 * MINUTE_MS)).toBe(200);
+  await statusText.click();
+  expect(await pollAfter(0)).toBe(200);
+  expect(await pollAfter(40 * MINUTE_MS)).toBe(200);
+  await advanceTime(25 * MINUTE_MS);
+
+  await expect(page.getByText('You were inactive for too long.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
+test('an editor renames and deletes a league', async ({ page, server }) => {
+  const fan = await server.createUser();
+  await fan.call(createLeague, { body: { name: 'Rude words' } });
+  await signInToConsole(page, server, 'editor');
+  await openConsolePage(page, 'Leagues');
+
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sunday sparring');
+  await page.getByRole('button', { name: 'Save name' }).click();
+  await expect(page.getByRole('cell', { name: 'Sunday sparring' })).toBeVisible();
+
+  await confirmAction(page, 'Delete league');
+  await expect.poll(() => fan.call(getMyLeagues)).toEqual({ leagues: [] });
+});
+
+test('an admin previews a video, deletes it and then deletes its recording', async ({
+  page,
+  server,
+}) => {
+  const { id } = await createPlayableVideo(server);
+  await signInToConsole(page, server);
+  await page.goto(`/admin/#/videos/${id}`);
+  await page.getByRole('button', { name: 'Play preview' }).click();
+  await expect
+    .poll(() => page.getByLabel('Preview').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0);
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Confirm' }).click();
+  await expect(page).toHaveURL(/#\/videos$/);
+  await openConsolePage(page, 'Recordings');
+  await confirmAction(page, 'Delete recording');
+
+  await expect(page.getByText('No recordings yet')).toBeVisible();
+});
