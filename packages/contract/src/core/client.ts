@@ -50,7 +50,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   return { call: callEndpoint };
 }
 
-export function buildPath(endpoint: Endpoint, { params = {}, query = {} }: RequestParts): string {
+export function buildPath(
+  endpoint: Pick<Endpoint, 'path'>,
+  { params = {}, query = {} }: RequestParts,
+): string {
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),
   );
