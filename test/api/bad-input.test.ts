@@ -15,6 +15,8 @@ import {
   loadExampleIds,
   REQUEST_PARTS,
 } from '../support/example-requests';
+import { prepareExampleRows } from '../support/example-rows';
+import { getFreePort } from '../support/ports';
 import { setUpTestServer } from '../support/server-fixture';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -46,16 +48,22 @@ const FORGED_CURSORS = [
   [2 ** 31],
 ].map((key) => Buffer.from(JSON.stringify(key)).toString('base64url'));
 
-const server = await setUpTestServer();
+// The variable enables broadcasts. Only a worker would connect to the address.
+const server = await setUpTestServer({
+  environment: { MEDIAMTX_API_URL: `http://127.0.0.1:${await getFreePort()}` },
+});
 const { pool } = server.context;
 await seedDemoData(server.context);
 const getId = await loadExampleIds(pool);
 const overrides = await loadExampleOverrides(server);
 
-/** Deletions come last, so that the other endpoints find their rows. */
+/** Deletions come last, and that of a part before that of its record, so that each finds its row. */
 const endpoints = sortBy(
   listContractEndpoints().filter(({ params, query, body }) => params ?? query ?? body),
-  [({ method }) => Number(method === 'DELETE')],
+  [
+    ({ method }) => Number(method === 'DELETE'),
+    ({ method, path }) => Number(method === 'DELETE' && path.endsWith(':id')),
+  ],
 );
 
 // Counts committed writes. A refused sign-in is counted on purpose, and staff activity is recorded.
@@ -80,20 +88,23 @@ function listFieldPaths(value: unknown, path: string[]): string[][] {
 
 /** Without the new version, every edit after an accepted one would be refused as a conflict. */
 function updateRowVersion({ body }: ExampleRequest, response: unknown) {
-  if (body?.rowVersion) body.rowVersion = (response as { rowVersion: number }).rowVersion;
+  if (typeof body?.rowVersion !== 'number') return;
+  body.rowVersion =
+    (response as { rowVersion: number } | undefined)?.rowVersion ?? body.rowVersion + 1;
 }
 
 test.each(endpoints)(
   '$method $path refuses bad input with a 4xx and stores nothing',
   async (endpoint) => {
-    const admin = await server.createUser({ staffRole: 'admin' });
-    const example = merge(
-      createExampleRequest(endpoint, getId),
-      overrides[`${endpoint.method} ${endpoint.path}`] ?? {},
-    );
+    const admin = await server.createUser({ staffRole: 'admin', displayName: 'Admin' });
+    const routeName = `${endpoint.method} ${endpoint.path}`;
+    const example = merge(createExampleRequest(endpoint, getId), overrides[routeName] ?? {});
+    await prepareExampleRows(server, admin, routeName, example);
     // An invalid example would stop each variation of it before the handler.
     for (const part of REQUEST_PARTS)
       expect(endpoint[part]?.safeParse(example[part]).error, part).toBeUndefined();
+
+    let successCount = 0;
 
     async function sendRequest(input: ExampleRequest, description: string) {
       const error = await admin.call<Endpoint>(endpoint, input).then(
@@ -102,7 +113,10 @@ test.each(endpoints)(
       );
       const writeCount =
         endpoint.method === 'GET' ? 0 : (await pool.query('delete from dev.writes')).rowCount;
-      if (!error) return undefined;
+      if (!error) {
+        successCount++;
+        return undefined;
+      }
       expect
         .soft(
           { isClientError: error instanceof ApiError && error.code !== 'internal', writeCount },
@@ -130,6 +144,12 @@ test.each(endpoints)(
       for (const value of fieldName === 'cursor' ? FORGED_CURSORS : EDGE_CASE_VALUES)
         await sendValue(value);
     }
+
+    // The variations prove nothing if each one is refused before its fields are used.
+    const exampleError = await sendRequest(example, 'The example');
+    expect(exampleError?.status, exampleError?.message).not.toBe(404);
+    if (endpoint.body ?? endpoint.query)
+      expect(successCount, exampleError?.message).toBeGreaterThan(0);
   },
 );
 

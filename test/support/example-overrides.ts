@@ -5,6 +5,7 @@ import type { TestServer } from './test-server';
 
 /** By method and path, the values that a schema does not describe. Needs the demo data. */
 export async function loadExampleOverrides({
+  database,
   guest,
 }: TestServer): Promise<Record<string, ExampleRequest | undefined>> {
   const { items: events } = await guest.call(listEvents, { query: {} });
@@ -14,6 +15,12 @@ export async function loadExampleOverrides({
       .map(async ({ id }) => (await guest.call(getEvent, { params: { id } })).bouts[0]),
   );
   const { items: freeVideos } = await guest.call(listVideos, { query: { access: 'free' } });
+  const { id: contestId, ...leaderboard } = await database
+    .selectFrom('contests')
+    .select(['id', 'eventId', 'seasonId'])
+    .where('closedAt', 'is', null)
+    .where('seasonId', 'is not', null)
+    .executeTakeFirstOrThrow();
   const card = {
     hasStartTime: true,
     ppvProductId: null,
@@ -31,8 +38,6 @@ export async function loadExampleOverrides({
       params: { id: liveBout.id },
       body: { winnerId: liveBout.redFighterId, expectedResult: null },
     },
-    'GET /v1/me/league-invites/:code': { params: { code: 'ABCD2345' } },
-    'POST /v1/me/leagues': { body: { code: 'ABCD2345' } },
     'POST /v1/admin/events': { body: card },
     'PUT /v1/admin/events/:id': {
       params: { id: events[2].id },
@@ -42,6 +47,12 @@ export async function loadExampleOverrides({
     'PUT /v1/admin/fighters/:id': { body: { baseWins: 3 } },
     'POST /v1/admin/seasons': { body: { startsOn: '1993-01-01', endsOn: '1993-12-31' } },
     'POST /v1/admin/contests': { body: { seasonId: null } },
-    'PUT /v1/admin/contests/:id': { body: { seasonId: null } },
+    'PUT /v1/admin/contests/:id': { params: { id: contestId }, body: leaderboard },
+    // The example of the POST has taken the default value of each of these unique fields.
+    'PUT /v1/admin/promotions/:id': { body: { name: 'Renamed' } },
+    'PUT /v1/admin/divisions/:id': { body: { name: 'Renamed' } },
+    'PUT /v1/admin/ranking-lists/:id': { body: { publishedOn: '1993-01-01' } },
+    'POST /v1/admin/videos': { body: { boutId: null } },
+    'PUT /v1/admin/videos/:id': { params: { id: freeVideos[1].id }, body: { boutId: null } },
   };
 }
