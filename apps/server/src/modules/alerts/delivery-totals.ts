@@ -22,8 +22,8 @@ export async function listDeliveryTotals(
     ), changes (changed_at, waiting, sent, failed, expired) as (
       select started_at, recipient_count, 0, 0, 0 from started
       union all
-      select sent_at, -message_count, message_count - failed_count, failed_count, 0
-      from started join push_batches on alert_id = started.id
+      select sent_minute, -message_count, message_count - failed_count, failed_count, 0
+      from started join push_totals on alert_id = started.id
       union all
       select finished_at, -unsent_count, 0, 0, case status when 'expired' then greatest(unsent_count, 0) else 0 end
       from started where finished_at is not null

@@ -53,15 +53,19 @@ export async function recordBatch(
       .executeTakeFirst();
     // The alert was deleted with its event or account during the request.
     if (numUpdatedRows === 0n) return;
+    await sql`
+      insert into push_totals as stored (alert_id, sent_minute, message_count, failed_count)
+      values (
+        ${alertId}, date_trunc('minute', ${sentAt}::timestamptz),
+        ${recipients.length}, ${recipients.length - storedTickets.length}
+      )
+      on conflict (alert_id, sent_minute) do update
+      set message_count = stored.message_count + excluded.message_count,
+        failed_count = stored.failed_count + excluded.failed_count
+    `.execute(transaction);
     const batch = await transaction
       .insertInto('pushBatches')
-      .values({
-        alertId,
-        sentAt,
-        messageCount: recipients.length,
-        failedCount: recipients.length - storedTickets.length,
-        tickets: JSON.stringify(storedTickets),
-      })
+      .values({ alertId, sentAt, tickets: JSON.stringify(storedTickets) })
       .returning('id as batchId')
       .executeTakeFirstOrThrow();
     await enqueueJob(transaction, 'readPushReceipts', batch, {
@@ -76,21 +80,17 @@ export async function readPushReceipts(context: ServerContext, batchId: number):
   const { database, pushSender } = context;
   const batch = await database
     .selectFrom('pushBatches')
-    .select(['sentAt', sql<StoredTicket[] | null>`tickets`.as('tickets')])
+    .select(['sentAt', sql<StoredTicket[]>`tickets`.as('tickets')])
     .where('id', '=', batchId)
     .executeTakeFirst();
-  if (!batch?.tickets) return;
+  if (!batch) return;
   const receipts = await pushSender.getReceipts(batch.tickets.map((ticket) => ticket.receiptId));
   const outcomes = batch.tickets.flatMap(({ deviceId, receiptId }) => {
     const receipt = receipts.get(receiptId);
     return receipt ? { deviceId, ...receipt } : [];
   });
   await handleFailures(context, outcomes, batch.sentAt);
-  await database
-    .updateTable('pushBatches')
-    .set({ tickets: null })
-    .where('id', '=', batchId)
-    .execute();
+  await database.deleteFrom('pushBatches').where('id', '=', batchId).execute();
 }
 
 /** Clears invalid tokens, and reports other failures, such as expired Apple or Google credentials. */
