@@ -1,3 +1,4 @@
+import { LIVE_SOCKET_PATH } from '@combat/contract';
 import sharp from 'sharp';
 
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
@@ -51,6 +52,34 @@ test('acceptance check 1: a fresh install shows the news, and a headline opens i
 
 test.describe('from an empty database', () => {
   test.use({ hasDemoData: false });
+
+  test('pulling the feed down in a phone’s browser refreshes it', async ({
+    page,
+    context,
+    server,
+  }) => {
+    // Without the live socket, only the gesture can bring the second story.
+    await page.routeWebSocket(`**${LIVE_SOCKET_PATH}`, () => undefined);
+    await createArticle(server, { title: 'Card announced' });
+    await page.goto('/');
+    await expect(page.getByText('Card announced')).toBeVisible();
+    await createArticle(server, { title: 'Champion injured' });
+
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: 200, y: 300 }],
+    });
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: 200, y: 500 }],
+    });
+    await expect(page.getByRole('progressbar', { name: 'Refreshing' })).toBeVisible();
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(page.getByText('Champion injured')).toBeVisible();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+  });
 
   test('an editor previews and publishes breaking news, in which markup stays text', async ({
     page,

@@ -26,7 +26,7 @@ test('a fan opens a fight card, adds it to a calendar and compares two fighters'
   // The event starts at 18:00 in Warsaw, which is also the browser's time zone.
   const scheduleEntry = page.getByRole('group', { name: 'Ironclad 88' });
   await expect(
-    scheduleEntry.getByRole('link', { name: /Main card Pay-per-view 21:00 CES?T Locked/ }),
+    scheduleEntry.getByRole('link', { name: /Main card 21:00 CES?T Pay-per-view Locked/ }),
   ).toBeVisible();
   await scheduleEntry.getByRole('link', { name: 'Vistula Arena, Warsaw' }).click();
   await expect(page.getByRole('heading', { name: 'Volkova vs Reyes' })).toBeVisible();

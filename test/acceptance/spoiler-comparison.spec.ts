@@ -2,7 +2,13 @@ import { getSpoilerIndex, savePlaybackProgress, updateSpoilerSettings } from '@c
 import { addMs, type Corner, MINUTE_MS } from '@combat/domain';
 import type { Page, Request } from '@playwright/test';
 
-import { expect, provideServer, signInToApp, test as base } from '../support/browser-fixtures';
+import {
+  expect,
+  navigateInApp,
+  provideServer,
+  signInToApp,
+  test as base,
+} from '../support/browser-fixtures';
 import { registerDevice } from '../support/factories/alerts';
 import { finishFightNight, startFightNight } from '../support/factories/spoilers';
 import { createScreenCatalog, listAppRoutes, type ScreenExample } from '../support/screen-catalog';
@@ -86,12 +92,8 @@ async function runEvent(page: Page, server: TestServer, startsAt: Date, winningC
       return pushes.map(({ title, body }) => `${title}: ${body}`).sort();
     },
 
-    /** Navigates as the browser's history buttons do, which keeps the app loaded. */
     async openScreen({ url, text }: ScreenExample) {
-      await page.evaluate((path) => {
-        history.pushState(null, '', path);
-        dispatchEvent(new PopStateEvent('popstate'));
-      }, url);
+      await navigateInApp(page, url);
       await expect(async () => {
         const tree = await page.locator('body').ariaSnapshot();
         expect(tree.toLowerCase()).toContain(text.toLowerCase());

@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@combat/domain';
 import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
 import { setEntitlement } from '../support/factories/billing';
 import { postResult } from '../support/factories/events';
-import { expectVideoToPlay } from '../support/playback';
+import { createSubscriber } from '../support/factories/videos';
+import { expectVideoToPlay, pressPlayerButton } from '../support/playback';
 import { confirmSandboxPurchase } from '../support/sandbox-store';
 
 const PLAN_NAME = /^\d+ months?/;
@@ -74,6 +75,45 @@ test('acceptance check 4: after an expiry the bout in progress finishes, and the
   await expect(liveStream.getByRole('img', SUBSCRIPTION_LOCK)).toBeVisible();
   await liveStream.click();
   await expect(page.getByRole('radio', { name: PLAN_NAME })).toHaveCount(3);
+});
+
+test('a subscriber on a new device goes from a live card through sign-in to full screen and picture-in-picture', async ({
+  page,
+  server,
+}) => {
+  const { email } = await createSubscriber(server);
+  await page.goto('/schedule');
+  await page.getByRole('link', { name: 'Moreira vs Okafor' }).click();
+  await page.getByRole('button', { name: 'Watch live' }).click();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await submitSignInForm(page, server, email);
+  await expectVideoToPlay(page);
+
+  await pressPlayerButton(page, 'Full screen');
+  await expect.poll(() => page.evaluate(() => document.fullscreenElement !== null)).toBe(true);
+  await pressPlayerButton(page, 'Picture-in-picture');
+  await expect
+    .poll(() => page.evaluate(() => document.pictureInPictureElement?.tagName))
+    .toBe('VIDEO');
+});
+
+test('an old fight plays without its result until the fan reveals it', async ({ page, server }) => {
+  const fan = await signInToApp(page, server);
+  await setEntitlement(server, fan.id, 'active');
+  const video = await server.database
+    .selectFrom('videos')
+    .select('id')
+    .where('boutId', 'is not', null)
+    .where('access', '=', 'subscription')
+    .orderBy('startsAt')
+    .executeTakeFirstOrThrow();
+  await page.goto(`/videos/${video.id}`);
+  const boutRow = page.getByRole('group', { name: / vs / });
+
+  await expect(boutRow).toContainText('Reveal result');
+  await expect(boutRow).not.toContainText(/R\d \d+:/);
+  await boutRow.getByRole('button', { name: /^Reveal result/ }).click();
+  await expect(boutRow).toContainText(/R\d \d+:/);
 });
 
 test('the library is searched by event, says when nothing matches, and is disabled offline', async ({

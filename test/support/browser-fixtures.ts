@@ -86,6 +86,14 @@ function registerTestSites(server: DevServer) {
     : registerBuiltSites(server.app, server.context, getRunPath('.'));
 }
 
+/** Navigates as the browser's history buttons do, which keeps the app loaded. */
+export async function navigateInApp(page: Page, url: string): Promise<void> {
+  await page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+}
+
 /** Fills in the open sign-in form of the app or the console, with the code from the email. */
 export async function submitSignInForm(page: Page, server: TestServer, email: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);

@@ -1,7 +1,6 @@
 import { readdirSync } from 'node:fs';
 
 import * as api from '@combat/contract';
-import { brand } from '@combat/domain';
 
 import { setEntitlement } from './factories/billing';
 import { buyTickets } from './factories/tickets';
@@ -41,6 +40,7 @@ export async function createScreenCatalog(
   const video = getFirstItem(
     await fan.call(api.listVideos, { query: { access: 'subscription', kind: 'fight' } }),
   );
+  const newestVideo = getFirstItem(await fan.call(api.listVideos, { query }));
   const venue = await server.database.selectFrom('venues').selectAll().executeTakeFirstOrThrow();
   const order = await buyTickets(server.payments.gateway, fan, tier.id, 2);
   const newLeague = await fan.call(api.createLeague, { body: { name: 'Office league' } });
@@ -49,7 +49,7 @@ export async function createScreenCatalog(
 
   return {
     '(tabs)': { url: '/', text: article.title },
-    '(tabs)/schedule': { url: '/schedule', text: event.name },
+    '(tabs)/schedule': { url: '/schedule', text: 'Main card' },
     '(tabs)/watch': { url: '/watch', text: 'Live now' },
     '(tabs)/fighters': { url: '/fighters', text: fighter.name },
     '(tabs)/more': { url: '/more', text: fan.email },
@@ -67,7 +67,7 @@ export async function createScreenCatalog(
     leagues: { url: '/leagues', text: league.name },
     'leagues/[id]': { url: `/leagues/${league.id}`, text: league.name },
     'leagues/join/[code]': { url: `/leagues/join/${league.inviteCode}`, text: league.name },
-    library: { url: '/library', text: brand.name },
+    library: { url: '/library', text: newestVideo.title },
     paywall: { url: `/paywall?eventId=${event.id}`, text: 'Restore purchases' },
     photos: { url: '/photos', text: gallery.title },
     'photos/[id]': { url: `/photos/${gallery.id}`, text: gallery.title },

@@ -15,7 +15,13 @@ export function collectConsoleErrors(page: Page): string[] {
   return errors;
 }
 
-/** With SCREENSHOT_DIRECTORY set, also saves a picture of the screen at each width. */
+/** Does nothing unless SCREENSHOT_DIRECTORY is set. */
+export async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+  const directory = process.env.SCREENSHOT_DIRECTORY;
+  if (directory)
+    await page.screenshot({ path: `${directory}/${fileName}.png`, animations: 'disabled' });
+}
+
 export async function checkScreen(page: Page, name: string): Promise<void> {
   for (const width of WIDTHS) {
     await page.setViewportSize({ width, height: 844 });
@@ -26,11 +32,7 @@ export async function checkScreen(page: Page, name: string): Promise<void> {
         `${name} fits ${width} px`,
       )
       .toBeLessThanOrEqual(width);
-    if (process.env.SCREENSHOT_DIRECTORY)
-      await page.screenshot({
-        path: `${process.env.SCREENSHOT_DIRECTORY}/${width}-${kebabCase(name)}.png`,
-        animations: 'disabled',
-      });
+    await saveScreenshot(page, `${width}-${kebabCase(name)}`);
   }
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const seriousViolations = violations.filter(

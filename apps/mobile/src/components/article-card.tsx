@@ -5,20 +5,21 @@ import { StyleSheet } from 'react-native';
 
 import { useDateFormatter } from '../hooks/use-date-formatter';
 import { useNow } from '../hooks/use-now';
-import { Column, radii, space, Text, Touchable } from '../ui';
+import { Column, radii, space, Text, Touchable, useIsStacked } from '../ui';
 import { Poster } from './poster';
 
 interface ArticleCardProps {
   article: Article;
-  /** Puts the image above the headline instead of beside it, for a grid. */
-  isStacked?: boolean;
+  /** Puts the image above the headline instead of beside it. */
+  isInGrid?: boolean;
 }
 
 export const ArticleCard = memo(function ArticleCard({
   article,
-  isStacked = false,
+  isInGrid = false,
 }: ArticleCardProps): ReactNode {
   const { formatTimeAgo } = useDateFormatter();
+  const isStacked = useIsStacked() || isInGrid;
   const nowMs = useNow(MINUTE_MS);
   return (
     <Touchable href={`/articles/${article.id}`} style={isStacked ? styles.stack : styles.row}>
@@ -29,7 +30,7 @@ export const ArticleCard = memo(function ArticleCard({
       />
       <Column gap="xxs" grow={!isStacked}>
         <ArticleLabel article={article} />
-        <Text variant="bodyStrong" numberOfLines={3}>
+        <Text variant="bodyStrong" numberOfLines={isStacked ? undefined : 4}>
           {article.title}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,9 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { applyOpacity, colors, Silhouette } from '../ui';
-import { RemoteImage } from './remote-image';
+import { applyOpacity, colors } from '../ui';
+import { CutoutPhoto } from './cutout-photo';
 
 const CORNER_COLORS = {
   red: colors.redCorner,
@@ -25,16 +24,7 @@ export function Avatar({ photoUrl, corner = 'none', size = 48 }: AvatarProps): R
       colors={[applyOpacity(color, 0.5), applyOpacity(color, 0.14)]}
       style={{ width: size, height: size, borderRadius: size / 2, overflow: 'hidden' }}
     >
-      {photoUrl ? (
-        <RemoteImage
-          url={photoUrl}
-          variant="thumbnail"
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
-      ) : (
-        <Silhouette color={color} />
-      )}
+      <CutoutPhoto url={photoUrl} variant="thumbnail" outlineColor={color} />
     </LinearGradient>
   );
 }

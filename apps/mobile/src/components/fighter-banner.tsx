@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useId } from 'react';
 import {
   type DimensionValue,
@@ -9,14 +8,9 @@ import {
 } from 'react-native';
 import Svg, { Defs, Path, Pattern, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import { applyOpacity, colors, Silhouette } from '../ui';
-import { RemoteImage } from './remote-image';
-
-const SCRIM_COLORS = [
-  applyOpacity(colors.background, 0),
-  applyOpacity(colors.background, 0.55),
-  colors.background,
-] as const;
+import { colors, SILHOUETTE_ASPECT_RATIO } from '../ui';
+import { CutoutPhoto } from './cutout-photo';
+import { Scrim } from './scrim';
 
 interface FighterBannerProps {
   photoUrl: string | null;
@@ -41,22 +35,9 @@ export function FighterBanner({
     <View style={[styles.banner, style]}>
       <CageBackdrop color={color} />
       <View style={[styles.photo, photoLayout]}>
-        {photoUrl ? (
-          <RemoteImage
-            url={photoUrl}
-            variant="medium"
-            contentPosition="top"
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Silhouette color={color} />
-        )}
+        <CutoutPhoto url={photoUrl} variant="medium" outlineColor={color} />
       </View>
-      <LinearGradient
-        colors={SCRIM_COLORS}
-        locations={[0.38, 0.64, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <Scrim />
       {children}
     </View>
   );
@@ -87,5 +68,5 @@ function CageBackdrop({ color }: { color: string }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { justifyContent: 'flex-end', overflow: 'hidden' },
-  photo: { position: 'absolute', bottom: 0, aspectRatio: 200 / 210 },
+  photo: { position: 'absolute', bottom: 0, aspectRatio: SILHOUETTE_ASPECT_RATIO },
 });

@@ -3,7 +3,7 @@ import { CHAMPION_RANK, formatRank, formatRecord, hasRecord, joinDetails } from 
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, Column, space, Text, Touchable } from '../ui';
+import { colors, Column, space, Text, Touchable, useIsStacked } from '../ui';
 import { Avatar } from './avatar';
 
 interface FighterLinkRowProps {
@@ -21,19 +21,22 @@ export function FighterLinkRow({
   leading,
   trailing,
 }: FighterLinkRowProps): ReactNode {
+  const isStacked = useIsStacked();
   return (
-    <Touchable href={`/fighters/${fighter.id}`} style={styles.row}>
+    <Touchable
+      href={`/fighters/${fighter.id}`}
+      style={[styles.row, isStacked && styles.stackedRow]}
+    >
       {leading}
       <Avatar photoUrl={fighter.photoUrl} />
-      <Column grow>
-        <Text variant="name" numberOfLines={2}>
-          {fighter.name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      {isStacked && trailing}
+      <Column grow={!isStacked} style={isStacked && styles.stackedText}>
+        <Text variant="name">{fighter.name}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? undefined : 1}>
           {joinDetails(hasRecord(fighter) ? formatRecord(fighter) : 'No MMA bouts listed', detail)}
         </Text>
       </Column>
-      {trailing}
+      {!isStacked && trailing}
     </Touchable>
   );
 }
@@ -66,4 +69,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  stackedRow: { flexWrap: 'wrap', rowGap: space.xs },
+  stackedText: { width: '100%' },
 });

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../queries/online-status';
@@ -17,8 +16,10 @@ import {
   space,
   type SpaceName,
   useContentLayout,
+  useIsStacked,
 } from '../ui';
 import { type QueryState, QueryView } from './query-view';
+import { RefreshControl } from './refresh-control';
 
 interface PagingState {
   hasNextPage: boolean;
@@ -36,6 +37,7 @@ interface QueryListProps<Item> {
   width?: ContentWidth;
   /** A wide window gets as many columns of this width as fit. */
   minColumnWidth?: number;
+  /** Does not apply with large text. */
   minColumnCount?: number;
   rowGap?: SpaceName;
   columnGap?: SpaceName;
@@ -63,7 +65,7 @@ export function QueryList<Item>({
   const isOnline = useIsOnline();
   const { gutter, getColumnCount } = useContentLayout(width);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const columnCount = Math.max(minColumnCount, getColumnCount(minColumnWidth));
+  const columnCount = Math.max(useIsStacked() ? 1 : minColumnCount, getColumnCount(minColumnWidth));
   const rowStyle = { paddingBottom: rowGap && space[rowGap] };
 
   async function refreshList(): Promise<void> {

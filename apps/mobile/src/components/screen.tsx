@@ -14,7 +14,17 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGoBack } from '../hooks/use-go-back';
-import { BrandMark, colors, Content, type ContentWidth, IconButton, Row, space, Text } from '../ui';
+import {
+  BrandMark,
+  colors,
+  Content,
+  type ContentWidth,
+  FixedSizeArea,
+  IconButton,
+  Row,
+  space,
+  Text,
+} from '../ui';
 
 /** Scroll distance at which a floating header turns opaque, before text passes under it. */
 const FLOATING_HEADER_DISTANCE = 90;
@@ -97,7 +107,7 @@ function ScreenHeader({
         {navigation === 'close' && <IconButton icon={X} label="Close" {...buttonProps} />}
         {navigation === 'brand' && <BrandMark />}
         {!isHeaderFloating && (
-          <Text role="heading" aria-level={1} variant="title" numberOfLines={1}>
+          <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -107,7 +117,7 @@ function ScreenHeader({
           </Text>
         )}
         <Row gap="xs" style={styles.actions}>
-          {actions}
+          <FixedSizeArea>{actions}</FixedSizeArea>
         </Row>
       </Row>
     </Content>

@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 
 import { useReveal } from '../hooks/use-reveal';
-import { Button, Card, colors, Column, Row, space, Text } from '../ui';
+import { AccessoryRow, Button, Card, colors, Row, space, Text } from '../ui';
 
 interface SpoilerNoticeProps {
   /** Says what is hidden. */
@@ -34,13 +34,12 @@ export function SpoilerCard({
 }): ReactNode {
   return (
     <Card style={{ paddingVertical: space.sm }}>
-      <Row gap="sm">
-        <EyeOff aria-hidden size={18} color={colors.textSecondary} />
-        <Column grow>
+      <AccessoryRow accessory={children}>
+        <Row gap="sm">
+          <EyeOff aria-hidden size={18} color={colors.textSecondary} style={{ flexShrink: 0 }} />
           <Text variant="caption">{message}</Text>
-        </Column>
-        {children}
-      </Row>
+        </Row>
+      </AccessoryRow>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatPoints } from '../formatting/pick-labels';
-import { colors, Column, radii, Row, space, Text } from '../ui';
+import { AccessoryRow, colors, radii, Row, space, Text } from '../ui';
 
 const PODIUM_SIZE = 3;
 
@@ -39,17 +39,17 @@ export function StandingRow({
       <Text variant="heading" color={isOnPodium ? 'gold' : 'textSecondary'} style={styles.rank}>
         {rank === null || isHidden ? '–' : rank.toLocaleString('en-US')}
       </Text>
-      <Column grow>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {displayName}
-        </Text>
+      <AccessoryRow
+        grow
+        accessory={!isHidden && <Text variant="name">{formatPoints(points)}</Text>}
+      >
+        <Text variant="bodyStrong">{displayName}</Text>
         {caption ? (
           <Text variant="caption" color="textSecondary">
             {caption}
           </Text>
         ) : null}
-      </Column>
-      {!isHidden && <Text variant="name">{formatPoints(points)}</Text>}
+      </AccessoryRow>
       {accessory}
     </Row>
   );

@@ -1,8 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Switch } from 'react-native';
 
-import { colors, Column, Row, space, Text } from '../ui';
+import { colors, Row, RowLabel, type RowLabelProps, space } from '../ui';
 
 const TRACK_COLORS = { false: colors.surfaceSelected, true: colors.accent };
 
@@ -12,22 +11,14 @@ const WEB_SWITCH_PROPS = Platform.OS === 'web' && {
   style: { height: 24 },
 };
 
-interface SwitchRowProps {
-  title: string;
-  subtitle: string;
-  icon?: LucideIcon;
+interface SwitchRowProps extends RowLabelProps {
   value: boolean;
   disabled?: boolean;
   onValueChange: (value: boolean) => void;
 }
 
 /** A setting with the platform's switch. A press on the text toggles it too. */
-export function SwitchRow({
-  title,
-  subtitle,
-  icon: Icon,
-  ...switchProps
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ title, subtitle, icon, ...switchProps }: SwitchRowProps): ReactNode {
   const { value, disabled, onValueChange } = switchProps;
   return (
     <Row gap="md">
@@ -38,13 +29,7 @@ export function SwitchRow({
         onPress={() => onValueChange(!value)}
         style={({ pressed }) => [styles.label, pressed && styles.pressed]}
       >
-        {Icon && <Icon aria-hidden size={22} color={colors.textSecondary} />}
-        <Column grow>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        </Column>
+        <RowLabel title={title} subtitle={subtitle} icon={icon} />
       </Pressable>
       <Switch
         aria-label={title}

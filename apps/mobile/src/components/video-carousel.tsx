@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useContentLayout,
+  useFontScale,
 } from '../ui';
 import { VideoCard, type VideoCardProps } from './video-card';
 
@@ -27,12 +28,12 @@ interface VideoCarouselProps {
 
 /** A titled row of videos, or nothing when there are none. Its parent must span the window. */
 export function VideoCarousel({ title, videos, seeAllHref }: VideoCarouselProps): ReactNode {
-  const { gutter, contentWidth, getColumnCount } = useContentLayout();
+  // A mouse cannot scroll sideways, so a wide window gets one line of a grid that expands.
+  const { gutter, contentWidth, isWide: isGrid, getColumnCount } = useContentLayout();
+  const cardWidth = Math.min(SCROLLING_CARD_WIDTH * useFontScale(), contentWidth - space.xl);
   const [isExpanded, setIsExpanded] = useState(false);
   if (videos.length === 0) return null;
 
-  // A mouse cannot scroll sideways, so a wide window gets one line of a grid that expands.
-  const isGrid = contentWidth > sizes.narrowContent;
   const columnCount = getColumnCount(MIN_GRID_CARD_WIDTH);
   const canExpand = isGrid && !isExpanded && videos.length > columnCount;
   const seeAllLink = (seeAllHref ?? canExpand) && (
@@ -69,7 +70,7 @@ export function VideoCarousel({ title, videos, seeAllHref }: VideoCarouselProps)
           contentContainerStyle={{ gap: space.md, paddingHorizontal: gutter }}
         >
           {videos.map((video) => (
-            <View key={video.id} style={styles.scrollingCard}>
+            <View key={video.id} style={{ width: cardWidth }}>
               <VideoCard video={video} />
             </View>
           ))}
@@ -80,12 +81,12 @@ export function VideoCarousel({ title, videos, seeAllHref }: VideoCarouselProps)
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
+  header: { minHeight: sizes.touchTarget, paddingVertical: space.sm },
   seeAll: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    marginVertical: -space.sm,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  scrollingCard: { width: SCROLLING_CARD_WIDTH },
 });

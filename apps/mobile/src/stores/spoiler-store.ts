@@ -49,9 +49,14 @@ export async function createSpoilerStore(
         // A guest's "off" must not turn off the mode of the account that signs in later.
         if (!sessionStore.getState().session) unsentChanges.isEnabled ||= undefined;
         const settings = mergeSpoilerSettings(get().settings, changes);
-        const modeChangedAtMs =
-          changes.isEnabled === undefined ? get().modeChangedAtMs : Date.now();
-        set({ settings, unsentChanges, modeChangedAtMs, hasAnsweredOffer: true });
+        set({
+          settings,
+          unsentChanges,
+          ...(changes.isEnabled !== undefined && {
+            modeChangedAtMs: Date.now(),
+            hasAnsweredOffer: true,
+          }),
+        });
       },
       applyAccountSettings(accountSettings, sentChanges) {
         const unsentChanges = get().unsentChanges === sentChanges ? null : get().unsentChanges;

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { Children, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from './layout';
@@ -18,6 +18,17 @@ export const cardStyle = StyleSheet.create({
 
 export function Card({ style, ...props }: ComponentProps<typeof Column>): ReactNode {
   return <Column {...props} style={[cardStyle, style]} />;
+}
+
+/** A card with a line between its children. */
+export function DividedCard({ children, ...props }: ComponentProps<typeof Card>): ReactNode {
+  return (
+    <Card {...props}>
+      {Children.toArray(children).flatMap((child, index) =>
+        index === 0 ? child : [<Divider key={index} />, child],
+      )}
+    </Card>
+  );
 }
 
 export function Divider(): ReactNode {

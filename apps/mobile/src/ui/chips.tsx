@@ -1,7 +1,8 @@
 import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { type ContentWidth, Row, useContentLayout } from './layout';
+import { type ContentWidth, useContentLayout } from './content-layout';
+import { Row } from './layout';
 import { Text } from './text';
 import { colors, radii, sizes, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -21,7 +22,12 @@ export function Chip({ label, isSelected, style, ...props }: ChipProps): ReactNo
       style={[styles.touchTarget, style]}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Text variant="captionStrong" color={isSelected ? 'background' : 'text'} align="center">
+        <Text
+          variant="captionStrong"
+          color={isSelected ? 'background' : 'text'}
+          align="center"
+          numberOfLines={1}
+        >
           {label}
         </Text>
       </View>
@@ -45,9 +51,8 @@ export function ChipRow<Value>({
   onChange,
   width,
 }: ChoiceProps<Value> & { width?: ContentWidth }): ReactNode {
-  const { gutter, contentWidth } = useContentLayout(width);
   // A mouse cannot scroll sideways, so a wide window wraps the chips.
-  const shouldWrap = contentWidth >= sizes.narrowContent;
+  const { gutter, contentWidth, isWide: shouldWrap } = useContentLayout(width);
   const scrollViewRef = useRef<ScrollView>(null);
 
   function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -71,6 +76,8 @@ export function ChipRow<Value>({
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={option.value === value ? centerChip : undefined}
+          // The neighbours of a chip with a long label stay in view.
+          style={{ maxWidth: contentWidth - sizes.touchTarget }}
         />
       ))}
     </Row>
@@ -95,6 +102,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: space.xxs,
   },
   chip: {
     paddingHorizontal: 14,

@@ -1,8 +1,10 @@
+export * from './accessory-row';
 export * from './badge';
 export * from './brand-mark';
 export * from './button';
 export * from './card';
 export * from './chips';
+export * from './content-layout';
 export { useFontScale } from './font-scale';
 export * from './icon-button';
 export * from './layout';

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { sizes, space, type SpaceName } from './tokens';
+import { space, type SpaceName } from './tokens';
 
-interface FlexProps extends ViewProps {
+export interface FlexProps extends ViewProps {
   gap?: SpaceName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -38,40 +37,6 @@ export function Row({
       style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
     />
   );
-}
-
-export type ContentWidth = 'narrow' | 'wide';
-
-export interface ContentLayout {
-  /** Distance from each edge of the window to the centred content. */
-  gutter: number;
-  contentWidth: number;
-  /** How many columns of at least `minColumnWidth` fit. */
-  getColumnCount: (minColumnWidth: number) => number;
-}
-
-export function useContentLayout(width: ContentWidth = 'wide'): ContentLayout {
-  const windowWidth = useWindowDimensions().width;
-  const { left, right } = useSafeAreaInsets();
-  const contentWidth = Math.min(
-    windowWidth - 2 * Math.max(space.lg, left, right),
-    width === 'wide' ? sizes.wideContent : sizes.narrowContent,
-  );
-  return {
-    gutter: (windowWidth - contentWidth) / 2,
-    contentWidth,
-    getColumnCount: (minColumnWidth) => Math.max(1, Math.floor(contentWidth / minColumnWidth)),
-  };
-}
-
-/** Pads its children to the centred content column. Its parent must span the window. */
-export function Content({
-  width,
-  style,
-  ...props
-}: FlexProps & { width?: ContentWidth }): ReactNode {
-  const { gutter } = useContentLayout(width);
-  return <Column {...props} style={[{ paddingHorizontal: gutter }, style]} />;
 }
 
 interface GridProps<Item> {

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AccessoryRow } from './accessory-row';
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
 import { applyOpacity, colors, radii, sizes, space } from './tokens';
@@ -33,10 +34,17 @@ export function Notice({ message, tone = 'info', action }: NoticeProps): ReactNo
       <View>
         <Icon aria-hidden size={18} color={color} />
       </View>
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="plain" shape="pill" {...action} />}
+      <AccessoryRow
+        grow
+        gap={undefined}
+        accessory={
+          action && <Button variant="plain" shape="pill" {...action} style={styles.action} />
+        }
+      >
+        <Text variant="caption" style={styles.message}>
+          {message}
+        </Text>
+      </AccessoryRow>
     </View>
   );
 }
@@ -49,5 +57,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     borderRadius: radii.md,
   },
-  message: { flex: 1, padding: 10 },
+  message: { padding: 10 },
+  action: { paddingLeft: 10 },
 });

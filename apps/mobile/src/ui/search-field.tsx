@@ -8,7 +8,7 @@ import { inputProps, inputStyle } from './text-field';
 import { colors, sizes, space } from './tokens';
 
 interface SearchFieldProps extends TextInputProps {
-  /** Also the placeholder. */
+  /** Also the default placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;

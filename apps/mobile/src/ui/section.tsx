@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Column, Row } from './layout';
+import { AccessoryRow } from './accessory-row';
+import { Column } from './layout';
 import { Text } from './text';
 
 interface SectionHeaderProps {
@@ -12,19 +13,16 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, subtitle, accessory }: SectionHeaderProps): ReactNode {
   return (
-    <Row gap="sm">
-      <Column grow>
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
+    <AccessoryRow accessory={accessory}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </Column>
-      {accessory}
-    </Row>
+      )}
+    </AccessoryRow>
   );
 }
 

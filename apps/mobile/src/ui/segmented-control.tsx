@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChoiceProps } from './chips';
-import { Text } from './text';
+import { useIsStacked } from './content-layout';
+import { FixedSizeArea, Text } from './text';
 import { colors, radii, sizes, space } from './tokens';
 import { Touchable } from './touchable';
 
@@ -12,6 +13,8 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  // With large text, a longer label gets a wider option.
+  const flexBasis = useIsStacked() ? 'auto' : 0;
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -22,15 +25,17 @@ export function SegmentedControl<Value>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[styles.option, { flexBasis }, isSelected && styles.selectedOption]}
           >
-            <Text
-              variant="captionStrong"
-              color={isSelected ? 'text' : 'textSecondary'}
-              align="center"
-            >
-              {option.label}
-            </Text>
+            <FixedSizeArea>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </FixedSizeArea>
           </Touchable>
         );
       })}
@@ -41,15 +46,16 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     maxWidth: sizes.narrowContent,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
   option: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderWidth: 3,
     borderColor: colors.surface,
     borderRadius: radii.md,

@@ -11,6 +11,7 @@ import {
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
 import { SectionHeader } from './section';
 import { colors, radii, sizes, space } from './tokens';
 
@@ -38,12 +39,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       >
         <View style={styles.sheet}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <SectionHeader
-              title={title}
-              accessory={
-                <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
-              }
-            />
+            <Row gap="sm">
+              <Column grow>
+                <SectionHeader title={title} />
+              </Column>
+              <IconButton icon={X} label="Close" onPress={onClose} style={styles.closeButton} />
+            </Row>
             {children}
           </ScrollView>
         </View>

@@ -4,6 +4,9 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors } from './tokens';
 
+const [WIDTH, HEIGHT] = [200, 210];
+export const SILHOUETTE_ASPECT_RATIO = WIDTH / HEIGHT;
+
 /** The figure for a missing photo. It fills its parent, and stands on the bottom edge. */
 export function Silhouette({ color = colors.textSecondary }: { color?: string }): ReactNode {
   return (
@@ -11,7 +14,7 @@ export function Silhouette({ color = colors.textSecondary }: { color?: string })
       aria-hidden
       width="100%"
       height="100%"
-      viewBox="0 0 200 210"
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
       preserveAspectRatio="xMidYMax meet"
     >
       <Path

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -7,7 +7,14 @@ import {
 } from 'react-native';
 
 import { createScalingProps } from './font-scale';
-import { type ColorName, colors, getMaxFontScale, type TextVariant, typography } from './tokens';
+import {
+  type ColorName,
+  colors,
+  getMaxFontScale,
+  MAX_FIXED_AREA_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,21 +22,30 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-const VARIANT_PROPS = mapValues(typography, (style) =>
-  createScalingProps(style, getMaxFontScale(style.fontSize)),
-);
+type VariantProps = Record<TextVariant, ReturnType<typeof createScalingProps>>;
+
+function createVariantProps(maxScale: number): VariantProps {
+  return mapValues(typography, (style) =>
+    createScalingProps(style, Math.min(maxScale, getMaxFontScale(style.fontSize))),
+  );
+}
+
+const FIXED_AREA_VARIANT_PROPS = createVariantProps(MAX_FIXED_AREA_FONT_SCALE);
+const VariantPropsContext = createContext(createVariantProps(Infinity));
+
+/** Limits the text size in a part that cannot grow: a bar, a thumbnail or the player. */
+export function FixedSizeArea({ children }: { children: ReactNode }): ReactNode {
+  return <VariantPropsContext value={FIXED_AREA_VARIANT_PROPS}>{children}</VariantPropsContext>;
+}
 
 export function Text({
   variant = 'body',
   color = 'text',
   align,
-  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
-  const scalingProps = maxFontSizeMultiplier
-    ? createScalingProps(typography[variant], maxFontSizeMultiplier)
-    : VARIANT_PROPS[variant];
+  const scalingProps = use(VariantPropsContext)[variant];
   return (
     <NativeText
       {...scalingProps}

@@ -49,6 +49,7 @@ export const DISPLAY_FONT_FAMILY = 'BarlowCondensed_700Bold';
 export type TypeStyle = TextStyle & { fontSize: number };
 
 export const MAX_FONT_SCALE = 2;
+export const MAX_FIXED_AREA_FONT_SCALE = 1.25;
 
 /** Large type is already readable, so the system's text size enlarges it less. */
 export function getMaxFontScale(fontSize: number): number {

@@ -7,38 +7,40 @@ import {
   getFamilyName,
 } from '@combat/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row, Text, type TextProps } from '../../ui';
+import { Column, Row, space, Text } from '../../ui';
 import { Avatar } from '../avatar';
+import type { CornerLayout } from './corner-layout';
 
 interface BoutCornerProps {
   corner: Corner;
   /** Null until the opponent is announced. */
   fighter: FighterSummary | null;
-  hasLost: boolean;
+  hasLost?: boolean;
+  layout: CornerLayout;
 }
 
-/** Below this window width the portraits shrink, so that most names stay on one line. */
-const COMPACT_WINDOW_WIDTH = 360;
+const SIDES = {
+  red: { align: 'left', justify: 'flex-start', flexDirection: 'row' },
+  blue: { align: 'right', justify: 'flex-end', flexDirection: 'row-reverse' },
+} as const;
 
-/** One half of a bout row. Blue mirrors red, and a long name moves under the portrait. */
-export function BoutCorner({ corner, fighter, hasLost }: BoutCornerProps): ReactNode {
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
-  const align = corner === 'red' ? 'left' : 'right';
+/** One half of a bout row. Blue mirrors red. */
+export function BoutCorner({ corner, fighter, hasLost, layout }: BoutCornerProps): ReactNode {
+  const { align, flexDirection } = SIDES[corner];
   return (
     <Row
-      grow
-      wrap
-      gap={isCompact ? 'xs' : 'sm'}
-      style={corner === 'blue' && { flexDirection: 'row-reverse' }}
+      grow={!layout.isStacked}
+      wrap={layout.isAvatarAbove}
+      style={[styles.corner, { flexDirection }, layout.isStacked && styles.fullWidth]}
     >
-      <Avatar photoUrl={fighter?.photoUrl} corner={corner} size={isCompact ? 30 : 48} />
-      <Column style={{ flexGrow: 1, maxWidth: '100%' }}>
+      <Avatar photoUrl={fighter?.photoUrl} corner={corner} size={layout.avatarSize} />
+      <Column grow={!layout.isAvatarAbove} style={layout.isAvatarAbove && styles.fullWidth}>
         <Text variant="name" color={hasLost || !fighter ? 'textSecondary' : 'text'} align={align}>
           {fighter ? getFamilyName(fighter.name) : 'TBA'}
         </Text>
-        {fighter && <RankAndRecord fighter={fighter} align={align} />}
+        {fighter && <RankAndRecord fighter={fighter} corner={corner} />}
       </Column>
     </Row>
   );
@@ -46,23 +48,35 @@ export function BoutCorner({ corner, fighter, hasLost }: BoutCornerProps): React
 
 function RankAndRecord({
   fighter,
-  align,
+  corner,
 }: {
   fighter: FighterSummary;
-  align: TextProps['align'];
+  corner: Corner;
 }): ReactNode {
   const { weightClass, wins, losses, draws } = fighter;
   // A partner promotion's kickboxer or grappler has no division and no MMA record.
   if (weightClass === null && wins + losses + draws === 0) return null;
   const rank = formatRank(fighter);
   return (
-    <Text variant="caption" color="textSecondary" align={align}>
+    <Row wrap justify={SIDES[corner].justify}>
       {rank && (
         <Text variant="caption" color={fighter.rank === CHAMPION_RANK ? 'gold' : 'textSecondary'}>
-          {`${rank} · `}
+          {`${rank} ·\u00A0`}
         </Text>
       )}
-      {formatRecord({ wins, losses, draws, noContests: 0 })}
-    </Text>
+      <Text variant="caption" color="textSecondary">
+        {formatRecord({ wins, losses, draws, noContests: 0 })}
+      </Text>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  corner: {
+    alignSelf: 'stretch',
+    alignContent: 'flex-start',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  fullWidth: { width: '100%' },
+});

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Card, colors, Divider, Row, space, Text, Touchable } from '../../ui';
 import { BoutCorner } from './bout-corner';
 import { BoutCaption, BoutResultText } from './bout-texts';
+import { useCornerLayout } from './corner-layout';
 
 /** Rendered under the result. It must be defined at module level, or every row re-renders. */
 export type BoutFooter = ComponentType<{ bout: Bout }>;
@@ -19,6 +20,7 @@ interface BoutRowProps {
 /** Memoized: the query cache keeps the identity of unchanged bouts, so a result renders one row. */
 export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowProps): ReactNode {
   const { redFighter, blueFighter, result } = bout;
+  const layout = useCornerLayout(bout);
   const hasLost = (fighter: FighterSummary | null): boolean =>
     Boolean(result?.winnerId) && result?.winnerId !== fighter?.id;
   return (
@@ -30,12 +32,22 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
     >
       <Touchable href={`/events/${bout.eventId}/compare/${bout.id}`} style={styles.matchup}>
         <BoutCaption bout={bout} isNext={isNext} />
-        <Row gap="xs">
-          <BoutCorner corner="red" fighter={redFighter} hasLost={hasLost(redFighter)} />
+        <Row gap="xs" wrap={layout.isStacked} justify="center">
+          <BoutCorner
+            corner="red"
+            fighter={redFighter}
+            hasLost={hasLost(redFighter)}
+            layout={layout}
+          />
           <Text variant="label" color="textSecondary">
             vs
           </Text>
-          <BoutCorner corner="blue" fighter={blueFighter} hasLost={hasLost(blueFighter)} />
+          <BoutCorner
+            corner="blue"
+            fighter={blueFighter}
+            hasLost={hasLost(blueFighter)}
+            layout={layout}
+          />
         </Row>
       </Touchable>
       {bout.status === 'completed' && <Divider />}

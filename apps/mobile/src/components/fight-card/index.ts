@@ -1,6 +1,7 @@
 export { BoutCorner } from './bout-corner';
 export { BoutRow } from './bout-row';
 export { BoutCaption, BoutResultText } from './bout-texts';
+export { type CornerLayout, useCornerLayout } from './corner-layout';
 export { EventHeading } from './event-heading';
 export { FightCard } from './fight-card';
 export { StreamIcon, useSegmentStream } from './segment-stream';

@@ -27,9 +27,13 @@ interface SegmentStream {
 }
 
 /** Undefined when fans cannot watch the segment in the app. */
-export function useSegmentStream(event: EventSummary, segment: Segment): SegmentStream | undefined {
+export function useSegmentStream(
+  event: EventSummary,
+  segment: Segment | undefined,
+): SegmentStream | undefined {
   const viewer = useViewerAccess();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
+  if (!segment) return undefined;
   const { streamId, channel } = segment;
   if (streamId === null || channel === 'unknown' || event.status === 'cancelled') return undefined;
   const access = getSegmentAccessLevel(channel, event.libraryReleaseAt, nowMs);

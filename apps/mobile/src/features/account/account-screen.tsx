@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
 import { SignInPrompt } from '../../components/sign-in-prompt';
-import { SubscriptionStatus } from '../../components/subscription-status';
 import { useMe, useSignOut } from '../../queries/account';
 import { useUserId } from '../../stores/app-context';
 import { Button, Column, Content, Section } from '../../ui';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { DisplayNameForm } from './display-name-form';
+import { SubscriptionStatus } from './subscription-status';
 
 export function AccountScreen(): ReactNode {
   const isSignedIn = useUserId() !== null;

@@ -26,6 +26,7 @@ export function DisplayNameForm({ displayName }: { displayName: string | null })
         control={control}
         name="displayName"
         label="Display name"
+        placeholder="Choose a name"
         autoComplete="nickname"
         enterKeyHint="done"
         error={update.error ? getErrorMessage(update.error) : undefined}

@@ -1,14 +1,14 @@
 import { joinDetails, SEGMENT_KIND_LABELS } from '@combat/domain';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ExactAlarmSheet } from '../../components/exact-alarm-sheet';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useToast } from '../../hooks/use-toast';
 import { useAppStore, useServices } from '../../stores/app-context';
 import type { Reminder } from '../../stores/reminder-store';
-import { Card, Content, Divider, IconButton, ListRow, Notice, Row, Section } from '../../ui';
+import { Content, DividedCard, IconButton, ListRow, Notice, Row, Section } from '../../ui';
 
 export function ReminderList(): ReactNode {
   const { requiresOpenTab, openExactAlarmSettings } = useServices().notificationScheduler;
@@ -20,7 +20,7 @@ export function ReminderList(): ReactNode {
         title="Reminders"
         subtitle={`15 minutes before a broadcast${requiresOpenTab ? ', while this tab is open' : ''}`}
       >
-        <Card style={{ paddingVertical: 0 }}>
+        <DividedCard style={{ paddingVertical: 0 }}>
           {reminders.length === 0 && (
             <ListRow
               icon={AlarmClock}
@@ -29,13 +29,10 @@ export function ReminderList(): ReactNode {
               href="/schedule"
             />
           )}
-          {reminders.map((reminder, index) => (
-            <Fragment key={reminder.segmentId}>
-              {index > 0 && <Divider />}
-              <ReminderRow reminder={reminder} />
-            </Fragment>
+          {reminders.map((reminder) => (
+            <ReminderRow key={reminder.segmentId} reminder={reminder} />
           ))}
-        </Card>
+        </DividedCard>
         {openExactAlarmSettings && reminders.length > 0 && (
           <Notice
             message="Are reminders arriving late?"

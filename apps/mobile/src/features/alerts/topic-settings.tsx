@@ -10,7 +10,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import Star from 'lucide-react-native/icons/star';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { QueryView } from '../../components/query-view';
 import { SwitchRow } from '../../components/switch-row';
@@ -22,7 +22,7 @@ import {
 } from '../../queries/alerts';
 import { getErrorMessage } from '../../queries/results';
 import { useServices, useUserId } from '../../stores/app-context';
-import { Card, Content, Divider, ListRow, Notice, Section } from '../../ui';
+import { Content, DividedCard, ListRow, Notice, Section } from '../../ui';
 
 const TOPIC_DETAILS: Record<AlertTopic, { subtitle: string; icon: LucideIcon }> = {
   tuneIn: { subtitle: 'When each part of a card goes on air', icon: Radio },
@@ -95,24 +95,25 @@ interface TopicListProps {
 
 function TopicList({ preferences, isGuest, onChange }: TopicListProps): ReactNode {
   return (
-    <Card style={{ paddingVertical: 0 }}>
-      {ALERT_TOPICS.map((topic, index) => {
+    <DividedCard style={{ paddingVertical: 0 }}>
+      {ALERT_TOPICS.map((topic) => {
         const row = { title: NOTIFICATION_TYPE_LABELS[topic], ...TOPIC_DETAILS[topic] };
-        return (
-          <Fragment key={topic}>
-            {index > 0 && <Divider />}
-            {isGuest && topic === 'fighterNext' ? (
-              <ListRow {...row} subtitle="Sign in to follow your favourites" href="/sign-in" />
-            ) : (
-              <SwitchRow
-                {...row}
-                value={preferences[topic]}
-                onValueChange={(isEnabled) => onChange(topic, isEnabled)}
-              />
-            )}
-          </Fragment>
+        return isGuest && topic === 'fighterNext' ? (
+          <ListRow
+            key={topic}
+            {...row}
+            subtitle="Sign in to follow your favourites"
+            href="/sign-in"
+          />
+        ) : (
+          <SwitchRow
+            key={topic}
+            {...row}
+            value={preferences[topic]}
+            onValueChange={(isEnabled) => onChange(topic, isEnabled)}
+          />
         );
       })}
-    </Card>
+    </DividedCard>
   );
 }

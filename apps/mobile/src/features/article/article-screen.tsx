@@ -13,16 +13,7 @@ import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useArticle } from '../../queries/articles';
-import {
-  Button,
-  Column,
-  Content,
-  IconButton,
-  Section,
-  space,
-  Text,
-  useContentLayout,
-} from '../../ui';
+import { Button, Column, Content, IconButton, Section, Text, useContentLayout } from '../../ui';
 import { MarkdownBody } from './markdown-body';
 
 const POSTER_HEIGHTS = { phone: 280, wide: 480 };
@@ -72,9 +63,8 @@ export function ArticleScreen(): ReactNode {
 
 function ArticleHeader({ article }: { article: ArticleDetail }): ReactNode {
   const insets = useSafeAreaInsets();
-  const { gutter } = useContentLayout('narrow');
+  const { isWide } = useContentLayout('narrow');
   const { formatDateTime } = useDateFormatter();
-  const isWide = gutter > space.lg;
   const height = insets.top + POSTER_HEIGHTS[isWide ? 'wide' : 'phone'];
   return (
     <Column>

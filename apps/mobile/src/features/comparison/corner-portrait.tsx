@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FighterBanner } from '../../components/fighter-banner';
-import { colors, space, Text, Touchable, useContentLayout } from '../../ui';
+import { colors, FixedSizeArea, space, Text, Touchable, useContentLayout } from '../../ui';
 
 interface CornerPortraitProps {
   corner: Corner;
@@ -17,21 +17,29 @@ export function CornerPortrait({ corner, fighter }: CornerPortraitProps): ReactN
   const width = useContentLayout('narrow').contentWidth / 2;
   return (
     <Touchable href={`/fighters/${fighter?.id}`} disabled={!fighter} style={styles.corner}>
-      <FighterBanner
-        photoUrl={fighter?.photoUrl ?? null}
-        color={colors[`${corner}Corner`]}
-        photoLayout={{ height: width, right: space.xs }}
-        style={{ height: width + space.xl }}
-      >
-        {fighter?.nickname && (
-          <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
-            “{fighter.nickname}”
-          </Text>
-        )}
-      </FighterBanner>
-      <Text variant="heading" align="center" style={styles.name}>
-        {fighter?.name ?? 'To be announced'}
-      </Text>
+      <FixedSizeArea>
+        <FighterBanner
+          photoUrl={fighter?.photoUrl ?? null}
+          color={colors[`${corner}Corner`]}
+          photoLayout={{ height: width, right: space.xs }}
+          style={{ height: width + space.xl }}
+        >
+          {fighter?.nickname && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              numberOfLines={2}
+              style={styles.name}
+            >
+              “{fighter.nickname}”
+            </Text>
+          )}
+        </FighterBanner>
+        <Text variant="heading" align="center" style={styles.name}>
+          {fighter?.name ?? 'To be announced'}
+        </Text>
+      </FixedSizeArea>
     </Touchable>
   );
 }

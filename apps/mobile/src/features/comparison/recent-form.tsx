@@ -1,5 +1,6 @@
 import type { Bout, FighterBout, FighterSummary } from '@combat/contract';
 import { getFamilyName, RESULT_METHOD_LABELS } from '@combat/domain';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,11 +10,26 @@ import { VideoCard } from '../../components/video-card';
 import { useRecentBouts } from '../../queries/fighters';
 import type { Masked } from '../../queries/spoilers';
 import { useVideos } from '../../queries/videos';
-import { Card, Column, Content, Grid, Row, Section, sizes, space, Text, Touchable } from '../../ui';
+import {
+  Card,
+  Column,
+  Content,
+  Grid,
+  Section,
+  sizes,
+  space,
+  Text,
+  Touchable,
+  useContentLayout,
+  useIsStacked,
+} from '../../ui';
 import { combineCornerQueries } from './corner-queries';
+
+const MIN_COLUMN_WIDTH = 170;
 
 /** Both fighters' last bouts before `startsAt`, and the videos of those bouts. */
 export function RecentForm({ bout, startsAt }: { bout: Bout; startsAt: string }): ReactNode {
+  const columnCount = Math.min(useContentLayout('narrow').getColumnCount(MIN_COLUMN_WIDTH), 2);
   const boutsQuery = combineCornerQueries(
     useRecentBouts(bout.redFighterId, startsAt),
     useRecentBouts(bout.blueFighterId, startsAt),
@@ -25,10 +41,13 @@ export function RecentForm({ bout, startsAt }: { bout: Bout; startsAt: string })
         return (
           <Content width="narrow" gap="lg">
             <Section title="Recent form">
-              <Row gap="sm" align="stretch">
-                <FormColumn fighter={bout.redFighter} bouts={red} />
-                {bout.blueFighter && <FormColumn fighter={bout.blueFighter} bouts={blue} />}
-              </Row>
+              <Grid
+                items={compact([bout.redFighter, bout.blueFighter])}
+                columnCount={columnCount}
+                renderItem={(fighter) => (
+                  <FormColumn fighter={fighter} bouts={fighter === bout.redFighter ? red : blue} />
+                )}
+              />
             </Section>
             {videoIds.length > 0 && <EarlierFights videoIds={videoIds} />}
           </Content>
@@ -46,7 +65,7 @@ function FormColumn({
   bouts: Masked<FighterBout>[];
 }): ReactNode {
   return (
-    <Card grow role="group" aria-label={fighter.name} gap="xs">
+    <Card style={styles.card} role="group" aria-label={fighter.name} gap="xs">
       <Text variant="label" color="textSecondary">
         {getFamilyName(fighter.name)}
       </Text>
@@ -54,10 +73,10 @@ function FormColumn({
         <Touchable key={bout.id} href={`/events/${bout.eventId}`} style={styles.bout}>
           <OutcomeMark bout={bout} fighterId={fighter.id} />
           <Column grow>
-            <Text variant="captionStrong" numberOfLines={1}>
+            <Text variant="captionStrong">
               {bout.opponent && getFamilyName(bout.opponent.name)}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary">
               {bout.isHidden && 'Open to reveal'}
               {bout.result?.method && RESULT_METHOD_LABELS[bout.result.method]}
             </Text>
@@ -75,12 +94,13 @@ function FormColumn({
 
 function EarlierFights({ videoIds }: { videoIds: string[] }): ReactNode {
   const { data: videos = [] } = useVideos({ ids: videoIds });
+  const isStacked = useIsStacked();
   if (videos.length === 0) return null;
   return (
     <Section title="Earlier fights">
       <Grid
         items={videos}
-        columnCount={2}
+        columnCount={isStacked ? 1 : 2}
         gap="md"
         renderItem={(video) => <VideoCard video={video} />}
       />
@@ -89,5 +109,6 @@ function EarlierFights({ videoIds }: { videoIds: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   bout: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.touchTarget },
 });

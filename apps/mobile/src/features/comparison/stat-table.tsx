@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import { QueryView } from '../../components/query-view';
 import { useFighter } from '../../queries/fighters';
 import { useAppStore } from '../../stores/app-context';
-import { Card, colors, Content, Row, space, Text } from '../../ui';
+import { Card, colors, Content, Row, space, Text, useIsStacked } from '../../ui';
 import { combineCornerQueries } from './corner-queries';
 
 type FormatStat = (fighter: FighterProfile, unitSystem: UnitSystem) => string | number | null;
@@ -27,6 +27,7 @@ const STATS: Record<string, FormatStat> = {
 
 export function StatTable({ bout }: { bout: Bout }): ReactNode {
   const unitSystem = useAppStore('locale', (state) => state.unitSystem);
+  const isStacked = useIsStacked();
   const profilesQuery = combineCornerQueries(
     useFighter(bout.redFighterId),
     useFighter(bout.blueFighterId),
@@ -36,24 +37,37 @@ export function StatTable({ bout }: { bout: Bout }): ReactNode {
       {({ red, blue }) => (
         <Content width="narrow">
           <Card role="table" aria-label="Comparison">
-            {Object.entries(STATS).map(([label, formatStat], index) => (
-              <Row
-                key={label}
-                role="row"
-                accessible
-                style={[styles.row, index > 0 && styles.laterRow]}
-              >
-                <Text role="cell" variant="name" style={styles.value}>
-                  {formatStat(red, unitSystem) ?? '–'}
-                </Text>
-                <Text role="rowheader" variant="label" color="textSecondary">
+            {Object.entries(STATS).map(([label, formatStat], index) => {
+              const header = (
+                <Text
+                  role="rowheader"
+                  variant="label"
+                  color="textSecondary"
+                  align="center"
+                  style={isStacked && styles.stackedHeader}
+                >
                   {label}
                 </Text>
-                <Text role="cell" variant="name" align="right" style={styles.value}>
-                  {(blue && formatStat(blue, unitSystem)) ?? '–'}
-                </Text>
-              </Row>
-            ))}
+              );
+              return (
+                <Row
+                  key={label}
+                  role="row"
+                  accessible
+                  wrap={isStacked}
+                  style={[styles.row, index > 0 && styles.laterRow]}
+                >
+                  {isStacked && header}
+                  <Text role="cell" variant="name" style={styles.value}>
+                    {formatStat(red, unitSystem) ?? '–'}
+                  </Text>
+                  {!isStacked && header}
+                  <Text role="cell" variant="name" align="right" style={styles.value}>
+                    {(blue && formatStat(blue, unitSystem)) ?? '–'}
+                  </Text>
+                </Row>
+              );
+            })}
           </Card>
         </Content>
       )}
@@ -64,5 +78,6 @@ export function StatTable({ bout }: { bout: Bout }): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },
   laterRow: { borderTopWidth: 1, borderColor: colors.border },
+  stackedHeader: { width: '100%' },
   value: { flex: 1 },
 });

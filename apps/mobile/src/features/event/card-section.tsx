@@ -11,7 +11,6 @@ import { StyleSheet } from 'react-native';
 
 import { FightCard, StreamIcon, useSegmentStream } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
-import { ReminderToggle } from '../../components/reminder-toggle';
 import { formatBroadcastTime } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useIsOnline } from '../../queries/online-status';
@@ -26,6 +25,7 @@ import {
   Touchable,
   useContentLayout,
 } from '../../ui';
+import { ReminderToggle } from './reminder-toggle';
 
 const MIN_BOUT_WIDTH = 400;
 

@@ -1,17 +1,28 @@
 import type { FightEvent } from '@combat/contract';
-import { hasPassed, MINUTE_MS } from '@combat/domain';
+import { getSegmentStatus, hasPassed, SECOND_MS } from '@combat/domain';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PpvButton } from '../../components/ppv-button';
+import { useSegmentStream } from '../../components/fight-card';
 import { useNow } from '../../hooks/use-now';
 import { useIsOnline } from '../../queries/online-status';
 import { Button, Column, Notice, Row, sizes } from '../../ui';
+import { PpvButton } from './ppv-button';
+
+const CLOCK_INTERVAL_MS = 15 * SECOND_MS;
 
 export function EventActions({ event }: { event: FightEvent }): ReactNode {
   const isOnline = useIsOnline();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
   const { id, status, ppvProductId, libraryReleaseAt } = event;
+  const liveSegment = event.segments.find(
+    (segment) => getSegmentStatus(event, segment.id, nowMs) === 'live',
+  );
+  const liveStream = useSegmentStream(event, liveSegment);
+  // A locked pay-per-view stream would only repeat the button that buys it.
+  const watchHref =
+    liveSegment?.channel === 'ppv' && liveStream?.isLocked ? undefined : liveStream?.href;
   const isInLibrary = libraryReleaseAt !== null && hasPassed(libraryReleaseAt, nowMs);
   if (status === 'completed' && (ppvProductId === null || isInLibrary)) return null;
 
@@ -28,7 +39,8 @@ export function EventActions({ event }: { event: FightEvent }): ReactNode {
           message="This event is cancelled. Its picks and reminders no longer apply."
         />
       )}
-      <PpvButton event={event} />
+      {watchHref && <Button label="Watch live" icon={Play} href={watchHref} disabled={!isOnline} />}
+      <PpvButton event={event} variant={watchHref ? 'secondary' : 'primary'} />
       {status !== 'completed' && (
         <Row gap="sm" align="stretch">
           <Button label="Buy tickets" href={`/events/${id}/tickets`} {...linkProps} />

@@ -18,7 +18,7 @@ import { useEvent } from '../../queries/events';
 import { useIsOnline } from '../../queries/online-status';
 import type { Masked } from '../../queries/spoilers';
 import { useServices } from '../../stores/app-context';
-import { Content, IconButton, MessageView, sizes, useContentLayout } from '../../ui';
+import { Content, IconButton, MessageView, useContentLayout } from '../../ui';
 import { CardSection } from './card-section';
 import { EventActions } from './event-actions';
 import { EventVideos } from './event-videos';
@@ -88,7 +88,7 @@ function HeaderActions({ event }: { event: FightEvent }): ReactNode {
 
 function EventHero({ event }: { event: FightEvent }): ReactNode {
   const insets = useSafeAreaInsets();
-  const isWide = useContentLayout().contentWidth > sizes.narrowContent;
+  const { isWide } = useContentLayout();
   return (
     <Poster
       url={event.imageUrl}

@@ -14,8 +14,19 @@ import { OUTCOME_MARK_SIZE, OutcomeMark } from '../../components/outcome-mark';
 import { formatEventDate } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useOpenVideo } from '../../hooks/use-open-video';
+import { useIsOnline } from '../../queries/online-status';
 import type { Masked } from '../../queries/spoilers';
-import { Badge, cardStyle, Column, IconButton, Row, space, Text, Touchable } from '../../ui';
+import {
+  Badge,
+  cardStyle,
+  Column,
+  IconButton,
+  Row,
+  space,
+  Text,
+  Touchable,
+  useIsStacked,
+} from '../../ui';
 
 interface FighterBoutRowProps {
   /** The fighter from whose side the outcome is shown. */
@@ -27,6 +38,8 @@ interface FighterBoutRowProps {
 export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactNode {
   const formatter = useDateFormatter();
   const openVideo = useOpenVideo();
+  const isOnline = useIsOnline();
+  const isStacked = useIsStacked();
   const { opponent, result, video } = bout;
   const opponentName = opponent?.name ?? 'Opponent to be announced';
   const summary = joinDetails(
@@ -36,13 +49,16 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
   );
   return (
     <Row style={styles.card}>
-      <Touchable href={`/events/${bout.eventId}`} style={styles.link}>
+      <Touchable
+        href={`/events/${bout.eventId}`}
+        style={[styles.link, isStacked && styles.stackedLink]}
+      >
         {bout.status === 'completed' ? (
           <OutcomeMark bout={bout} fighterId={fighterId} />
         ) : (
           <Avatar photoUrl={opponent?.photoUrl} size={OUTCOME_MARK_SIZE} />
         )}
-        <Column grow>
+        <Column grow={!isStacked} style={isStacked && styles.stackedText}>
           {bout.isTitleBout && (
             <Text variant="label" color="gold">
               {formatBoutClass(bout)}
@@ -50,7 +66,7 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
           )}
           <Text variant="name">{opponentName}</Text>
           {summary !== '' && <Text variant="caption">{summary}</Text>}
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary">
             {joinDetails(formatEventDate(bout, formatter), bout.eventName)}
           </Text>
         </Column>
@@ -60,6 +76,7 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
         <IconButton
           icon={Play}
           label={`Watch the fight against ${opponentName}`}
+          disabled={!isOnline}
           onPress={() => openVideo(video)}
           style={styles.playButton}
         />
@@ -71,5 +88,7 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
 const styles = StyleSheet.create({
   card: { ...cardStyle, padding: 0 },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  stackedLink: { flexWrap: 'wrap' },
+  stackedText: { width: '100%' },
   playButton: { marginRight: space.xs },
 });

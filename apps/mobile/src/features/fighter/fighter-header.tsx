@@ -5,20 +5,20 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FighterBanner } from '../../components/fighter-banner';
-import { colors, Column, space, Text, useContentLayout } from '../../ui';
+import { NameHeading } from '../../components/name-heading';
+import { colors, Column, space, Text, useContentLayout, useFontScale } from '../../ui';
 
 const BANNER_HEIGHT = 324;
 const MAX_PHOTO_HEIGHT = 300;
-
-/** A longer word does not fit a small phone in the largest type. */
-const MAX_HERO_WORD_LENGTH = 9;
+const MAX_TEXT_WIDTH = 240;
 
 export function FighterHeader({ fighter }: { fighter: FighterProfile }): ReactNode {
   const insets = useSafeAreaInsets();
   const { gutter, contentWidth } = useContentLayout('narrow');
+  const fontScale = useFontScale();
   const { name, nickname, rankings, weightClass } = fighter;
   const isChampion = rankings.some(({ rank }) => rank === CHAMPION_RANK);
-  const hasLongWord = name.split(' ').some((word) => word.length > MAX_HERO_WORD_LENGTH);
+  const isRankedInDivision = rankings.some((ranking) => ranking.weightClass === weightClass);
   return (
     <FighterBanner
       photoUrl={fighter.photoUrl}
@@ -29,7 +29,7 @@ export function FighterHeader({ fighter }: { fighter: FighterProfile }): ReactNo
       }}
       style={[styles.banner, { minHeight: BANNER_HEIGHT + insets.top, paddingHorizontal: gutter }]}
     >
-      <Column style={styles.names}>
+      <Column style={{ maxWidth: MAX_TEXT_WIDTH * fontScale }}>
         {rankings.map((ranking) => (
           <Text
             key={ranking.weightClass}
@@ -39,10 +39,8 @@ export function FighterHeader({ fighter }: { fighter: FighterProfile }): ReactNo
             {formatRanking(ranking)}
           </Text>
         ))}
-        {rankings.length === 0 && <Text variant="label">{weightClass}</Text>}
-        <Text role="heading" aria-level={1} variant={hasLongWord ? 'display' : 'hero'}>
-          {name}
-        </Text>
+        {weightClass !== null && !isRankedInDivision && <Text variant="label">{weightClass}</Text>}
+        <NameHeading name={name} />
         {nickname !== null && <Text color="textSecondary">“{nickname}”</Text>}
       </Column>
     </FighterBanner>
@@ -51,5 +49,4 @@ export function FighterHeader({ fighter }: { fighter: FighterProfile }): ReactNo
 
 const styles = StyleSheet.create({
   banner: { paddingTop: 160 },
-  names: { maxWidth: 240 },
 });

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FighterBanner } from '../../components/fighter-banner';
-import { colors, radii, space, Text, Touchable } from '../../ui';
+import { colors, radii, space, Text, Touchable, useIsStacked } from '../../ui';
 
 const PHOTO_LAYOUT = { height: 164, right: '2%' } as const;
 
@@ -13,18 +13,19 @@ export function ChampionCard({
 }: {
   entry: RankingEntry;
 }): ReactNode {
+  const isStacked = useIsStacked();
   return (
     <Touchable href={`/fighters/${fighter.id}`} style={styles.cell}>
       <FighterBanner
         photoUrl={fighter.photoUrl}
         color={colors.gold}
         photoLayout={PHOTO_LAYOUT}
-        style={styles.banner}
+        style={[styles.banner, !isStacked && styles.photoClearance]}
       >
         <Text variant="label" color="gold">
           {isInterim ? 'Interim champion' : 'Champion'}
         </Text>
-        <Text variant="display">{fighter.name}</Text>
+        <Text variant="title">{fighter.name}</Text>
         <Text variant="caption" color="textSecondary">
           {formatRecord(fighter)}
         </Text>
@@ -41,7 +42,7 @@ export function VacantTitleCard(): ReactNode {
       photoLayout={PHOTO_LAYOUT}
       style={[styles.cell, styles.banner]}
     >
-      <Text variant="display">Title vacant</Text>
+      <Text variant="title">Title vacant</Text>
       <Text variant="caption" color="textSecondary">
         No undisputed champion
       </Text>
@@ -51,5 +52,6 @@ export function VacantTitleCard(): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  banner: { minHeight: 164, padding: space.lg, paddingRight: 100, borderRadius: radii.lg },
+  banner: { minHeight: 164, padding: space.lg, borderRadius: radii.lg },
+  photoClearance: { paddingRight: '32%' },
 });

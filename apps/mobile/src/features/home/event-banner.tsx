@@ -22,7 +22,6 @@ import {
   Column,
   radii,
   Row,
-  sizes,
   Skeleton,
   space,
   Text,
@@ -59,7 +58,7 @@ export function EventBanner({ event, isLive, stream }: FeaturedEvent): ReactNode
             <Text variant={textVariant}>{headline}</Text>
           </Column>
         </Touchable>
-        <Row gap="md">
+        <Row wrap style={styles.actions}>
           {stream ? (
             <Button
               label="Watch live"
@@ -84,7 +83,7 @@ export function EventBannerSkeleton(): ReactNode {
 }
 
 function useBannerLayout(): (typeof LAYOUTS)[keyof typeof LAYOUTS] {
-  return LAYOUTS[useContentLayout().contentWidth > sizes.narrowContent ? 'wide' : 'phone'];
+  return LAYOUTS[useContentLayout().isWide ? 'wide' : 'phone'];
 }
 
 /** "Prelims · bout 5 of 12" */
@@ -99,5 +98,6 @@ function formatCardProgress({ bouts, segments }: FightEvent): string | undefined
 
 const styles = StyleSheet.create({
   poster: { gap: space.sm, borderRadius: radii.lg },
+  actions: { columnGap: space.md, rowGap: space.sm },
   titles: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingTop: 56 },
 });

@@ -27,7 +27,7 @@ export function HomeScreen(): ReactNode {
       <QueryList
         query={articlesQuery}
         getKey={(article) => article.id}
-        renderItem={(article) => <ArticleCard article={article} isStacked={isGrid} />}
+        renderItem={(article) => <ArticleCard article={article} isInGrid={isGrid} />}
         header={
           <Column gap="lg">
             {isLoading && <EventBannerSkeleton />}

@@ -133,7 +133,7 @@ function MemberList({ league }: { league: Masked<League> }): ReactNode {
           caption={joinDetails(member.isMe && 'You', member.isOwner && 'Owner')}
           isHidden={league.isHidden}
           isHighlighted={member.isMe}
-          accessory={league.isOwner && renderRemoveButton(member)}
+          accessory={league.isOwner && league.memberCount > 1 && renderRemoveButton(member)}
         />
       ))}
       {memberToRemove && (

@@ -2,9 +2,9 @@ import type { League, LeagueMember } from '@combat/contract';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ConfirmationSheet } from '../../components/confirmation-sheet';
 import { useLeaveLeague, useRemoveLeagueMember } from '../../queries/leagues';
-import { getErrorMessage } from '../../queries/results';
-import { Button, Notice, Sheet, Text } from '../../ui';
+import {} from '../../ui';
 
 interface LeagueSheetProps {
   league: League;
@@ -51,32 +51,5 @@ export function RemoveMemberSheet({
       onConfirm={() => removal.mutate({ params: { id: league.id, memberId: member.id } })}
       onClose={onClose}
     />
-  );
-}
-
-interface ConfirmationSheetProps {
-  title: string;
-  consequence: string;
-  label: string;
-  mutation: { error: Error | null; isPending: boolean };
-  onConfirm: () => void;
-  onClose: () => void;
-}
-
-function ConfirmationSheet({
-  title,
-  consequence,
-  label,
-  mutation,
-  onConfirm,
-  onClose,
-}: ConfirmationSheetProps): ReactNode {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <Text color="textSecondary">{consequence}</Text>
-      {mutation.error && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
-      <Button label={label} isLoading={mutation.isPending} onPress={onConfirm} />
-      <Button variant="secondary" label="Cancel" onPress={onClose} />
-    </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { QueryList } from '../../components/query-list';
 import { Screen } from '../../components/screen';
 import { VideoCard } from '../../components/video-card';
 import { useVideos, type VideoFilter } from '../../queries/videos';
-import { ChipRow, Column, Content, SearchField, sizes, space, useContentLayout } from '../../ui';
+import { ChipRow, Column, Content, SearchField, space, useContentLayout } from '../../ui';
 
 const SEARCH_DELAY_MS = 150;
 const MIN_TILE_WIDTH = 240;
@@ -33,7 +33,7 @@ export function LibraryScreen(): ReactNode {
   const [kind, setKind] = useState<VideoKind>();
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const videos = useVideos({ ...scope, kind, query: query || undefined });
-  const isWide = useContentLayout().contentWidth > sizes.narrowContent;
+  const { isWide } = useContentLayout();
 
   return (
     <Screen title={useScopeTitle(scope)}>
@@ -41,6 +41,7 @@ export function LibraryScreen(): ReactNode {
         <Content>
           <SearchField
             label="Search fighters, events and titles"
+            placeholder="Fighter, event or title"
             autoFocus={Object.keys(scope).length === 0}
             value={searchText}
             onChangeText={setSearchText}

@@ -5,10 +5,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import { Screen, ScreenScrollView } from '../../components/screen';
-import { Card, Content, Divider, ListRow, Section } from '../../ui';
+import { Content, DividedCard, ListRow, Section } from '../../ui';
 import { AccountLink } from './account-link';
 
 const MENU_SECTIONS = [
@@ -54,14 +54,11 @@ export function MoreScreen(): ReactNode {
           <AccountLink />
           {MENU_SECTIONS.map(({ title, links }) => (
             <Section key={title} title={title}>
-              <Card style={{ paddingVertical: 0 }}>
-                {links.map((link, index) => (
-                  <Fragment key={link.href}>
-                    {index > 0 && <Divider />}
-                    <ListRow {...link} />
-                  </Fragment>
+              <DividedCard style={{ paddingVertical: 0 }}>
+                {links.map((link) => (
+                  <ListRow key={link.href} {...link} />
                 ))}
-              </Card>
+              </DividedCard>
             </Section>
           ))}
         </Content>

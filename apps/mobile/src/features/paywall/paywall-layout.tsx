@@ -7,7 +7,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Poster } from '../../components/poster';
 import { Screen, ScreenScrollView } from '../../components/screen';
 import { useGoBack } from '../../hooks/use-go-back';
-import { colors, Column, Content, IconButton, Row, sizes, space, Text } from '../../ui';
+import { useUserId } from '../../stores/app-context';
+import {
+  Button,
+  colors,
+  Column,
+  Content,
+  IconButton,
+  Row,
+  sizes,
+  space,
+  Text,
+  useFontScale,
+} from '../../ui';
 
 /** In a shorter window, or with larger text, a fixed footer would hide the plans. */
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 800;
@@ -36,7 +48,9 @@ export function PaywallLayout({
 }: PaywallLayoutProps): ReactNode {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isGuest = useUserId() === null;
   const isFooterFixed = (height - insets.bottom) / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   return (
     <Screen
@@ -44,7 +58,12 @@ export function PaywallLayout({
       navigation="none"
       width="narrow"
       isHeaderFloating
-      actions={<IconButton icon={X} label="Close" hasBackdrop onPress={goBack} />}
+      actions={
+        <>
+          {isGuest && <Button variant="secondary" shape="pill" label="Sign in" href="/sign-in" />}
+          <IconButton icon={X} label="Close" hasBackdrop onPress={goBack} />
+        </>
+      }
       footer={isFooterFixed && footer}
     >
       <ScreenScrollView contentContainerStyle={styles.content}>

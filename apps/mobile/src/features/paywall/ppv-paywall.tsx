@@ -4,12 +4,13 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
 
 import { BoutRow } from '../../components/fight-card';
+import { PriceRow } from '../../components/price-option';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { usePpvProduct } from '../../queries/billing';
 import { useEvent } from '../../queries/events';
-import { Card, Column, MessageView, Row, Section, space, Text } from '../../ui';
+import { Card, MessageView, Row, Section, space } from '../../ui';
 import { PaywallLayout } from './paywall-layout';
 import { PriceView } from './price-view';
 import { PurchasePanel } from './purchase-panel';
@@ -85,14 +86,12 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
       <PriceView query={productQuery} skeletonHeights={[72]}>
         {({ priceText }) => (
           <Card style={{ padding: space.lg }}>
-            <Row gap="md">
-              <Column grow>
-                <Text variant="name">Pay-per-view</Text>
-                <Text variant="caption" color="textSecondary">
-                  {segments[0] ? formatDateTime(segments[0].broadcastAt) : event.name}
-                </Text>
-              </Column>
-              <Text variant="heading">{priceText}</Text>
+            <Row>
+              <PriceRow
+                name="Pay-per-view"
+                detail={segments[0] ? formatDateTime(segments[0].broadcastAt) : event.name}
+                priceText={priceText}
+              />
             </Row>
           </Card>
         )}

@@ -24,11 +24,10 @@ export function CoverLink({
       <Poster
         url={imageUrl}
         variant="thumbnail"
+        isPortrait={aspectRatio < 1}
         style={{ aspectRatio, marginBottom: space.sm, borderRadius: radii.md }}
       />
-      <Text variant="name" numberOfLines={2}>
-        {title}
-      </Text>
+      <Text variant="name">{title}</Text>
       <Text variant="caption" color="textSecondary">
         {subtitle}
       </Text>

@@ -1,15 +1,19 @@
 import type { Presenter } from '@combat/contract';
 import { formatHeight, joinDetails } from '@combat/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
+import { NameHeading } from '../../components/name-heading';
 import { Poster } from '../../components/poster';
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
 import { usePresenter } from '../../queries/photos';
 import { useAppStore } from '../../stores/app-context';
-import { Card, Content, Divider, Section, sizes, space, Text } from '../../ui';
+import { Content, DividedCard, Section, sizes, space, Text, useContentLayout } from '../../ui';
 import { PhotoGrid } from './photo-grid';
+
+/** The height of the photo above the text, as a part of its width. */
+const PHOTO_HEIGHT_RATIO = 0.85;
 
 export function PresenterScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -32,6 +36,7 @@ function PresenterProfile({
 }: {
   presenter: Presenter;
 }): ReactNode {
+  const { contentWidth } = useContentLayout('narrow');
   const unitSystem = useAppStore('locale', (state) => state.unitSystem);
   return (
     <ScreenScrollView>
@@ -39,20 +44,19 @@ function PresenterProfile({
         url={photoUrls[0] ?? null}
         variant="medium"
         hasScrim
+        isPortrait
         style={{
           alignSelf: 'center',
           width: '100%',
           maxWidth: sizes.narrowContent + 2 * space.lg,
-          aspectRatio: 1,
-          padding: space.lg,
+          paddingHorizontal: space.lg,
+          paddingTop: contentWidth * PHOTO_HEIGHT_RATIO,
         }}
       >
         <Text variant="label" color="gold">
           Ring-card presenter
         </Text>
-        <Text role="heading" aria-level={1} variant="hero">
-          {name}
-        </Text>
+        <NameHeading name={name} />
         <Text color="textSecondary">
           {joinDetails(hometown, heightCm === null ? null : formatHeight(heightCm, unitSystem))}
         </Text>
@@ -60,14 +64,11 @@ function PresenterProfile({
       <Content width="narrow" gap="xl">
         {facts.length > 0 && (
           <Section title="Facts">
-            <Card gap="md">
+            <DividedCard gap="md">
               {facts.map((fact, index) => (
-                <Fragment key={index}>
-                  {index > 0 && <Divider />}
-                  <Text>{fact}</Text>
-                </Fragment>
+                <Text key={index}>{fact}</Text>
               ))}
-            </Card>
+            </DividedCard>
           </Section>
         )}
         {photoUrls.length > 0 && (

@@ -8,12 +8,12 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BoutResultText } from '../../components/fight-card';
+import { BoutResultText, useCornerLayout } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
 import { getErrorMessage } from '../../queries/results';
 import { useAppStore } from '../../stores/app-context';
 import type { PickDraft } from '../../stores/pick-draft-store';
-import { Card, Chip, type ColorName, Divider, Notice, Row, Text } from '../../ui';
+import { Card, Chip, type ColorName, Divider, Notice, Row, space, Text } from '../../ui';
 import { FanPickChart } from './fan-pick-chart';
 import { FighterOption } from './fighter-option';
 import type { PickRow } from './pick-row';
@@ -34,6 +34,7 @@ export function BoutPickCard({
   onChange,
 }: BoutPickCardProps): ReactNode {
   const { bout, selection } = row;
+  const layout = useCornerLayout(bout);
   const statusLabel = getStatusLabel(row);
   const isReadOnly = isDisabled || row.status !== 'open';
   return (
@@ -43,7 +44,7 @@ export function BoutPickCard({
       gap="sm"
       style={styles.card}
     >
-      <Row justify="space-between" gap="sm">
+      <Row wrap justify="space-between" style={{ columnGap: space.sm }}>
         <Text variant="label" color={bout.isTitleBout ? 'gold' : 'textSecondary'}>
           {formatBoutClass(bout) ?? 'Bout'}
         </Text>
@@ -53,7 +54,7 @@ export function BoutPickCard({
           </Text>
         )}
       </Row>
-      <Row role="radiogroup" aria-label="Winner" align="stretch" gap="sm">
+      <Row role="radiogroup" aria-label="Winner" align="stretch" gap="sm" wrap={layout.isStacked}>
         {CORNERS.map((corner) => {
           const fighter = bout[`${corner}Fighter`];
           return (
@@ -61,6 +62,7 @@ export function BoutPickCard({
               key={corner}
               corner={corner}
               fighter={fighter}
+              layout={layout}
               isSelected={fighter !== null && fighter.id === selection.winnerId}
               isDisabled={isReadOnly}
               onSelect={() => onChange({ ...selection, winnerId: fighter?.id })}

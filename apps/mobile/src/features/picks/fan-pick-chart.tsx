@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPickPercentage } from '../../formatting/pick-labels';
-import { colors, Column, radii, Row, Text } from '../../ui';
+import { colors, Column, FixedSizeArea, radii, Row, Text } from '../../ui';
 import type { PickRow } from './pick-row';
 
 /** How all fans picked a locked bout. */
@@ -22,13 +22,15 @@ export function FanPickChart({ bout, tallies }: Pick<PickRow, 'bout' | 'tallies'
         aria-label={`${redPercentage}% of fans picked ${bout.redFighter.name}, ${bluePercentage}% picked ${bout.blueFighter?.name}`}
         gap="xs"
       >
-        <Row justify="space-between">
-          <Text variant="name">{redPercentage}%</Text>
-          <Text variant="label" color="textSecondary">
-            How fans picked
-          </Text>
-          <Text variant="name">{bluePercentage}%</Text>
-        </Row>
+        <FixedSizeArea>
+          <Row justify="space-between">
+            <Text variant="name">{redPercentage}%</Text>
+            <Text variant="label" color="textSecondary">
+              How fans picked
+            </Text>
+            <Text variant="name">{bluePercentage}%</Text>
+          </Row>
+        </FixedSizeArea>
         <Row align="stretch" style={styles.bar}>
           <View style={{ flexGrow: redPercentage, backgroundColor: colors.redCorner }} />
           <View style={{ flexGrow: bluePercentage, backgroundColor: colors.blueCorner }} />

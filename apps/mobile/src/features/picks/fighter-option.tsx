@@ -3,13 +3,14 @@ import type { Corner } from '@combat/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BoutCorner } from '../../components/fight-card';
+import { BoutCorner, type CornerLayout } from '../../components/fight-card';
 import { applyOpacity, colors, radii, Touchable } from '../../ui';
 
 interface FighterOptionProps {
   corner: Corner;
   /** Null until the opponent is announced. */
   fighter: FighterSummary | null;
+  layout: CornerLayout;
   isSelected: boolean;
   isDisabled: boolean;
   onSelect: () => void;
@@ -18,6 +19,7 @@ interface FighterOptionProps {
 export function FighterOption({
   corner,
   fighter,
+  layout,
   isSelected,
   isDisabled,
   onSelect,
@@ -32,6 +34,7 @@ export function FighterOption({
       onPress={onSelect}
       style={[
         styles.option,
+        layout.isStacked ? { width: '100%' } : { flex: 1 },
         // The fan's pick stays at full contrast on a locked bout.
         isSelected && {
           opacity: 1,
@@ -40,14 +43,13 @@ export function FighterOption({
         },
       ]}
     >
-      <BoutCorner corner={corner} fighter={fighter} hasLost={false} />
+      <BoutCorner corner={corner} fighter={fighter} layout={layout} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   option: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     padding: 6,

@@ -51,7 +51,7 @@ function PointsSummary(): ReactNode {
       )}
       {points && !points.isHidden && (
         <Card>
-          <Row>
+          <Row wrap gap="md" justify="space-around">
             <Statistic label="Total points" value={points.totalPoints.toLocaleString('en-US')} />
             <Statistic
               label="Winners"
@@ -70,7 +70,7 @@ function PointsSummary(): ReactNode {
 
 function Statistic({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Column role="group" aria-label={label} grow align="center">
+    <Column role="group" aria-label={label} align="center">
       <Text variant="title">{value}</Text>
       <Text variant="label" color="textSecondary" align="center">
         {label}

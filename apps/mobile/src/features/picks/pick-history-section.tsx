@@ -6,7 +6,7 @@ import {
   RESULT_METHOD_LABELS,
 } from '@combat/domain';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { Fragment, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 
 import {
   formatEarnedPoints,
@@ -16,7 +16,7 @@ import {
 } from '../../formatting/pick-labels';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import type { Masked } from '../../queries/spoilers';
-import { Card, Column, Divider, Row, Section, Text } from '../../ui';
+import { Column, DividedCard, Row, Section, Text } from '../../ui';
 
 type HistoryPick = Masked<PickHistoryEvent['picks'][number]>;
 
@@ -30,14 +30,11 @@ export function PickHistorySection({ event }: { event: PickHistoryEvent }): Reac
       subtitle={formatDate(event.startsAt)}
       accessory={!hasHiddenPick && <Text variant="heading">{formatPoints(eventPoints)}</Text>}
     >
-      <Card gap="sm">
-        {event.picks.map((pick, index) => (
-          <Fragment key={pick.id}>
-            {index > 0 && <Divider />}
-            <PickExplanation pick={pick} />
-          </Fragment>
+      <DividedCard gap="sm">
+        {event.picks.map((pick) => (
+          <PickExplanation key={pick.id} pick={pick} />
         ))}
-      </Card>
+      </DividedCard>
     </Section>
   );
 }

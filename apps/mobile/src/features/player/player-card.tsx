@@ -7,13 +7,17 @@ import { useShallow } from 'zustand/react/shallow';
 import { FightCard } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
 import { useEvent } from '../../queries/events';
+import { useAppStore } from '../../stores/app-context';
 import { Button, space } from '../../ui';
 import { getBoutProgress, isBoutInVideo, rewindBout } from './bout-progress';
 import { usePlayer, usePlayerState } from './player-context';
 
 const ChaptersContext = createContext<readonly VideoChapter[]>([]);
 
-/** The video's bouts. Beside a stream or its replay, they are as they were at the playhead. */
+/**
+ * The video's bouts. Beside a stream or its replay, they are as they were at the playhead. A fight
+ * video's result is hidden until it ends or the fan reveals it, whatever the age of the fight.
+ */
 export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
   const { segmentId, boutId } = video;
   const { data: event } = useEvent(segmentId || boutId ? video.eventId : null);
@@ -26,9 +30,15 @@ export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
       ),
     ),
   );
+  const hasEnded = usePlayerState((state) => state.phase === 'ended');
+  const isRevealed = useAppStore('spoilers', ({ settings }) =>
+    settings.revealedIds.some((id) => id === boutId || id === video.eventId),
+  );
   if (!event) return null;
   const bouts = event.bouts.map((bout, index) =>
-    rewindBout(bout, progressByIndex?.[index], event.discipline),
+    bout.id === boutId && bout.result && !hasEnded && !isRevealed
+      ? { ...bout, result: null, isHidden: true }
+      : rewindBout(bout, progressByIndex?.[index], event.discipline),
   );
   return (
     <ChaptersContext value={video.chapters}>

@@ -1,5 +1,6 @@
 import { ApiError, type PlaybackOptions, type PlaybackSession } from '@combat/contract';
 import { SECOND_MS, toEpochMs } from '@combat/domain';
+import { clamp } from 'es-toolkit/math/clamp';
 import { createStore } from 'zustand/vanilla';
 
 import type { MediaEngine, MediaListener, MediaStatus } from './engine/media-engine';
@@ -81,7 +82,7 @@ export class PlayerController implements MediaListener {
   seekTo(targetSec: number): void {
     const { mode, phase } = this.state;
     if (!this.session) return;
-    const positionSec = Math.min(Math.max(targetSec, 0), this.getDurationSec());
+    const positionSec = clamp(targetSec, 0, this.getDurationSec());
     this.store.setState({ positionSec });
     if (phase === 'loaded' && mode !== 'live_window' && !this.isNearLiveEdge()) {
       this.engine?.seekTo(positionSec);

@@ -8,7 +8,7 @@ import { Poster } from '../../components/poster';
 import { QueryView } from '../../components/query-view';
 import { Screen, ScreenScrollView } from '../../components/screen';
 import { useVideo } from '../../queries/videos';
-import { Column, Notice, Skeleton, space } from '../../ui';
+import { Column, FixedSizeArea, Notice, Skeleton, space } from '../../ui';
 import { PlayerControls } from './controls/player-controls';
 import { VideoSurface } from './engine/video-surface';
 import { PlayerCard } from './player-card';
@@ -44,6 +44,8 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
   const isFullScreen =
     fullScreen.isRequested || (width > height && height < MAX_PHONE_LANDSCAPE_HEIGHT);
   const hasSidebar = !isFullScreen && width >= MIN_TWO_COLUMN_WIDTH;
+  // A segment's bouts fill the sidebar. Beside any other video it has room for the related ones.
+  const isCardInSidebar = hasSidebar && Boolean(video?.segmentId) && !video?.boutId;
 
   const heading = (
     <Column gap="md">
@@ -57,7 +59,7 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
     </Column>
   );
   const relatedVideos = showsLists && video?.eventId && (
-    <RelatedVideos video={video} eventId={video.eventId} columnCount={hasSidebar ? 2 : 1} />
+    <RelatedVideos video={video} eventId={video.eventId} columnCount={isCardInSidebar ? 2 : 1} />
   );
 
   if (!video && query.error) {
@@ -86,17 +88,19 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
             {!hasPicture && video && (
               <Poster url={video.imageUrl} variant="medium" style={StyleSheet.absoluteFill} />
             )}
-            <PlayerMessage video={video} />
-            <PlayerControls
-              video={video}
-              isFullScreen={isFullScreen}
-              onToggleFullScreen={() => fullScreen.setRequested(!isFullScreen)}
-            />
+            <FixedSizeArea>
+              <PlayerMessage video={video} />
+              <PlayerControls
+                video={video}
+                isFullScreen={isFullScreen}
+                onToggleFullScreen={() => fullScreen.setRequested(!isFullScreen)}
+              />
+            </FixedSizeArea>
           </View>
           {hasSidebar && (
             <ScreenScrollView>
               {heading}
-              {relatedVideos}
+              {isCardInSidebar && relatedVideos}
             </ScreenScrollView>
           )}
         </Column>
@@ -107,7 +111,7 @@ export function PlayerLayout({ videoId }: { videoId: string }): ReactNode {
           >
             {!hasSidebar && heading}
             {showsLists && video && <PlayerCard video={video} />}
-            {!hasSidebar && relatedVideos}
+            {!isCardInSidebar && relatedVideos}
           </ScreenScrollView>
         )}
       </Column>

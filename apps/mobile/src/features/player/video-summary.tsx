@@ -3,7 +3,8 @@ import { joinDetails } from '@combat/domain';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
-import { getVideoSubtitle, VideoCard } from '../../components/video-card';
+import { VideoCard } from '../../components/video-card';
+import { getVideoSubtitle } from '../../formatting/video-subtitle';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useEventVideos } from '../../queries/videos';

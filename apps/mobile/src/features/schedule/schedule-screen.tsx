@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { QueryList } from '../../components/query-list';
 import { Screen } from '../../components/screen';
 import { useEvents } from '../../queries/events';
-import { Button, Content, SegmentedControl, space } from '../../ui';
+import { Button, Content, SegmentedControl, space, useIsStacked } from '../../ui';
 import { CalendarSheet } from './calendar-sheet';
 import { EventCard } from './event-card';
 
@@ -26,6 +26,7 @@ const EMPTY_STATES = {
 export function ScheduleScreen(): ReactNode {
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
+  const isStacked = useIsStacked();
   const eventsQuery = useEvents(period);
   return (
     <Screen
@@ -55,7 +56,9 @@ export function ScheduleScreen(): ReactNode {
         key={period}
         query={eventsQuery}
         getKey={(event) => event.id}
-        renderItem={(event) => <EventCard event={event} isCompact={period === 'past'} />}
+        renderItem={(event) => (
+          <EventCard event={event} isCompact={period === 'past' && !isStacked} />
+        )}
         empty={{ icon: CalendarDays, ...EMPTY_STATES[period] }}
         minColumnWidth={340}
         rowGap="lg"

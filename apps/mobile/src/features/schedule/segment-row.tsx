@@ -8,7 +8,17 @@ import { StreamIcon, useSegmentStream } from '../../components/fight-card';
 import { formatBroadcastTime } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useIsOnline } from '../../queries/online-status';
-import { Badge, colors, Row, sizes, space, Text, Touchable } from '../../ui';
+import {
+  AccessoryRow,
+  Badge,
+  colors,
+  Row,
+  sizes,
+  space,
+  Text,
+  Touchable,
+  useIsStacked,
+} from '../../ui';
 
 /** A segment's channel and local time. It opens the segment's stream, when there is one. */
 export function SegmentRow({
@@ -20,19 +30,32 @@ export function SegmentRow({
 }): ReactNode {
   const formatter = useDateFormatter();
   const isOnline = useIsOnline();
+  const isStacked = useIsStacked();
   const stream = useSegmentStream(event, segment);
   const content = (
     <>
-      <Row grow wrap style={styles.names}>
-        <Text variant="captionStrong">{SEGMENT_KIND_LABELS[segment.kind]}</Text>
+      <AccessoryRow
+        grow
+        gap="xxs"
+        accessory={
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            style={!isStacked && styles.channel}
+          >
+            {formatSegmentChannel(segment)}
+          </Text>
+        }
+      >
+        <Row wrap style={styles.name}>
+          <Text variant="bodyStrong">{SEGMENT_KIND_LABELS[segment.kind]}</Text>
+          {stream?.status === 'live' && <Badge label="Live" tone="live" />}
+        </Row>
         <Text variant="caption" color="textSecondary">
-          {formatSegmentChannel(segment)}
+          {formatBroadcastTime(event, segment.broadcastAt, formatter)}
         </Text>
-      </Row>
-      {stream?.status === 'live' && <Badge label="Live" tone="live" />}
-      <Text variant="caption" align="right" style={styles.time}>
-        {formatBroadcastTime(event, segment.broadcastAt, formatter)}
-      </Text>
+      </AccessoryRow>
       {stream ? (
         <StreamIcon isLocked={stream.isLocked} />
       ) : (
@@ -57,10 +80,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  names: { columnGap: space.sm },
-  time: { maxWidth: '55%' },
+  name: { columnGap: space.sm },
+  channel: { maxWidth: '40%' },
 });

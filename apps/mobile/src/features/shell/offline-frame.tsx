@@ -15,7 +15,7 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
       {!isOnline && (
         <Row
           role="alert"
-          gap="sm"
+          wrap
           justify="center"
           style={[styles.banner, { paddingTop: insets.top + space.sm }]}
         >
@@ -37,5 +37,5 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { backgroundColor: colors.background },
-  banner: { padding: space.sm, backgroundColor: colors.gold },
+  banner: { columnGap: space.sm, padding: space.sm, backgroundColor: colors.gold },
 });

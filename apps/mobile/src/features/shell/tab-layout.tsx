@@ -30,6 +30,8 @@ export function TabLayout(): ReactNode {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
+        // The bar has a fixed height, which a larger label would overflow.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + insets.bottom,

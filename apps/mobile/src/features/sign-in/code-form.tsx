@@ -7,7 +7,7 @@ import { FormField } from '../../components/form-field';
 import { useToast } from '../../hooks/use-toast';
 import { useRequestSignInCode, useSignIn } from '../../queries/account';
 import { getErrorMessage } from '../../queries/results';
-import { Button, Row, Text } from '../../ui';
+import { Button, MAX_FIXED_AREA_FONT_SCALE, Row, Text } from '../../ui';
 import type { SentCode } from './email-form';
 
 interface CodeFormProps extends SentCode {
@@ -57,6 +57,7 @@ export function CodeForm({
         onChangeText={(code) => {
           if (signInCodeSchema.safeParse(code).success) void submitForm();
         }}
+        maxFontSizeMultiplier={MAX_FIXED_AREA_FONT_SCALE}
         style={{ minHeight: 64, fontSize: 28, letterSpacing: 10, textAlign: 'center' }}
       />
       <Button label="Sign in" isLoading={signIn.isPending} onPress={() => void submitForm()} />

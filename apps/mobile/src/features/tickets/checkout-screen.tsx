@@ -10,9 +10,9 @@ import { useEvent } from '../../queries/events';
 import { useIsOnline } from '../../queries/online-status';
 import { useMyTicketOrders } from '../../queries/tickets';
 import { Content, MessageView, Notice } from '../../ui';
-import { EventBanner } from './event-banner';
 import { PaymentStep } from './payment-step';
 import { type SeatChoice, SeatStep } from './seat-step';
+import { TicketBanner } from './ticket-banner';
 
 const EXPIRY_MESSAGE = 'Your reservation has ended.';
 
@@ -25,7 +25,7 @@ export function CheckoutScreen(): ReactNode {
         {(event) => (
           <ScreenScrollView>
             <Content width="narrow">
-              <EventBanner event={event} />
+              <TicketBanner event={event} />
             </Content>
             <CheckoutSteps event={event} />
           </ScreenScrollView>

@@ -7,9 +7,9 @@ import { Screen } from '../../components/screen';
 import { SignInPrompt } from '../../components/sign-in-prompt';
 import { useMyTicketOrders } from '../../queries/tickets';
 import { useUserId } from '../../stores/app-context';
-import { Badge, cardStyle, Column, Row, space, Text, Touchable } from '../../ui';
-import { EventBanner } from './event-banner';
+import { AccessoryRow, Badge, cardStyle, space, Text, Touchable } from '../../ui';
 import { getOrderStatus } from './order-status';
+import { TicketBanner } from './ticket-banner';
 
 export function MyTicketsScreen(): ReactNode {
   const isSignedIn = useUserId() !== null;
@@ -46,20 +46,17 @@ function OrderCard({ order }: { order: TicketOrder }): ReactNode {
       }
       style={[cardStyle, { padding: 0 }]}
     >
-      <EventBanner event={order.event} />
-      <Row gap="sm" style={{ padding: space.lg }}>
-        <Column grow>
-          <Text variant="name">
-            {order.quantity} × {order.tier}
+      <TicketBanner event={order.event} />
+      <AccessoryRow accessory={<Badge {...getOrderStatus(order)} />} style={{ padding: space.lg }}>
+        <Text variant="name">
+          {order.quantity} × {order.tier}
+        </Text>
+        {order.status !== 'pending' && (
+          <Text variant="caption" color="textSecondary">
+            {order.code}
           </Text>
-          {order.status !== 'pending' && (
-            <Text variant="caption" color="textSecondary">
-              {order.code}
-            </Text>
-          )}
-        </Column>
-        <Badge {...getOrderStatus(order)} />
-      </Row>
+        )}
+      </AccessoryRow>
     </Touchable>
   );
 }

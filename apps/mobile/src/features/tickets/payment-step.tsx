@@ -13,7 +13,7 @@ import {
   useTicketPayment,
 } from '../../queries/tickets';
 import { useServices } from '../../stores/app-context';
-import { Button, Card, Column, Content, Notice, Row, Text } from '../../ui';
+import { AccessoryRow, Button, Card, Column, Content, Notice, Text, useIsStacked } from '../../ui';
 import { usePriceFormatter } from './use-price-formatter';
 
 const EXPIRY_POLL_INTERVAL_MS = 3 * SECOND_MS;
@@ -63,17 +63,14 @@ export function PaymentStep({ order, onAbandon }: PaymentStepProps): ReactNode {
     <>
       <Content width="narrow">
         <Card>
-          <Row gap="md">
-            <Column grow>
-              <Text variant="name">
-                {order.quantity} × {order.tier}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                Total {total}
-              </Text>
-            </Column>
-            <ReservationCountdown expiresAt={order.expiresAt} />
-          </Row>
+          <AccessoryRow accessory={<ReservationCountdown expiresAt={order.expiresAt} />}>
+            <Text variant="name">
+              {order.quantity} × {order.tier}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              Total {total}
+            </Text>
+          </AccessoryRow>
         </Card>
       </Content>
       <QueryView query={paymentQuery} width="narrow" skeletonHeights={[180]}>
@@ -105,6 +102,7 @@ function ReservationCountdown({ expiresAt }: { expiresAt: string }): ReactNode {
     TICKET_RESERVATION_MS,
     Math.max(0, toEpochMs(expiresAt) - useNow(SECOND_MS)),
   );
+  const isStacked = useIsStacked();
   const hasExpired = remainingMs === 0;
 
   useEffect(() => {
@@ -115,7 +113,7 @@ function ReservationCountdown({ expiresAt }: { expiresAt: string }): ReactNode {
   }, [hasExpired, refetch]);
 
   return (
-    <Column role="timer" align="flex-end">
+    <Column role="timer" align={isStacked ? 'flex-start' : 'flex-end'}>
       <Text variant="label" color="textSecondary">
         Reserved for
       </Text>

@@ -128,7 +128,7 @@ function SeatForm({
                 onPress={() => onChange({ tierId: selectedTier.id, quantity: quantity + 1 })}
               />
             </Row>
-            <Column align="flex-end">
+            <Column align="flex-end" style={{ marginLeft: 'auto' }}>
               <Text variant="label" color="textSecondary">
                 Total
               </Text>

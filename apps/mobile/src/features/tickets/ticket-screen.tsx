@@ -9,9 +9,20 @@ import { Screen, ScreenScrollView } from '../../components/screen';
 import { SignInPrompt } from '../../components/sign-in-prompt';
 import { useMyTicketOrders, useTicketOrder } from '../../queries/tickets';
 import { useUserId } from '../../stores/app-context';
-import { Badge, Button, Card, Content, Divider, Notice, radii, Row, space, Text } from '../../ui';
-import { EventBanner } from './event-banner';
+import {
+  AccessoryRow,
+  Badge,
+  Button,
+  Card,
+  Content,
+  Divider,
+  Notice,
+  radii,
+  space,
+  Text,
+} from '../../ui';
 import { getOrderStatus } from './order-status';
+import { TicketBanner } from './ticket-banner';
 import { usePriceFormatter } from './use-price-formatter';
 
 export function TicketScreen(): ReactNode {
@@ -34,7 +45,7 @@ export function TicketScreen(): ReactNode {
                 {isNew !== undefined && order.status === 'paid' && (
                   <Notice tone="success" message="You’re going! We’re emailing you a copy." />
                 )}
-                <EventBanner event={order.event} />
+                <TicketBanner event={order.event} />
                 <OrderCode order={order} />
                 {isNew !== undefined && (
                   <Button variant="secondary" label="My tickets" href="/tickets" />
@@ -55,12 +66,11 @@ function OrderCode({ order }: { order: TicketOrder }): ReactNode {
   const status = getOrderStatus(order);
   return (
     <Card gap="md" style={{ padding: space.lg }}>
-      <Row gap="sm" justify="space-between">
+      <AccessoryRow accessory={<Badge {...status} />}>
         <Text variant="name">
           {order.quantity} × {order.tier} · {formatPrice(order.totalMinor, order.currency)}
         </Text>
-        <Badge {...status} />
-      </Row>
+      </AccessoryRow>
       <Divider />
       {status.isValid && (
         <View

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Poster } from '../../components/poster';
 import { formatEventStart } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
-import { Badge, Column, radii, Row, Text } from '../../ui';
+import { Badge, Column, radii, Row, Text, useIsStacked } from '../../ui';
 
 /** An event that a venue shows: its artwork, its name and when it is on. */
 export function EventShowing({
@@ -16,17 +16,20 @@ export function EventShowing({
   isCompact?: boolean;
 }): ReactNode {
   const dateFormatter = useDateFormatter();
+  const isStacked = useIsStacked();
   return (
-    <Row gap="md" grow>
-      <Poster
-        url={event.imageUrl}
-        variant="thumbnail"
-        style={[styles.poster, { width: isCompact ? 64 : 96 }]}
-      />
+    <Row gap="md">
+      {!isStacked && (
+        <Poster
+          url={event.imageUrl}
+          variant="thumbnail"
+          style={[styles.poster, { width: isCompact ? 64 : 96 }]}
+        />
+      )}
       <Column grow gap="xxs">
         <Text
           variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-          numberOfLines={isCompact ? 1 : 2}
+          numberOfLines={isCompact ? 2 : undefined}
         >
           {event.name}
         </Text>

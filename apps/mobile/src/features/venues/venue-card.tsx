@@ -2,7 +2,7 @@ import type { NearbyVenue } from '@combat/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { cardStyle, Column, Divider, Row, space, Text, Touchable } from '../../ui';
+import { AccessoryRow, cardStyle, Divider, space, Text, Touchable } from '../../ui';
 import { EventShowing } from './event-showing';
 import { formatAddress } from './venue-formatting';
 
@@ -16,29 +16,25 @@ export function VenueCard({
   const [nextEvent, ...laterEvents] = venue.events;
   return (
     <Touchable href={`/venues/${venue.id}`} style={[cardStyle, styles.card]}>
-      <Column gap="xxs">
-        <Row gap="md" align="flex-start" justify="space-between">
-          <Text variant="heading" numberOfLines={2}>
-            {venue.name}
-          </Text>
-          <Text variant="bodyStrong" style={styles.unshrinkable}>
-            {distance}
-          </Text>
-        </Row>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <AccessoryRow align="flex-start" accessory={<Text variant="bodyStrong">{distance}</Text>}>
+        <Text variant="heading">{venue.name}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {formatAddress(venue)}
         </Text>
-      </Column>
+      </AccessoryRow>
       <Divider />
       {nextEvent ? (
-        <Row gap="sm">
+        <AccessoryRow
+          accessory={
+            laterEvents.length > 0 && (
+              <Text variant="caption" color="textSecondary">
+                +{laterEvents.length} more
+              </Text>
+            )
+          }
+        >
           <EventShowing event={nextEvent} isCompact />
-          {laterEvents.length > 0 && (
-            <Text variant="caption" color="textSecondary" style={styles.unshrinkable}>
-              +{laterEvents.length} more
-            </Text>
-          )}
-        </Row>
+        </AccessoryRow>
       ) : (
         <Text variant="caption" color="textSecondary">
           No event listed yet
@@ -49,6 +45,5 @@ export function VenueCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  unshrinkable: { flexShrink: 0 },
+  card: { flexGrow: 1, gap: space.md },
 });

@@ -63,9 +63,7 @@ function VenueDetails({ venue }: { venue: Venue }): ReactNode {
           )}
           {venue.events.map((event) => (
             <Touchable key={event.id} href={`/events/${event.id}`} style={cardStyle}>
-              <Row>
-                <EventShowing event={event} />
-              </Row>
+              <EventShowing event={event} />
             </Touchable>
           ))}
         </Section>

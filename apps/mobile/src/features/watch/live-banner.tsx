@@ -4,11 +4,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Poster } from '../../components/poster';
-import { AccessMark, VideoLink } from '../../components/video-card';
-import { Badge, colors, Column, radii, Row, sizes, space, Text, useContentLayout } from '../../ui';
+import { AccessMark, VideoLink } from '../../components/video-link';
+import {
+  AccessoryRow,
+  Badge,
+  colors,
+  Column,
+  radii,
+  space,
+  Text,
+  useContentLayout,
+} from '../../ui';
 
 export function LiveBanner({ video }: { video: Video }): ReactNode {
-  const isWide = useContentLayout().contentWidth > sizes.narrowContent;
+  const { isWide } = useContentLayout();
   return (
     <VideoLink video={video}>
       <Poster
@@ -18,21 +27,25 @@ export function LiveBanner({ video }: { video: Video }): ReactNode {
         style={[styles.poster, { minHeight: isWide ? 340 : 200 }]}
       >
         <AccessMark video={video} />
-        <Row gap="md" align="flex-end">
-          <Column grow gap="sm">
+        <AccessoryRow
+          align="flex-end"
+          accessory={
+            <View style={styles.playMark}>
+              <Play aria-hidden size={20} color={colors.onAccent} fill={colors.onAccent} />
+            </View>
+          }
+        >
+          <Column gap="sm">
             <Badge label="Live" tone="live" />
             <Text variant={isWide ? 'hero' : 'title'}>{video.title}</Text>
           </Column>
-          <View style={styles.playMark}>
-            <Play aria-hidden size={20} color={colors.onAccent} fill={colors.onAccent} />
-          </View>
-        </Row>
+        </AccessoryRow>
       </Poster>
     </VideoLink>
   );
 }
 
 const styles = StyleSheet.create({
-  poster: { padding: space.lg, borderRadius: radii.lg },
+  poster: { padding: space.lg, paddingTop: 80, borderRadius: radii.lg },
   playMark: { padding: space.md, borderRadius: radii.full, backgroundColor: colors.accent },
 });

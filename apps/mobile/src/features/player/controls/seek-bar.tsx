@@ -1,4 +1,5 @@
 import type { VideoChapter } from '@combat/contract';
+import { clamp } from 'es-toolkit/math/clamp';
 import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
@@ -86,7 +87,7 @@ export function SeekBar({
 }
 
 function getFraction(part: number, total: number): number {
-  return total > 0 ? Math.min(Math.max(part / total, 0), 1) : 0;
+  return total > 0 ? clamp(part / total, 0, 1) : 0;
 }
 
 function formatPercentage(part: number, total: number): `${number}%` {

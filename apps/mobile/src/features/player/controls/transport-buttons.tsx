@@ -41,7 +41,7 @@ function SkipButton({ icon: Icon, offsetSec }: { icon: LucideIcon; offsetSec: nu
       style={styles.skipButton}
     >
       <Icon aria-hidden size={32} strokeWidth={1.5} color={colors.text} />
-      <Text variant="label" allowFontScaling={false} style={styles.skipLabel}>
+      <Text variant="label" style={styles.skipLabel}>
         {SKIP_SEC}
       </Text>
     </Touchable>

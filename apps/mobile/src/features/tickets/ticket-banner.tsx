@@ -7,14 +7,14 @@ import { formatEventStart } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { radii, space, Text } from '../../ui';
 
-export function EventBanner({ event }: { event: TicketOrder['event'] }): ReactNode {
+export function TicketBanner({ event }: { event: TicketOrder['event'] }): ReactNode {
   const formatter = useDateFormatter();
   return (
     <Poster
       url={event.imageUrl}
       variant="medium"
       hasScrim
-      style={{ minHeight: 150, padding: space.lg, paddingTop: space.xxl, borderRadius: radii.lg }}
+      style={{ padding: space.lg, paddingTop: '26%', borderRadius: radii.lg }}
     >
       <Text variant="heading">{event.name}</Text>
       <Text variant="caption">{formatEventStart(event, formatter)}</Text>

@@ -2,11 +2,13 @@ import type { BillingSummary, Purchase } from '@combat/contract';
 import { isKnownAccessStale, MINUTE_MS } from '@combat/domain';
 import type { ReactNode } from 'react';
 
-import { useDateFormatter } from '../hooks/use-date-formatter';
-import { useNow } from '../hooks/use-now';
-import { getBillingErrorMessage, useMyBilling, useStoreItemStatus } from '../queries/billing';
-import { useIsOnline } from '../queries/online-status';
-import { useOpenSubscriptionManagement } from '../queries/purchases';
+import { CheckoutNotice } from '../../components/checkout-notice';
+import { RestoreButton } from '../../components/restore-button';
+import { useDateFormatter } from '../../hooks/use-date-formatter';
+import { useNow } from '../../hooks/use-now';
+import { getBillingErrorMessage, useMyBilling, useStoreItemStatus } from '../../queries/billing';
+import { useIsOnline } from '../../queries/online-status';
+import { useOpenSubscriptionManagement } from '../../queries/purchases';
 import {
   Button,
   Card,
@@ -17,9 +19,7 @@ import {
   Section,
   Skeleton,
   Text,
-} from '../ui';
-import { CheckoutNotice } from './checkout-notice';
-import { RestoreButton } from './restore-button';
+} from '../../ui';
 
 const STATUS_TITLES: Record<BillingSummary['entitlement'], { title: string; color: ColorName }> = {
   none: { title: 'Not subscribed', color: 'text' },

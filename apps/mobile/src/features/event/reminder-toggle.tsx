@@ -5,11 +5,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../hooks/use-now';
-import { useToast } from '../hooks/use-toast';
-import { useAppStore, useServices } from '../stores/app-context';
-import { Button } from '../ui';
-import { ExactAlarmSheet } from './exact-alarm-sheet';
+import { ExactAlarmSheet } from '../../components/exact-alarm-sheet';
+import { useNow } from '../../hooks/use-now';
+import { useToast } from '../../hooks/use-toast';
+import { useAppStore, useServices } from '../../stores/app-context';
+import { Button, useIsStacked } from '../../ui';
 
 const CLOCK_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -27,6 +27,7 @@ interface ReminderToggleProps {
 export function ReminderToggle({ event, segment }: ReminderToggleProps): ReactNode {
   const { notificationScheduler: scheduler } = useServices();
   const store = useAppStore('reminders', (state) => state);
+  const isStacked = useIsStacked();
   const showToast = useToast();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const [isDenied, setIsDenied] = useState(false);
@@ -76,7 +77,7 @@ export function ReminderToggle({ event, segment }: ReminderToggleProps): ReactNo
         aria-label={`${appearance.label}: ${SEGMENT_KIND_LABELS[segment.kind]}`}
         disabled={!canSetReminder(event, segment, nowMs)}
         onPress={toggleReminder}
-        style={styles.toggle}
+        style={!isStacked && styles.toggle}
       />
       {isExactAlarmSheetOpen && <ExactAlarmSheet onClose={() => setIsExactAlarmSheetOpen(false)} />}
     </>
