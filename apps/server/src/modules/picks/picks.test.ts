@@ -196,8 +196,8 @@ test('a season cannot overlap another or end before it starts', async () => {
 
   await expect(
     createSeason(server, { startsOn: '2001-12-31', endsOn: '2002-06-30' }),
-  ).rejects.toThrow(/Status 400.*overlap/);
+  ).rejects.toThrow(/status 400.*overlap/);
   await expect(
     createSeason(server, { startsOn: '2003-02-01', endsOn: '2003-01-01' }),
-  ).rejects.toThrow(/Status 400.*endsOn/);
+  ).rejects.toThrow(/status 400.*endsOn/);
 });
