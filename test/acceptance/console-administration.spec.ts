@@ -1,36 +1,40 @@
 import { createLeague, getMyLeagues } from '@combat/contract';
-import { getBillingStatus } from '@combat/contract/admin';
+import { listUploads } from '@combat/contract/admin';
 import { MINUTE_MS, SECOND_MS } from '@combat/domain';
 
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
 import { confirmAction, openConsolePage } from '../support/console-actions';
 import { createPlayableVideo } from '../support/factories/videos';
 
-const POLL_INTERVAL_MS = 10 * SECOND_MS;
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 test.use({ hasDemoData: false });
 
 test('input postpones the idle timeout, and a page that polls does not', async ({
   page,
   server,
-  advanceTime,
 }) => {
+  await page.clock.install();
   await signInToConsole(page, server);
-  await openConsolePage(page, 'Pending buyers');
-  const statusText = page.getByText('Last message from the provider');
-  async function pollAfter(durationMs: number) {
-    await advanceTime(durationMs);
-    const request = page.waitForRequest(getBillingStatus.path);
+  await openConsolePage(page, 'Uploads');
+  async function getNextPollStatus() {
+    const request = page.waitForRequest(`${listUploads.path}?*`);
     await page.clock.fastForward(POLL_INTERVAL_MS);
     return (await (await request).response())?.status();
   }
+  /** The server's clock moves only after the last request that input caused has finished. */
+  async function stayIdle(durationMs: number) {
+    await page.clock.fastForward(durationMs);
+    await getNextPollStatus();
+    await server.advanceTime(durationMs);
+  }
 
-  await statusText.click();
-  expect(await pollAfter(40 * MINUTE_MS)).toBe(200);
-  await statusText.click();
-  expect(await pollAfter(0)).toBe(200);
-  expect(await pollAfter(40 * MINUTE_MS)).toBe(200);
-  await advanceTime(25 * MINUTE_MS);
+  await stayIdle(40 * MINUTE_MS);
+  await page.getByRole('heading', { name: 'Uploads' }).click();
+  await getNextPollStatus();
+  await stayIdle(40 * MINUTE_MS);
+  expect(await getNextPollStatus()).toBe(200);
+  await stayIdle(25 * MINUTE_MS);
 
   await expect(page.getByText('You were inactive for too long.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();

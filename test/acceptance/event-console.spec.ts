@@ -1,3 +1,5 @@
+import { startBout } from '@combat/contract/admin';
+
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
 import {
   chooseOption,
@@ -110,4 +112,27 @@ test('an editor runs a fight night from the keyboard, corrects a result after a 
   }
   await expect(page.getByRole('button', { name: 'Start event' })).toBeVisible();
   await expect(page.getByRole('region', { name: /viewers|purchases|alert/i })).toHaveCount(3);
+});
+
+test('a colleague’s result that arrives during typing leaves the form its values and focus', async ({
+  page,
+  server,
+}) => {
+  const event = await createEventWithCard(server);
+  const bout = event.bouts[2]!;
+  const editor = await signInToConsole(page, server, 'editor');
+  await editor.call(startBout, { params: bout });
+  await page.goto(`/admin/#/fight-night/${event.id}`);
+  await page.getByRole('combobox', { name: 'Winner' }).selectOption('blue');
+  await page.getByRole('textbox', { name: 'Time' }).fill('341');
+
+  await postResult(server, bout.id, { winnerId: bout.redFighterId });
+  await expect(page.getByText('R1 1:00')).toBeVisible();
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Someone else changed this result first')).toBeVisible();
+  expect((await fetchEvent(server, event.id)).bouts.slice(1)).toMatchObject([
+    { status: 'scheduled' },
+    { result: { winnerId: bout.redFighterId } },
+  ]);
 });

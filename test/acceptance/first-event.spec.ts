@@ -15,7 +15,7 @@ import { buyPpv } from '../support/sandbox-store';
 const EVENT_NAME = '=1+1 <b>Opening Night</b>';
 
 test.use({ hasDemoData: false });
-test.describe.configure({ timeout: 400_000 });
+test.describe.configure({ timeout: 240_000 });
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();

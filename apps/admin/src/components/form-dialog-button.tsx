@@ -26,7 +26,7 @@ export function FormDialogButton<Values>({
       <Button variant="outlined" size="small" onClick={() => setIsOpen(true)}>
         {label}
       </Button>
-      <Dialog open={isOpen} fullWidth onClose={closeDialog}>
+      <Dialog open={isOpen} fullWidth maxWidth="xs" onClose={closeDialog}>
         <DialogTitle>{label}</DialogTitle>
         <Form onSubmit={(values: object) => onSubmit(values as Values, closeDialog)}>
           <DialogContent sx={{ pt: 0 }}>{children}</DialogContent>

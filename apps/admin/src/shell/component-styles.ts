@@ -44,7 +44,12 @@ export const COMPONENT_STYLES: RaThemeOptions['components'] = {
   },
   MuiDialogActions: { styleOverrides: { root: { flexWrap: 'wrap', rowGap: 8, padding: 16 } } },
   MuiTextField: { defaultProps: { variant: 'outlined' } },
-  MuiFormControl: { defaultProps: { variant: 'outlined' } },
+  // MUI sets these two offsets in px, so a label in large text would cover its value.
+  MuiFormControl: {
+    defaultProps: { variant: 'outlined' },
+    styleOverrides: { marginDense: { marginTop: '0.5rem' } },
+  },
+  MuiInputLabel: { styleOverrides: { shrink: { top: 'calc(9px - 0.5625rem)' } } },
   MuiFormHelperText: { styleOverrides: { root: { marginBottom: 6 } } },
   MuiTableCell: {
     styleOverrides: { root: { borderBottom: BORDER }, head: { color: COLORS.secondaryText } },
@@ -72,6 +77,7 @@ export const COMPONENT_STYLES: RaThemeOptions['components'] = {
     },
   },
   RaSidebar: {
+    defaultProps: { slotProps: { paper: { 'aria-label': 'Menu' } } },
     styleOverrides: {
       root: {
         '& .RaSidebar-fixed': { height: 'calc(100vh - 48px)', scrollbarWidth: 'thin' },

@@ -5,6 +5,11 @@ import { defaultDarkTheme, type RaThemeOptions } from 'react-admin';
 import { COLORS } from '../components/colors';
 import { COMPONENT_STYLES } from './component-styles';
 
+const ROOT_FONT_SIZE_PX = parseFloat(getComputedStyle(document.documentElement).fontSize);
+
+/** On a phone, a tap beside the menu closes it. */
+const MAX_MENU_WIDTH_PX = 0.85 * screen.width;
+
 const HEADING_STYLE = {
   fontFamily: '"Barlow Condensed", sans-serif',
   fontWeight: 700,
@@ -26,7 +31,7 @@ export const theme: RaThemeOptions = toMerged(defaultDarkTheme, {
   motion: { reducedMotion: 'system' },
   shape: { borderRadius: 10 },
   sidebar: {
-    width: 14 * parseFloat(getComputedStyle(document.documentElement).fontSize),
+    width: Math.min(14 * ROOT_FONT_SIZE_PX, MAX_MENU_WIDTH_PX),
     closedWidth: 0,
   },
   typography: {

@@ -2,7 +2,7 @@ import type { Bout } from '@combat/contract';
 import { removeBoutResult, startBout, undoBoutStart } from '@combat/contract/admin';
 import { formatBoutClass, formatBoutResult } from '@combat/domain';
 import { Box, Button, Stack, Typography } from '@mui/material';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';
@@ -17,10 +17,18 @@ interface BoutControlsProps {
   canStart: boolean;
   /** Gives the start button the keyboard focus. */
   isNext: boolean;
+  /** Keeps the result form open when the bout is not in progress. */
+  isEditing: boolean;
+  onEditingChange: (isEditing: boolean) => void;
 }
 
-export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): ReactNode {
-  const [isEditing, setIsEditing] = useState(false);
+export function BoutControls({
+  bout,
+  canStart,
+  isNext,
+  isEditing,
+  onEditingChange,
+}: BoutControlsProps): ReactNode {
   const removal = useApiMutation(removeBoutResult);
   const { redFighter, blueFighter, status } = bout;
   const title = `${redFighter.name} vs ${blueFighter?.name ?? 'TBA'}`;
@@ -50,7 +58,7 @@ export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): Rea
           {describeBout(bout)}
         </Typography>
         {(isPending || status === 'completed') && !isEditing && (
-          <Button color="secondary" onClick={() => setIsEditing(true)}>
+          <Button color="secondary" onClick={() => onEditingChange(true)}>
             {isPending ? 'Enter result' : 'Correct result'}
           </Button>
         )}
@@ -85,7 +93,11 @@ export function BoutControls({ bout, canStart, isNext }: BoutControlsProps): Rea
         )}
       </Stack>
       {(isEditing || status === 'live') && (
-        <ResultForm bout={bout} onClose={isEditing ? () => setIsEditing(false) : undefined} />
+        <ResultForm
+          bout={bout}
+          onChange={() => onEditingChange(true)}
+          onClose={() => onEditingChange(false)}
+        />
       )}
     </Box>
   );

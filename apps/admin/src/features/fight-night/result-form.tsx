@@ -15,12 +15,13 @@ import { getSavedResult, type ResultValues, toResultInput, toResultValues } from
 
 interface ResultFormProps {
   bout: Bout;
-  /** Called after the result is saved. It also adds a Cancel button. */
-  onClose?: () => void;
+  onChange: () => void;
+  /** Called after the result is saved, and on Cancel. */
+  onClose: () => void;
 }
 
 /** The selects are native, so that typing an option's first letter chooses it. */
-export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
+export function ResultForm({ bout, onChange, onClose }: ResultFormProps): ReactNode {
   const [values, setValues] = useState(() => toResultValues(bout));
   const posting = useApiMutation(postBoutResult);
   const refusal = posting.error instanceof ApiError ? posting.error : undefined;
@@ -52,7 +53,13 @@ export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
   }
 
   return (
-    <Stack component="form" aria-label="Result" onSubmit={submitResult} sx={{ gap: 1, pb: 1 }}>
+    <Stack
+      component="form"
+      aria-label="Result"
+      onChange={onChange}
+      onSubmit={submitResult}
+      sx={{ gap: 1, pb: 1 }}
+    >
       {canReplace && (
         <Alert severity="warning">
           {bout.result
@@ -90,7 +97,7 @@ export function ResultForm({ bout, onClose }: ResultFormProps): ReactNode {
         <Button type="submit" variant="contained" loading={posting.isPending}>
           {canReplace ? 'Replace result' : 'Post result'}
         </Button>
-        {onClose && <Button onClick={onClose}>Cancel</Button>}
+        {bout.status !== 'live' && <Button onClick={onClose}>Cancel</Button>}
         <Typography
           variant="caption"
           color="textSecondary"

@@ -10,7 +10,7 @@ import {
   SEGMENT_KIND_LABELS,
 } from '@combat/domain';
 import { Box, Card, Stack, Typography } from '@mui/material';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { BoutControls } from './bout-controls';
 import { StepButton } from './step-button';
@@ -18,7 +18,11 @@ import { StepButton } from './step-button';
 /** The card in the order in which it is fought. */
 export function RunningOrder({ event }: { event: FightEvent }): ReactNode {
   const canStartBout = !isEventOver(event) && !findLiveBout(event.bouts);
-  const nextBout = event.status === 'live' ? findNextBout(event.bouts) : undefined;
+  const [isEditingByBoutId, setIsEditingByBoutId] = useState<Record<string, boolean>>({});
+  // The next bout takes the focus, so the Enter meant for an unsent result would start it.
+  const hasUnsentResult = event.bouts.some(({ id }) => isEditingByBoutId[id]);
+  const nextBout =
+    event.status === 'live' && !hasUnsentResult ? findNextBout(event.bouts) : undefined;
   return groupCardBySegment(event)
     .reverse()
     .map(({ segment, bouts }) => {
@@ -52,6 +56,10 @@ export function RunningOrder({ event }: { event: FightEvent }): ReactNode {
               bout={bout}
               canStart={canStartBout}
               isNext={bout === nextBout}
+              isEditing={isEditingByBoutId[bout.id] ?? false}
+              onEditingChange={(isEditing) =>
+                setIsEditingByBoutId((flags) => ({ ...flags, [bout.id]: isEditing }))
+              }
             />
           ))}
         </Card>

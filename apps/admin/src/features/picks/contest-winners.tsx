@@ -36,7 +36,7 @@ export function ContestWinners({ contestId }: { contestId: string }): ReactNode 
             {data?.winners.map((winner) => (
               <TableRow key={winner.position}>
                 <TableCell>{winner.position}</TableCell>
-                <TableCell>{winner.title}</TableCell>
+                <TableCell sx={{ minWidth: '10rem' }}>{winner.title}</TableCell>
                 <TableCell>{winner.displayName}</TableCell>
                 <TableCell>{winner.email}</TableCell>
                 <TableCell>{winner.points}</TableCell>
