@@ -1,4 +1,5 @@
 import { ApiError, type Endpoint, MAX_PAGE_SIZE } from '@combat/contract';
+import { getTotalLimit } from '@combat/contract/admin';
 import { chunk } from 'es-toolkit';
 import { type DataProvider, type GetListParams, type GetListResult, HttpError } from 'react-admin';
 import { z } from 'zod';
@@ -41,7 +42,7 @@ async function listRecords(
   { pagination, sort, filter }: GetListParams,
 ): Promise<GetListResult<never>> {
   const query = {
-    ...(filter as object),
+    ...(filter as { q?: string }),
     ...pagination,
     sort: sort?.field,
     order: sort?.order.toLowerCase(),
@@ -49,7 +50,10 @@ async function listRecords(
   const { items, total } = await callResource<{ items: never[]; total: number }>('GET', resource, {
     query,
   });
-  return { data: items, total };
+  if (!pagination || total < getTotalLimit({ ...pagination, q: query.q }))
+    return { data: items, total };
+  // A total at its limit is only a lower bound.
+  return { data: items, pageInfo: { hasPreviousPage: pagination.page > 1, hasNextPage: true } };
 }
 
 function rejectBulkWrite(): Promise<never> {

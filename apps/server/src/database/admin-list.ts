@@ -1,10 +1,7 @@
-import type { AdminListQuery } from '@combat/contract/admin';
+import { type AdminListQuery, getTotalLimit } from '@combat/contract/admin';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from './connection';
-
-/** Counting stops this many rows after the requested page, so its cost does not grow with the table. */
-const MAX_COUNTED_ROWS = 10_000;
 
 /**
  * Sorts and pages `selection`, which must have an `id` output column and one named `query.sort`.
@@ -13,9 +10,10 @@ const MAX_COUNTED_ROWS = 10_000;
 export async function selectAdminList<Tables, Table extends keyof Tables, Row>(
   database: Database,
   selection: SelectQueryBuilder<Tables, Table, Row>,
-  { page, perPage, sort, order, ids }: AdminListQuery,
+  query: AdminListQuery,
   countedRows: Expression<unknown> = selection,
 ): Promise<{ items: Row[]; total: number }> {
+  const { page, perPage, sort, order, ids } = query;
   const offset = (page - 1) * perPage;
   const idFilter = ids ? sql`where id = any(${ids})` : sql``;
   const direction = order === 'asc' ? sql`asc` : sql`desc`;
@@ -26,7 +24,7 @@ export async function selectAdminList<Tables, Table extends keyof Tables, Row>(
     `.execute(database),
     sql<{ total: number }>`
       select count(*) as total
-      from (select from ${countedRows} as records ${idFilter} limit ${offset + MAX_COUNTED_ROWS}) as counted
+      from (select from ${countedRows} as records ${idFilter} limit ${getTotalLimit(query)}) as counted
     `.execute(database),
   ]);
   return { items: pageResult.rows, total: countResult.rows[0]?.total ?? 0 };

@@ -1,6 +1,13 @@
 import { deleteMe, listPresenters } from '@combat/contract';
-import { getStaffIdentity, listAuditEntries, setStaffRole } from '@combat/contract/admin';
+import {
+  getResourceEndpoints,
+  getStaffIdentity,
+  listAuditEntries,
+  promotionResource,
+  setStaffRole,
+} from '@combat/contract/admin';
 import { MINUTE_MS } from '@combat/domain';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { setUpTestServer } from '../../../../test/support/server-fixture';
@@ -50,6 +57,15 @@ test('of two saves from the same version one is refused, and leaves no audit ent
 
   expect(results.map((result) => result.status).sort()).toEqual([200, 409]);
   expect((await admin.call(listAuditEntries, { query: { q: id } })).total).toBe(2);
+});
+
+test('a search counts 1,000 rows from the start of the requested page', async () => {
+  const names = range(1030).map((index) => ({ name: `Regional ${index}` }));
+  await server.database.insertInto('promotions').values(names).execute();
+  const { list } = getResourceEndpoints(promotionResource);
+  const listPage = (page: number) => editor.call(list, { query: { q: 'regional', page } } as never);
+
+  expect([await listPage(1), await listPage(3)]).toMatchObject([{ total: 1000 }, { total: 1030 }]);
 });
 
 test('lists are searched literally, sorted and paged', async () => {

@@ -45,6 +45,18 @@ export const adminListQuerySchema = z.object({
 });
 export type AdminListQuery = z.output<typeof adminListQuerySchema>;
 
+/**
+ * A list's `total` stops at this value, so that its cost does not grow with the table. Each counted
+ * row costs more in a search.
+ */
+export function getTotalLimit({
+  page,
+  perPage,
+  q,
+}: Pick<AdminListQuery, 'page' | 'perPage' | 'q'>): number {
+  return (page - 1) * perPage + (q ? 1000 : 10_000);
+}
+
 export function createAdminListSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; total: z.ZodInt }> {

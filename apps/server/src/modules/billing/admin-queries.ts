@@ -10,19 +10,16 @@ import type { HandlerInput, HandlerOutput } from '../../http/router';
 import { selectCounter } from '../counters';
 import { PURCHASES } from './purchases';
 
-/** A search for a short prefix lists the purchases of this many accounts. */
-const MAX_MATCHED_ACCOUNTS = 1000;
-
 /** The chart of a past event ends this long after the event's start. */
 const EVENT_DURATION_MS = 6 * HOUR_MS;
 
-export function listPurchases(
+export async function listPurchases(
   database: Database,
   query: HandlerInput<typeof api.listPurchases>['query'],
 ): Promise<HandlerOutput<typeof api.listPurchases>> {
   const { q, eventId } = query;
   const isMatch = sql<boolean>`
-    ${eventId ? isProductOfEvent(eventId) : sql`true`} and ${q ? matchIdOrBuyer(q) : sql`true`}
+    ${eventId ? isProductOfEvent(eventId) : sql`true`} and ${q ? await matchIdOrBuyer(database, q) : sql`true`}
   `;
   const selection = database
     .selectFrom(PURCHASES)
@@ -38,12 +35,16 @@ export function listPurchases(
   return selectAdminList(database, selection, query, countedRows);
 }
 
-function matchIdOrBuyer(text: string): RawBuilder<boolean> {
-  return sql`(
-    purchases.id = ${text} or user_id = any(array(
-      select id from users where ${matchPrefix(sql`email`, text)} order by email limit ${MAX_MATCHED_ACCOUNTS}
-    ))
-  )`;
+/** One condition with `or` would read every buyer of a short prefix before the first row. */
+async function matchIdOrBuyer(database: Database, text: string): Promise<RawBuilder<boolean>> {
+  const transaction = await database
+    .selectFrom('storeTransactions')
+    .select('id')
+    .where('id', '=', text)
+    .executeTakeFirst();
+  return transaction
+    ? sql`purchases.id = ${text}`
+    : sql`user_id in (select id from users where ${matchPrefix(sql`email`, text)})`;
 }
 
 export function listPendingBuyers(

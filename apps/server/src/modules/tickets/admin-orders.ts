@@ -1,6 +1,6 @@
 import { ApiError } from '@combat/contract';
 import type { AdminListQuery, ticketOrderFilterSchema } from '@combat/contract/admin';
-import { getMinorUnitsPerUnit, normalizeOrderCode } from '@combat/domain';
+import { getMinorUnitsPerUnit, normalizeOrderCode, ORDER_CODE_LENGTH } from '@combat/domain';
 import { omitBy } from 'es-toolkit';
 import {
   type Expression,
@@ -66,12 +66,14 @@ function matchFilter({ q, eventId, userId, status }: OrderFilter): Expression<Sq
     omitBy(columnValues, (value) => value === undefined),
   );
   if (!q) return hasColumnValues;
+  const hasBuyer = sql<boolean>`user_id in (select id from users where ${matchPrefix(sql`email`, q)})`;
+  // The union reads every match before the first row, and a short prefix has many.
+  if (q.length < ORDER_CODE_LENGTH) return hasColumnValues.and(hasBuyer);
   return hasColumnValues.and(sql<boolean>`
     ticket_orders.id in (
       select id from ticket_orders where code = ${normalizeOrderCode(q)}
       union all
-      select ticket_orders.id from users join ticket_orders on user_id = users.id
-      where ${matchPrefix(sql`email`, q)}
+      select id from ticket_orders where ${hasBuyer}
     )
   `);
 }
