@@ -41,7 +41,7 @@ export const RECORD_LIST_STYLE: SxProps = {
     gap: 1,
     bgcolor: 'transparent',
   },
-  '& .RaList-actions form': { flex: '1 1 15rem', minWidth: 0, minHeight: 0, p: 0, columnGap: 1 },
+  '& .RaList-actions form': { flex: '1 1 22rem', minWidth: 0, minHeight: 0, p: 0, columnGap: 1 },
   '& .filter-field': { flex: '1 1 8.5rem', minWidth: 0, maxWidth: { sm: '13rem' } },
   '& .RaList-actions > span, & .RaFilterFormInput-spacer, & .RaFilterForm-clearFix': {
     display: 'none',

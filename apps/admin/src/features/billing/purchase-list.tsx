@@ -16,8 +16,16 @@ export function PurchaseList(): ReactNode {
   return (
     <RecordList sort={{ field: 'purchasedAt', order: 'DESC' }} filters={FILTERS} rowClick={false}>
       <Column source="purchasedAt" label="Bought" field={TimeField} />
-      <Column label="Fan" render={(purchase) => <BuyerLink {...purchase} />} />
-      <Column label="Event" render={({ eventName, productId }) => eventName ?? productId} />
+      <Column
+        label="Fan"
+        sx={{ minWidth: '15rem' }}
+        render={(purchase) => <BuyerLink {...purchase} />}
+      />
+      <Column
+        label="Event"
+        sx={{ minWidth: '9rem', overflowWrap: 'anywhere' }}
+        render={({ eventName, productId }) => eventName ?? productId}
+      />
       <Column label="Status" render={({ status }) => <PurchaseStatusChip status={status} />} />
       <Column
         label="Store"

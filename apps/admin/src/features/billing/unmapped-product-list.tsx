@@ -1,7 +1,7 @@
 import { setProductMapping, type UnmappedProduct } from '@combat/contract/admin';
 import { Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { Form, required } from 'react-admin';
+import { required } from 'react-admin';
 
 import { useApiMutation } from '../../api/queries';
 import { ConfirmButton } from '../../components/confirm-button';

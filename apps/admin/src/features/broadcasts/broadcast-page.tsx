@@ -1,9 +1,4 @@
-import {
-  type BroadcastDetails,
-  createBroadcastPreview,
-  endBroadcast,
-  getBroadcast,
-} from '@combat/contract/admin';
+import { createBroadcastPreview, endBroadcast, getBroadcast } from '@combat/contract/admin';
 import { SECOND_MS } from '@combat/domain';
 import { Box, Stack } from '@mui/material';
 import type { ReactNode } from 'react';
