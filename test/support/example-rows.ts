@@ -5,6 +5,7 @@ import * as adminApi from '@combat/contract/admin';
 import { pick } from 'es-toolkit';
 
 import { type ExampleRequest, REQUEST_PARTS } from './example-requests';
+import { createEventWithCard } from './factories/events';
 import { createTier, reserveTickets } from './factories/tickets';
 import type { TestServer, TestUser } from './test-server';
 
@@ -17,6 +18,7 @@ const ROW_FACTORIES: [RegExp, RowFactory][] = [
   [/league-invites|^POST \/v1\/me\/leagues$/, createLeagueInvite],
   [/ticket-orders\/:id/, createOrder],
   [/ticket-tiers\/:id/, createUnsoldTier],
+  [/^DELETE .*\/result$/, createResult],
   [/broadcasts\/:id/, createBroadcast],
   [/uploads\/:id/, createUpload],
   [/imports\/:id/, createImport],
@@ -75,6 +77,15 @@ async function createOrder({ database }: TestServer, user: TestUser) {
 async function createUnsoldTier({ database }: TestServer) {
   const { id, eventId } = await createTier(database);
   return { params: { id }, body: { eventId } };
+}
+
+async function createResult(server: TestServer, user: TestUser) {
+  const [{ id, redFighterId: winnerId }] = (await createEventWithCard(server)).bouts;
+  const { result } = await user.call(adminApi.postBoutResult, {
+    params: { id },
+    body: { winnerId },
+  });
+  return { params: { id }, body: { expectedResult: result } };
 }
 
 async function createBroadcast(_server: TestServer, user: TestUser) {
