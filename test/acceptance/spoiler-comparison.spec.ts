@@ -57,7 +57,7 @@ async function runEvent(page: Page, server: TestServer, startsAt: Date, winningC
     { url: '/fighters', text: 'Aaron Abara' },
     { url: '/photos', text: 'Photos' },
     { url: `/fighters?tab=rankings&division=${night.division.name}`, text: night.division.name },
-    { url: `/fighters/${mainBout.redFighterId}`, text: 'In the news' },
+    { url: `/fighters/${mainBout.redFighterId}`, text: 'Recent bouts' },
     { url: `/events/${night.id}`, text: 'Your pick' },
     { url: `/events/${night.id}/compare/${mainBout.id}`, text: 'Reach' },
     { url: `/articles/${article.id}`, text: 'See the fight card' },

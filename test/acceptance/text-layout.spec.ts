@@ -1,4 +1,4 @@
-import { createLeague } from '@combat/contract';
+import { createLeague, updateSpoilerSettings } from '@combat/contract';
 import { test as testWithoutServer } from '@playwright/test';
 import { kebabCase } from 'es-toolkit';
 
@@ -47,7 +47,7 @@ test('long names, missing photos and large text break no word on any screen', as
     });
   }
 
-  for (const { url, text } of [...routes.map((route) => catalog[route]), ...OTHER_SCREENS]) {
+  async function checkLayout({ url, text }: ScreenExample) {
     await navigateInApp(page, url);
     await expect(page.getByText(text).filter({ visible: true }).first(), url).toBeVisible();
     for (const { width, fontScale } of WINDOWS) {
@@ -58,8 +58,13 @@ test('long names, missing photos and large text break no word on any screen', as
     }
   }
 
+  for (const screen of [...routes.map((route) => catalog[route]), ...OTHER_SCREENS])
+    await checkLayout(screen);
+  await fan.call(updateSpoilerSettings, { body: { isEnabled: true } });
+  await checkLayout({ url: '/spoilers', text: 'Hidden events' });
+
   await setWindow({ width: 390, fontScale: 1.5 });
-  await expect(page.getByText('Total points')).toHaveCSS('font-size', '16.5px');
+  await expect(page.getByText('Hide results')).toHaveCSS('font-size', '22.5px');
 });
 
 testWithoutServer('the layout check finds each kind of fault', async ({ page }) => {

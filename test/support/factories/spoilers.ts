@@ -95,7 +95,11 @@ export async function finishFightNight(server: TestServer, night: FightNight, co
   const coverage = { title, eventId, containsResults: true };
   const article = await database
     .insertInto('articles')
-    .values({ ...coverage, body: `${title}.`, fighterIds: [night.bouts[0].redFighterId] })
+    .values({
+      ...coverage,
+      body: `${title}.`,
+      fighterIds: [String(night.bouts[0][`${corner}FighterId`])],
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   await admin.call(adminApi.publishArticle, {

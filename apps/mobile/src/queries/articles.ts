@@ -12,7 +12,7 @@ export function useArticles({ enabled = true } = {}): PagedQueryResult<Article> 
 }
 
 /** The latest few articles about one fighter. */
-export function useFighterArticles(fighterId: string): PagedQueryResult<Article> {
+export function useFighterArticles(fighterId: string): PagedQueryResult<Masked<Article>> {
   return useApiPagedQuery(listArticles, { query: { fighterId, limit: FIGHTER_ARTICLE_COUNT } });
 }
 

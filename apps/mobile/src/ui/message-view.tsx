@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from './button';
 import { Text } from './text';
@@ -17,7 +17,12 @@ export interface MessageViewProps {
 /** An empty, error or offline state that takes the place of a screen's content. */
 export function MessageView({ icon: Icon, title, message, action }: MessageViewProps): ReactNode {
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.iconDisc}>
         <Icon aria-hidden size={28} color={colors.textSecondary} />
       </View>
@@ -28,11 +33,13 @@ export function MessageView({ icon: Icon, title, message, action }: MessageViewP
         {message}
       </Text>
       {action && <Button variant="secondary" {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // It scrolls only in a window that is shorter than the message.
+  scrollView: { flexGrow: 0 },
   container: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -19,7 +19,8 @@ export function FighterScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const fighterQuery = useFighter(id);
   const boutsQuery = useFighterBouts(id);
-  const { data: articles = [] } = useFighterArticles(id);
+  // A hidden report that is linked to one corner only would name the winner by being here.
+  const articles = (useFighterArticles(id).data ?? []).filter((article) => !article.isHidden);
   return (
     <Screen
       title={fighterQuery.data?.name ?? 'Fighter'}

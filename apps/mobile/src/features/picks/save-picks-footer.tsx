@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../queries/online-status';
-import { Button, Column, sizes, Text } from '../../ui';
+import { Button, Column, FixedSizeArea, sizes, Text } from '../../ui';
 import type { PickForm } from './use-pick-form';
 
 export function SavePicksFooter({ form }: { form: PickForm }): ReactNode {
@@ -11,13 +11,15 @@ export function SavePicksFooter({ form }: { form: PickForm }): ReactNode {
   const { completeCount, saveErrors } = form;
   return (
     <Column gap="sm" style={styles.footer}>
-      <Text
-        variant="caption"
-        color={saveErrors.size > 0 ? 'danger' : 'textSecondary'}
-        align="center"
-      >
-        {getHint(form)}
-      </Text>
+      <FixedSizeArea>
+        <Text
+          variant="caption"
+          color={saveErrors.size > 0 ? 'danger' : 'textSecondary'}
+          align="center"
+        >
+          {getHint(form)}
+        </Text>
+      </FixedSizeArea>
       <Button
         label={completeCount > 0 ? `Save ${formatCount(completeCount, 'pick')}` : 'Save picks'}
         disabled={completeCount === 0 || !isOnline}

@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { FightCard } from '../../components/fight-card';
 import { PickSummary } from '../../components/pick-summary';
 import { useEvent } from '../../queries/events';
+import type { Masked } from '../../queries/spoilers';
 import { useAppStore } from '../../stores/app-context';
 import { Button, space } from '../../ui';
 import { getBoutProgress, isBoutInVideo, rewindBout } from './bout-progress';
@@ -51,7 +52,7 @@ export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
   );
 }
 
-function BoutFooter({ bout }: { bout: Bout }): ReactNode {
+function BoutFooter({ bout }: { bout: Masked<Bout> }): ReactNode {
   const player = usePlayer();
   const chapter = use(ChaptersContext).find(({ boutId }) => boutId === bout.id);
   const isInProgress = bout.status === 'live' || chapter?.endSec === null;
@@ -67,7 +68,7 @@ function BoutFooter({ bout }: { bout: Bout }): ReactNode {
           variant="plain"
           shape="pill"
           onPress={() => player.playFrom(chapter.startSec)}
-          style={styles.chapterButton}
+          style={[styles.chapterButton, bout.isHidden && styles.belowRevealButton]}
         />
       )}
     </>
@@ -76,4 +77,6 @@ function BoutFooter({ bout }: { bout: Bout }): ReactNode {
 
 const styles = StyleSheet.create({
   chapterButton: { marginVertical: -space.sm },
+  // Overlapping touch targets would let a press reveal the result by accident.
+  belowRevealButton: { marginTop: 0 },
 });

@@ -10,7 +10,17 @@ import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useReveal } from '../../hooks/use-reveal';
 import { useHiddenOutcomes } from '../../queries/spoilers';
 import { useAppStore, useUserId } from '../../stores/app-context';
-import { Button, Card, Content, Row, Section, sizes, space, Text, Touchable } from '../../ui';
+import {
+  AccessoryRow,
+  Button,
+  Card,
+  Content,
+  Section,
+  sizes,
+  space,
+  Text,
+  Touchable,
+} from '../../ui';
 
 export function SpoilersScreen(): ReactNode {
   const { settings, unsentChanges, changeSettings } = useAppStore('spoilers', (state) => state);
@@ -59,21 +69,24 @@ function HiddenEventRow({ event }: { event: SpoilerEvent }): ReactNode {
   const reveal = useReveal();
   return (
     <Card>
-      <Row gap="md">
-        <Touchable href={`/events/${event.id}`} style={{ flex: 1, minHeight: sizes.touchTarget }}>
+      <AccessoryRow
+        accessory={
+          <Button
+            variant="secondary"
+            shape="pill"
+            label="Reveal"
+            aria-label={`Reveal ${event.name}`}
+            onPress={() => reveal(event.id)}
+          />
+        }
+      >
+        <Touchable href={`/events/${event.id}`} style={{ minHeight: sizes.touchTarget }}>
           <Text variant="bodyStrong">{event.name}</Text>
           <Text variant="caption" color="textSecondary">
             {formatEventDate(event, formatter)}
           </Text>
         </Touchable>
-        <Button
-          variant="secondary"
-          shape="pill"
-          label="Reveal"
-          aria-label={`Reveal ${event.name}`}
-          onPress={() => reveal(event.id)}
-        />
-      </Row>
+      </AccessoryRow>
     </Card>
   );
 }

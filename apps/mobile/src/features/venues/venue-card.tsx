@@ -2,7 +2,7 @@ import type { NearbyVenue } from '@combat/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AccessoryRow, cardStyle, Divider, space, Text, Touchable } from '../../ui';
+import { AccessoryRow, cardStyle, Column, Divider, space, Text, Touchable } from '../../ui';
 import { EventShowing } from './event-showing';
 import { formatAddress } from './venue-formatting';
 
@@ -16,12 +16,14 @@ export function VenueCard({
   const [nextEvent, ...laterEvents] = venue.events;
   return (
     <Touchable href={`/venues/${venue.id}`} style={[cardStyle, styles.card]}>
-      <AccessoryRow align="flex-start" accessory={<Text variant="bodyStrong">{distance}</Text>}>
-        <Text variant="heading">{venue.name}</Text>
+      <Column gap="xxs">
+        <AccessoryRow align="flex-start" accessory={<Text variant="bodyStrong">{distance}</Text>}>
+          <Text variant="heading">{venue.name}</Text>
+        </AccessoryRow>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {formatAddress(venue)}
         </Text>
-      </AccessoryRow>
+      </Column>
       <Divider />
       {nextEvent ? (
         <AccessoryRow
