@@ -1,4 +1,4 @@
-import { getMyBilling, listVideos, reportCheckout } from '@combat/contract';
+import { getMyBilling, listVideos, LIVE_SOCKET_PATH, reportCheckout } from '@combat/contract';
 import { HOUR_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
 
@@ -151,6 +151,9 @@ test.describe('on an empty database', () => {
     await page.goto('/account');
     await expect(page.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
     await page.route('**/v1/**', (route) => route.abort());
+    // The live socket also carries the entitlement. Its route applies from the next page load.
+    await page.routeWebSocket(`**${LIVE_SOCKET_PATH}`, (socket) => socket.close());
+    await page.reload();
 
     await page.clock.fastForward(23 * HOUR_MS);
     await page.goto('/paywall');

@@ -42,7 +42,12 @@ export async function createBillingStore(
     { name: 'billing', version: 1, partialize: getPersistedState },
     (set, get) => ({
       ...GUEST_STATE,
-      confirmAccess: (access, confirmedAtMs) => void set({ access, confirmedAtMs }),
+      confirmAccess(access, confirmedAtMs) {
+        // After a restart, the saved response can be older than this store, which is saved at once.
+        const knownAtMs = get().confirmedAtMs;
+        const isOutdated = confirmedAtMs < knownAtMs && knownAtMs <= Date.now();
+        if (!isOutdated) set({ access, confirmedAtMs });
+      },
       discardStaleAccess(nowMs) {
         const { access, confirmedAtMs } = get();
         if (access !== NO_VIEWER_ACCESS && isKnownAccessStale(confirmedAtMs, nowMs)) {
