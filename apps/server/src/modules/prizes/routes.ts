@@ -38,15 +38,17 @@ export function registerPrizeRoutes(router: Router, { database }: ServerContext)
         reply,
         'prize-winners.csv',
         ['Place', 'Prize', 'Display name', 'Email', 'Points', 'Correct methods', 'Last pick'],
-        winners.map((winner) => [
-          winner.position,
-          winner.title,
-          winner.displayName,
-          winner.email,
-          winner.points,
-          winner.methodCount,
-          winner.lastPickedAt,
-        ]),
+        [
+          winners.map((winner) => [
+            winner.position,
+            winner.title,
+            winner.displayName,
+            winner.email,
+            winner.points,
+            winner.methodCount,
+            winner.lastPickedAt,
+          ]),
+        ],
       );
     },
   );

@@ -15,9 +15,10 @@ import { selectAdminList } from '../../database/admin-list';
 import type { Database, Transaction } from '../../database/connection';
 import type { DB } from '../../database/generated-types';
 import { matchPrefix } from '../../database/like-pattern';
+import { selectPage } from '../../database/pagination';
 import { createNotFoundError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import { type Order, selectOrders } from './order-queries';
+import { type Order, ORDER_SORT_COLUMNS, selectOrders } from './order-queries';
 import { refundOrder } from './order-transitions';
 
 type OrderFilter = z.output<typeof ticketOrderFilterSchema>;
@@ -36,6 +37,11 @@ const EXPORT_COLUMNS: Record<string, (order: AdminOrder) => unknown> = {
   'Checked in': (order) => order.checkedInAt,
   'Payment id': (order) => order.paymentId,
 };
+
+export const EXPORT_HEADER = Object.keys(EXPORT_COLUMNS);
+
+/** Other requests are served between two batches. */
+export const EXPORT_BATCH_SIZE = 500;
 
 export function listAdminOrders(
   database: Database,
@@ -78,17 +84,22 @@ function matchFilter({ q, eventId, userId, status }: OrderFilter): Expression<Sq
   `);
 }
 
-export async function exportOrders(
+export async function* readExportBatches(
   database: Database,
   filter: OrderFilter,
-): Promise<{ header: string[]; rows: unknown[][] }> {
-  const orders = await selectAdminOrders(database, filter)
-    .orderBy('ticketOrders.createdAt')
-    .execute();
-  return {
-    header: Object.keys(EXPORT_COLUMNS),
-    rows: orders.map((order) => Object.values(EXPORT_COLUMNS).map((getCell) => getCell(order))),
-  };
+): AsyncIterable<unknown[][]> {
+  const selection = selectAdminOrders(database, filter);
+  let cursor: string | undefined;
+  do {
+    const page = await selectPage(
+      selection,
+      { cursor, limit: EXPORT_BATCH_SIZE },
+      'asc',
+      ORDER_SORT_COLUMNS,
+    );
+    yield page.items.map((order) => Object.values(EXPORT_COLUMNS).map((getCell) => getCell(order)));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }
 
 export async function refundSingleOrder(

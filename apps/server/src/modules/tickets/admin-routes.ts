@@ -5,7 +5,13 @@ import { registerAdminResource } from '../../http/admin-resource';
 import { sendCsv } from '../../http/csv-response';
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
-import { exportOrders, listAdminOrders, refundSingleOrder, startEventRefund } from './admin-orders';
+import {
+  EXPORT_HEADER,
+  listAdminOrders,
+  readExportBatches,
+  refundSingleOrder,
+  startEventRefund,
+} from './admin-orders';
 import { checkInOrder, listTicketedEvents } from './check-in';
 import { handleTierWrite } from './tiers';
 
@@ -36,9 +42,7 @@ export function registerAdminRoutes(router: Router, { database }: ServerContext)
         querystring: api.ticketOrderFilterSchema,
       },
     },
-    async ({ query }, reply) => {
-      const { header, rows } = await exportOrders(database, query);
-      return sendCsv(reply, 'ticket-orders.csv', header, rows);
-    },
+    ({ query }, reply) =>
+      sendCsv(reply, 'ticket-orders.csv', EXPORT_HEADER, readExportBatches(database, query)),
   );
 }

@@ -1,6 +1,7 @@
 import { getTicketOrder } from '@combat/contract';
 import * as api from '@combat/contract/admin';
 import { countBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
@@ -11,6 +12,7 @@ import {
   reserveTickets,
 } from '../../../../../test/support/factories/tickets';
 import { setUpTestServer } from '../../../../../test/support/server-fixture';
+import { EXPORT_BATCH_SIZE } from './admin-orders';
 
 const server = await setUpTestServer();
 const { database } = server;
@@ -188,4 +190,23 @@ test('the export keeps a formula in a name as text', async () => {
   expect(Papa.parse(await response.text(), { header: true }).data).toMatchObject([
     { 'Order code': order.code, Tier: `'${tier.name}`, Total: '135', Email: order.buyer.email },
   ]);
+});
+
+test('an export of several batches has each order once', async () => {
+  const { id, eventId } = await createTier(database);
+  const { rows: orders } = await sql<{ code: string }>`
+    insert into ticket_orders (
+      id, event_id, tier_id, quantity, total_minor, currency, code, idempotency_hash, created_at, expires_at
+    )
+    select gen_random_uuid(), ${eventId}, ${id}, 1, 4500, 'EUR', index, '', ${new Date()}, ${new Date()}
+    from generate_series(0, ${2 * EXPORT_BATCH_SIZE}) as index
+    returning code
+  `.execute(database);
+
+  const response = await server.fetch(`${api.TICKET_ORDER_EXPORT_PATH}?eventId=${eventId}`, {
+    token: admin.token,
+  });
+
+  const rows = Papa.parse<string[]>(await response.text()).data.slice(1);
+  expect(rows.map(([code]) => code).sort()).toEqual(orders.map(({ code }) => code).sort());
 });

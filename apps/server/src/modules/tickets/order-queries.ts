@@ -24,6 +24,11 @@ export type OrderSelection = SelectQueryBuilder<
   Order
 >;
 
+export const ORDER_SORT_COLUMNS = {
+  'ticketOrders.createdAt': timestampInputSchema,
+  'ticketOrders.id': idSchema,
+};
+
 export function selectOrders(database: Database): OrderSelection {
   return database
     .selectFrom('ticketOrders')
@@ -60,8 +65,5 @@ export function listUserOrders(
   const selection = selectOrders(database)
     .where('userId', '=', userId)
     .where('ticketOrders.status', '<>', 'failed');
-  return selectPage(selection, query, 'desc', {
-    'ticketOrders.createdAt': timestampInputSchema,
-    'ticketOrders.id': idSchema,
-  });
+  return selectPage(selection, query, 'desc', ORDER_SORT_COLUMNS);
 }
