@@ -4,7 +4,7 @@ import { pickBy } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
-import type { Transaction } from '../database/connection';
+import type { Database, Transaction } from '../database/connection';
 import type { ServerContext } from '../server-context';
 import {
   enforceAccessLevels,
@@ -13,7 +13,7 @@ import {
   type Session,
   type SessionReader,
 } from './access-control';
-import { writeAuditEntry } from './audit-log';
+import { type AuditRecord, writeAuditEntry } from './audit-log';
 import type { CachePolicy, ResponseCache } from './response-cache';
 
 const DEFAULT_CACHE_TTL_MS = MINUTE_MS;
@@ -40,6 +40,8 @@ export type HandlerOutput<E extends Endpoint> = E extends { response: z.ZodType 
   ? z.input<E['response']>
   : unknown;
 
+type AuditInput = Pick<AuditRecord, 'action' | 'details' | 'targetId'>;
+
 export interface Router {
   /** For routes that are not JSON (webhooks, media, uploads). Each must set `config.access`. */
   app: FastifyInstance;
@@ -58,9 +60,11 @@ export interface Router {
   /** Runs `write` and stores its audit entry in one transaction. `register` does this by itself. */
   runStaffWrite<Result>(
     request: FastifyRequest,
-    audit: { action: string; details?: unknown },
+    audit: AuditInput,
     write: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
+  /** Stores an audit entry for a read that hands out personal data in bulk. */
+  auditExport(request: FastifyRequest): Promise<void>;
 }
 
 type UntypedHandler = (input: object) => Promise<unknown>;
@@ -77,12 +81,7 @@ export function createRouter(
   const runStaffWrite: Router['runStaffWrite'] = async (request, audit, write) => {
     const output = await database.transaction().execute(async (transaction) => {
       const result = await write(transaction);
-      await writeAuditEntry(transaction, {
-        ...audit,
-        actorId: request.session?.userId ?? null,
-        route: `${request.method} ${request.routeOptions.url}`,
-        targetId: getId(request.params) ?? getId(result),
-      });
+      await auditRequest(transaction, request, { ...audit, targetId: getId(result) });
       return result;
     });
     // The author's next read through this process must not come from the cache.
@@ -147,9 +146,24 @@ export function createRouter(
     app,
     routes,
     runStaffWrite,
+    auditExport: (request) =>
+      auditRequest(database, request, { action: String(request.routeOptions.schema?.summary) }),
     sendCached,
     register: registerEndpoint as Router['register'],
   };
+}
+
+function auditRequest(
+  database: Database,
+  request: FastifyRequest,
+  audit: AuditInput,
+): Promise<void> {
+  return writeAuditEntry(database, {
+    ...audit,
+    actorId: request.session?.userId ?? null,
+    route: `${request.method} ${request.routeOptions.url}`,
+    targetId: getId(request.params) ?? audit.targetId,
+  });
 }
 
 function serializeResponse(endpoint: Endpoint, output: unknown): string {

@@ -17,7 +17,7 @@ import pages from './16-pages';
 import spoilerModeTime from './17-spoiler-mode-time';
 import leagueModeration from './18-league-moderation';
 import counters from './19-counters';
-import pushTotals from './19-push-totals';
+import pushTotals from './20-push-totals';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -40,5 +40,5 @@ export const MIGRATIONS: Record<string, string> = {
   '17-spoiler-mode-time': spoilerModeTime,
   '18-league-moderation': leagueModeration,
   '19-counters': counters,
-  '19-push-totals': pushTotals,
+  '20-push-totals': pushTotals,
 };

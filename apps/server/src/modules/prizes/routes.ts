@@ -32,8 +32,9 @@ export function registerPrizeRoutes(router: Router, { database }: ServerContext)
       config: { access: 'admin' },
       schema: { summary: "Export a closed contest's winners as CSV", params: api.idParamsSchema },
     },
-    async ({ params }, reply) => {
-      const winners = await listWinners(database, [params.id]);
+    async (request, reply) => {
+      const winners = await listWinners(database, [request.params.id]);
+      await router.auditExport(request);
       return sendCsv(
         reply,
         'prize-winners.csv',

@@ -42,7 +42,10 @@ export function registerAdminRoutes(router: Router, { database }: ServerContext)
         querystring: api.ticketOrderFilterSchema,
       },
     },
-    ({ query }, reply) =>
-      sendCsv(reply, 'ticket-orders.csv', EXPORT_HEADER, readExportBatches(database, query)),
+    async (request, reply) => {
+      await router.auditExport(request);
+      const batches = readExportBatches(database, request.query);
+      return sendCsv(reply, 'ticket-orders.csv', EXPORT_HEADER, batches);
+    },
   );
 }

@@ -179,7 +179,7 @@ test('orders are found by code or email address', async () => {
   }
 });
 
-test('the export keeps a formula in a name as text', async () => {
+test('the export is audited, and keeps a formula in a name as text', async () => {
   const tier = await createTier(database, { name: '=SUM(A1),"x"\n+1' });
   const order = await createPaidOrder(tier.id);
 
@@ -190,6 +190,13 @@ test('the export keeps a formula in a name as text', async () => {
   expect(Papa.parse(await response.text(), { header: true }).data).toMatchObject([
     { 'Order code': order.code, Tier: `'${tier.name}`, Total: '135', Email: order.buyer.email },
   ]);
+  expect(await database.selectFrom('auditEntries').selectAll().execute()).toContainEqual(
+    expect.objectContaining({
+      actorId: admin.id,
+      route: `GET ${api.TICKET_ORDER_EXPORT_PATH}`,
+      action: expect.stringContaining('Export'),
+    }),
+  );
 });
 
 test('an export of several batches has each order once', async () => {
