@@ -3,6 +3,7 @@ import type { Database } from '@combat/server/database/connection';
 import { startPolling } from '@combat/server/jobs/polling';
 import type { ServerContext } from '@combat/server/server-context';
 import type { StopFunction } from '@combat/server/server-module';
+import { limitAsync } from 'es-toolkit';
 
 import { appendClip, CLIP_DIRECTORY } from './clip';
 
@@ -21,7 +22,10 @@ export async function startDemoLiveSource({
   return startPolling(options, () => extendDemoFeeds(database));
 }
 
-export async function extendDemoFeeds(database: Database): Promise<void> {
+/** Calls run one at a time: an asset has one writer, and tests call this beside the polling. */
+export const extendDemoFeeds = limitAsync(appendDueMediaSegments, 1);
+
+async function appendDueMediaSegments(database: Database): Promise<void> {
   const feeds = await database
     .selectFrom('videos')
     .innerJoin('mediaAssets', 'mediaAssets.id', 'assetId')
