@@ -1,8 +1,8 @@
-import { createApiClient, LIVE_SOCKET_PATH } from '@combat/contract';
+import { addFavourites, createApiClient, getFavourites, LIVE_SOCKET_PATH } from '@combat/contract';
 import { postBoutResult } from '@combat/contract/admin';
 import type { WebSocketRoute } from '@playwright/test';
 
-import { expect, test } from '../support/browser-fixtures';
+import { expect, signInToApp, test } from '../support/browser-fixtures';
 import { publishBreakingNews } from '../support/factories/alerts';
 import { createEventWithCard } from '../support/factories/events';
 import { startSecondApi } from '../support/second-api';
@@ -56,4 +56,30 @@ test('news appears without a reload, and the app refetches after a lost socket',
   await publishBreakingNews(server, 'Replacement found');
   isReachable = true;
   await expect(page.getByText('Replacement found')).toBeVisible();
+});
+
+test('a restart gets the account from the socket, or over HTTP when the socket is blocked', async ({
+  page,
+  server,
+}) => {
+  const [{ redFighterId, blueFighterId }] = (await createEventWithCard(server)).bouts;
+  const fan = await signInToApp(page, server);
+  async function expectFavouriteAfterRestart(fighterId: string) {
+    await page.waitForFunction(
+      (path) => localStorage.getItem('query-cache')?.includes(path),
+      getFavourites.path,
+    );
+    await page.goto('about:blank');
+    await fan.call(addFavourites, { body: { fighterIds: [fighterId] } });
+    await page.goto(`/fighters/${fighterId}`);
+    await expect(page.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
+  }
+
+  await page.route(`**${getFavourites.path}`, (route) =>
+    page.url().includes(redFighterId) ? route.abort() : route.continue(),
+  );
+  await expectFavouriteAfterRestart(redFighterId);
+
+  await page.routeWebSocket(`**${LIVE_SOCKET_PATH}`, (socket) => socket.close());
+  await expectFavouriteAfterRestart(blueFighterId);
 });
