@@ -28,7 +28,7 @@ export const accountSnapshotSchema = z.object({
 export type AccountSnapshot = z.output<typeof accountSnapshotSchema>;
 
 /** A client that has no snapshot by then requests `ACCOUNT_SNAPSHOT_ENDPOINTS` itself. */
-export const ACCOUNT_SNAPSHOT_TIMEOUT_MS = 2 * SECOND_MS;
+export const ACCOUNT_SNAPSHOT_TIMEOUT_MS = 5 * SECOND_MS;
 
 export const ACCOUNT_SNAPSHOT_ENDPOINTS = [
   { field: 'billing', endpoint: getMyBilling },

@@ -31,6 +31,7 @@ interface ApiQueryOptions<Data, Selected> {
   /** Shows the previous input's data while a new input loads, as in a search. */
   keepsPreviousData?: boolean;
   staleTime?: number;
+  refetchOnMount?: 'always';
   refetchInterval?: number | false;
   /** Receives the response after spoiler mode has masked it. Pass a stable function. */
   select?: (data: Data) => Selected;

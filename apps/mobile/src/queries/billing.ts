@@ -20,9 +20,15 @@ export function useViewerAccess(): ViewerAccess {
 
 export function useMyBilling(timing?: {
   staleTime?: number;
+  refetchOnMount?: 'always';
   refetchInterval?: number;
 }): QueryResult<BillingSummary> {
   return useApiQuery(getMyBilling, {}, { ...timing, isPersisted: true });
+}
+
+/** For a screen that shows or sells access: it asks the server whenever it opens or regains focus. */
+export function useCurrentBilling(): QueryResult<BillingSummary> {
+  return useMyBilling({ staleTime: 0, refetchOnMount: 'always' });
 }
 
 /** `eventId` names a pay-per-view, and null the subscription. */

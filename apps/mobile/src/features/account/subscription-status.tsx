@@ -6,7 +6,11 @@ import { CheckoutNotice } from '../../components/checkout-notice';
 import { RestoreButton } from '../../components/restore-button';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useNow } from '../../hooks/use-now';
-import { getBillingErrorMessage, useMyBilling, useStoreItemStatus } from '../../queries/billing';
+import {
+  getBillingErrorMessage,
+  useCurrentBilling,
+  useStoreItemStatus,
+} from '../../queries/billing';
 import { useIsOnline } from '../../queries/online-status';
 import { useOpenSubscriptionManagement } from '../../queries/purchases';
 import {
@@ -31,7 +35,7 @@ const STATUS_TITLES: Record<BillingSummary['entitlement'], { title: string; colo
 
 /** The signed-in fan's subscription and pay-per-views, as sections of the Account screen. */
 export function SubscriptionStatus(): ReactNode {
-  const { data: billing, dataUpdatedAt, error, isPaused, refetch } = useMyBilling({ staleTime: 0 });
+  const { data: billing, dataUpdatedAt, error, isPaused, refetch } = useCurrentBilling();
   const nowMs = useNow(MINUTE_MS);
   if (!billing || isKnownAccessStale(dataUpdatedAt, nowMs)) {
     return error || isPaused ? (

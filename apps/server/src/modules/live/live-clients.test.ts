@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
-import type { LiveMessage } from '@combat/contract';
-import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { LIVE_HEARTBEAT_INTERVAL_MS, type LiveMessage } from '@combat/contract';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { type ClientOptions, WebSocket, WebSocketServer } from 'ws';
 
 import { LiveClients, MAX_BUFFERED_BYTES } from './live-clients';
@@ -48,13 +48,15 @@ test('a client that stops reading is dropped at a bounded buffer, and the others
 });
 
 test('a client that does not answer one heartbeat is dropped at the next', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => void vi.useRealTimers());
   const clients = new LiveClients();
   const unresponsiveClient = await addClient(clients, { autoPong: false });
   const responsiveClient = await addClient(clients);
 
-  clients.sendHeartbeat();
+  vi.advanceTimersByTime(LIVE_HEARTBEAT_INTERVAL_MS);
   await once(responsiveClient.serverSocket, 'pong');
-  clients.sendHeartbeat();
+  vi.advanceTimersByTime(LIVE_HEARTBEAT_INTERVAL_MS);
 
   await once(unresponsiveClient.serverSocket, 'close');
   expect(responsiveClient.serverSocket.readyState).toBe(WebSocket.OPEN);

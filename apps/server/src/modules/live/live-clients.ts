@@ -1,4 +1,4 @@
-import type { LiveMessage } from '@combat/contract';
+import { LIVE_HEARTBEAT_INTERVAL_MS, type LiveMessage } from '@combat/contract';
 import type { WebSocket } from '@fastify/websocket';
 
 /** About twenty cards. A client that falls further behind reconnects and refetches instead. */
@@ -10,7 +10,6 @@ const TEXT_FRAME = { binary: false };
 export class LiveClients {
   private readonly sockets = new Set<WebSocket>();
   private readonly socketsByUserId = new Map<string, Set<WebSocket>>();
-  private readonly socketsAwaitingPong = new WeakSet<WebSocket>();
 
   get count(): number {
     return this.sockets.size;
@@ -19,7 +18,7 @@ export class LiveClients {
   /** `socket` must be open. `userId` is undefined for a guest. */
   addSocket(socket: WebSocket, userId: string | undefined): void {
     this.sockets.add(socket);
-    socket.on('pong', () => this.socketsAwaitingPong.delete(socket));
+    startHeartbeat(socket);
     socket.on('close', () => this.sockets.delete(socket));
     if (userId === undefined) return;
 
@@ -39,20 +38,23 @@ export class LiveClients {
     const userSockets = this.socketsByUserId.get(userId);
     if (userSockets) sendMessage(userSockets, message);
   }
+}
 
-  /** Drops the clients that did not answer the previous call. */
-  sendHeartbeat(): void {
-    for (const socket of this.sockets) {
-      if (this.socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        this.socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
-    }
+/**
+ * Drops a client that has not answered the previous ping. Each socket has its own timer: one for
+ * 10,000 sockets would block the process for a third of a second.
+ */
+function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) return socket.terminate();
+    isAwaitingPong = true;
+    socket.ping();
     // A browser answers a ping without telling the page.
-    this.sendToAll({ type: 'heartbeat' });
-  }
+    sendMessage([socket], { type: 'heartbeat' });
+  }, LIVE_HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => (isAwaitingPong = false));
+  socket.on('close', () => clearInterval(timer));
 }
 
 /** Serializes `message` once; all sockets share the buffer. */

@@ -1,4 +1,4 @@
-import { fightEventSchema, LIVE_HEARTBEAT_INTERVAL_MS, LIVE_SOCKET_PATH } from '@combat/contract';
+import { fightEventSchema, LIVE_SOCKET_PATH } from '@combat/contract';
 
 import type { Router } from '../../http/router';
 import type { ServerContext } from '../../server-context';
@@ -40,12 +40,7 @@ export function registerLiveRoutes(
     sendMessage([socket], { type: 'ready', msSinceLastChange, account });
   });
 
-  const heartbeatTimer = setInterval(
-    () => clients.sendHeartbeat(),
-    LIVE_HEARTBEAT_INTERVAL_MS,
-  ).unref();
   app.addHook('preClose', (done) => {
-    clearInterval(heartbeatTimer);
     // An unreachable client would delay the shutdown by the 30 s of its closing handshake.
     for (const socket of app.websocketServer.clients) socket.terminate();
     done();
