@@ -3,6 +3,7 @@ import { createMediaCatalog } from './media-catalog';
 import { registerMediaRoutes } from './media-routes';
 import { deleteExpiredPlaybackSessions } from './playback-sessions';
 import { registerPlaybackRoutes } from './routes';
+import { createSessionValidator } from './session-validator';
 import { sampleViewerCounts } from './viewer-counts';
 
 export { createPreviewUrl } from './media-tokens';
@@ -11,8 +12,9 @@ export { isWatchingEvent } from './viewer-counts';
 export const playbackModule: ServerModule = {
   registerRoutes(router, context) {
     const catalog = createMediaCatalog(context);
-    registerPlaybackRoutes(router, context, catalog);
-    registerMediaRoutes(router, context, catalog);
+    const validator = createSessionValidator(context);
+    registerPlaybackRoutes(router, context, catalog, validator);
+    registerMediaRoutes(router, context, catalog, validator);
   },
   jobs: {
     sampleViewerCounts: ({ database }) => sampleViewerCounts(database),

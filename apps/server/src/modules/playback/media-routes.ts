@@ -23,7 +23,7 @@ import {
   PREVIEW_SUBJECT,
   verifyToken,
 } from './media-tokens';
-import { createSessionValidator } from './session-validator';
+import type { SessionValidator } from './session-validator';
 
 const MEDIA_PREFIX = '/media/:token/:sourceId';
 
@@ -53,11 +53,10 @@ interface MediaRequest<Params> {
 
 export function registerMediaRoutes(
   { app }: Router,
-  context: ServerContext,
+  { config, mediaStore }: ServerContext,
   catalog: MediaCatalog,
+  validator: SessionValidator,
 ): void {
-  const { config, mediaStore } = context;
-  const validateSession = createSessionValidator(context);
   const recentSegments = new LRUCache<string, Buffer>({
     ...SEGMENT_CACHE_OPTIONS,
     sizeCalculation: (content, key) => content.length + key.length,
@@ -77,7 +76,10 @@ export function registerMediaRoutes(
       const params = request.params as Params;
       const grant = verifyToken(config, route.tokenPurpose ?? 'media', params) ?? refuseAccess();
       const client = { address: request.ip, canUseCache: !route.isAlwaysRevalidated };
-      if (grant.subject !== PREVIEW_SUBJECT && !(await validateSession(grant.subject, client)))
+      if (
+        grant.subject !== PREVIEW_SUBJECT &&
+        !(await validator.validateRequest(grant.subject, client))
+      )
         refuseAccess();
       return handler({ params, grant, request, reply });
     });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { ApiError, type createPlaybackSession, type PlaybackOptions } from '@combat/contract';
 import { addMs, canAccessVideo, formatCount, SECOND_MS } from '@combat/domain';
 
@@ -14,7 +12,11 @@ import { revokeOldestDevices } from './device-limit';
 import type { MediaCatalog } from './media-catalog';
 import { createHlsUrl, PLAYBACK_TOKEN_LIFETIME_MS } from './media-tokens';
 import { isSessionFinishingBout, type PlaybackChecker } from './playback-status';
-import { compileSessionInsertion, type SessionInserter } from './session-insertion';
+import {
+  compileSessionInsertion,
+  type PlaybackSessionIdentity,
+  type SessionInserter,
+} from './session-insertion';
 
 /** Native players refuse a live playlist that is shorter than three target durations. */
 const MIN_LIVE_SEGMENT_COUNT = 3;
@@ -38,6 +40,7 @@ interface PlaybackSource extends Pick<PlaybackOptions, 'isRewindable'> {
 export async function openPlaybackSession(
   { config, database }: ServerContext,
   { catalog, insertSession, checkPlaybackSession }: PlaybackQueries,
+  { id, networkHash }: PlaybackSessionIdentity,
   request: PlaybackRequest,
 ): Promise<HandlerOutput<typeof createPlaybackSession>> {
   const { videoId, session, previousSessionId, isRewindable } = request;
@@ -46,11 +49,10 @@ export async function openPlaybackSession(
   if (!session && video.access !== 'free')
     throw new ApiError(401, 'unauthenticated', 'Sign in to watch this.');
 
-  const id = randomUUID();
   const timeline = await catalog.findTimeline({ subject: id, sourceId: videoId });
   const deviceLimit = config.PLAYBACK_DEVICE_LIMIT;
 
-  const row = { id, videoId, sessionId: session?.id, userId: session?.userId };
+  const row = { id, networkHash, videoId, sessionId: session?.id, userId: session?.userId };
   const insertion = await insertSession(row);
   const isEntitled = canAccessVideo(video, insertion);
   if (!isEntitled || !timeline || !hasPlayableMedia(timeline)) {

@@ -9,20 +9,24 @@ import { listProgress, saveProgress } from './playback-progress';
 import { openPlaybackSession } from './playback-sessions';
 import { createPlaybackChecker } from './playback-status';
 import { createSessionInserter } from './session-insertion';
+import type { SessionValidator } from './session-validator';
 import { listViewerCounts } from './viewer-counts';
 
 export function registerPlaybackRoutes(
   router: Router,
   context: ServerContext,
   catalog: MediaCatalog,
+  validator: SessionValidator,
 ): void {
   const { config, database, preparedDatabase } = context;
   const checkPlaybackSession = createPlaybackChecker(preparedDatabase);
   const insertSession = createSessionInserter(preparedDatabase, config.PLAYBACK_DEVICE_LIMIT);
   const queries = { catalog, insertSession, checkPlaybackSession };
 
-  router.register(api.createPlaybackSession, ({ params, body, session }) =>
-    openPlaybackSession(context, queries, { videoId: params.id, session, ...body }),
+  router.register(api.createPlaybackSession, ({ params, body, session, request }) =>
+    validator.admitViewer({ address: request.ip, userId: session?.userId ?? null }, (identity) =>
+      openPlaybackSession(context, queries, identity, { videoId: params.id, session, ...body }),
+    ),
   );
   router.register(api.getPlaybackStatus, async ({ params, session }) => {
     const { status, userId } = await checkPlaybackSession(params.id);

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { compileStatement } from '../../database/compiled-statement';
 import type { Database } from '../../database/connection';
@@ -36,6 +36,15 @@ export function createActivityRecorder(
   };
 }
 
+/** The entry of `playback_sessions.networks` for a row with a `network_hash` column. */
+export function selectNetworkEntry(now: RawBuilder<Date>): RawBuilder<unknown> {
+  return sql`jsonb_build_object(network_hash, ${toEpochMs(now)})`;
+}
+
+function toEpochMs(time: RawBuilder<Date>): RawBuilder<number> {
+  return sql`1000 * date_part('epoch', ${time})`;
+}
+
 /** Leaves out idle playback sessions. Every process locks the rows in the same order. */
 function compileActivityUpdate(
   database: Database,
@@ -52,8 +61,8 @@ function compileActivityUpdate(
         entitled_at = case when is_entitled then ${now} else entitled_at end,
         networks = (
           select jsonb_object_agg(key, value)
-          from jsonb_each(networks || jsonb_build_object(network_hash, 1000 * date_part('epoch', ${now})))
-          where value::float8 > 1000 * date_part('epoch', ${cutoff})
+          from jsonb_each(networks || ${selectNetworkEntry(now)})
+          where value::float8 > ${toEpochMs(cutoff)}
         )
       from activities
       where stored.id = activities.id and stored.id = any(array(

@@ -6,10 +6,16 @@ import type { Database } from '../../database/connection';
 import { createQueryBatcher } from '../../database/query-batcher';
 import { selectEntitlement, selectPpvEventIds } from '../billing';
 import { isWithinDeviceLimit } from './device-limit';
+import { selectNetworkEntry } from './session-activity';
+
+export interface PlaybackSessionIdentity {
+  id: string;
+  /** A keyed hash of the network that opens it. */
+  networkHash: string;
+}
 
 /** A guest has neither `sessionId` nor `userId`. */
-interface NewPlaybackSession {
-  id: string;
+interface NewPlaybackSession extends PlaybackSessionIdentity {
   videoId: string;
   sessionId?: string;
   userId?: string;
@@ -47,14 +53,14 @@ export function compileSessionInsertion(
   return compileStatement(
     database,
     ({ bindJson, now }) => sql<Insertion>`
-    with requests (id, video_id, session_id, user_id) as materialized (
+    with requests (id, network_hash, video_id, session_id, user_id) as materialized (
       select * from json_to_recordset(${bindJson((rows) => rows)})
-        as (id uuid, "videoId" uuid, "sessionId" uuid, "userId" uuid)
+        as (id uuid, "networkHash" text, "videoId" uuid, "sessionId" uuid, "userId" uuid)
       order by "userId"
     ),
     inserted as (
-      insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at)
-      select id, video_id, session_id, ${now}, ${now}, ${now} from requests
+      insert into playback_sessions (id, video_id, session_id, created_at, played_at, entitled_at, networks)
+      select id, video_id, session_id, ${now}, ${now}, ${now}, ${selectNetworkEntry(now)} from requests
       where ${isWithinDeviceLimit(sql`session_id`, deviceLimit, now)}
       returning id
     )

@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 
 import { SECOND_MS } from '@combat/domain';
 import ipaddr from 'ipaddr.js';
@@ -11,6 +11,7 @@ import { deletePlaybackSession } from './playback-sessions';
 import { createPlaybackChecker } from './playback-status';
 import { RefreshingCache } from './refreshing-cache';
 import { createActivityRecorder } from './session-activity';
+import type { PlaybackSessionIdentity } from './session-insertion';
 
 export const REVALIDATION_INTERVAL_MS = 30 * SECOND_MS;
 export const MAX_NETWORK_COUNT = 5;
@@ -21,11 +22,21 @@ interface Validation {
   userId: string | null;
 }
 
-/** Resolves to whether a request from `address` may use the playback session. */
-export type SessionValidator = (
-  playbackSessionId: string,
-  request: { address: string; canUseCache: boolean },
-) => Promise<boolean>;
+export interface SessionValidator {
+  /** Resolves to whether a request from `address` may use the playback session. */
+  validateRequest(
+    playbackSessionId: string,
+    request: { address: string; canUseCache: boolean },
+  ): Promise<boolean>;
+  /**
+   * Runs `openSession`, which must check access and store the playback session. Its success counts
+   * as the first validation of `address`, so that the first media requests need no query.
+   */
+  admitViewer<Result>(
+    viewer: { address: string; userId: string | null },
+    openSession: (identity: PlaybackSessionIdentity) => Promise<Result>,
+  ): Promise<Result>;
+}
 
 export function createSessionValidator(context: ServerContext): SessionValidator {
   const { changes, config, logger, preparedDatabase: database } = context;
@@ -59,23 +70,38 @@ export function createSessionValidator(context: ServerContext): SessionValidator
     return { isAllowed: activity !== undefined, userId };
   }
 
-  return async (id, { address, canUseCache }) => {
-    if (endedSessionIds.has(id)) return false;
-    const network = getNetwork(address);
-    const hashNetwork = (): string =>
-      createHmac('sha256', networkKey).update(`${id} ${network}`).digest('hex').slice(0, 16);
-    const { isAllowed } = await validations.getValue(
-      `${id} ${network}`,
-      // Without the database, a validly signed token passes unless it is known to be refused.
-      (previous = { isAllowed: true, userId: null }) =>
-        validateSession(id, hashNetwork()).catch((error: unknown) => {
-          logFailure(error);
-          return previous;
-        }),
-      () => canUseCache,
-    );
-    return isAllowed && !endedSessionIds.has(id);
+  function hashKey(key: string): string {
+    return createHmac('sha256', networkKey).update(key).digest('hex').slice(0, 16);
+  }
+
+  return {
+    async validateRequest(id, { address, canUseCache }) {
+      if (endedSessionIds.has(id)) return false;
+      const key = getValidationKey(id, address);
+      const { isAllowed } = await validations.getValue(
+        key,
+        // Without the database, a validly signed token passes unless it is known to be refused.
+        (previous = { isAllowed: true, userId: null }) =>
+          validateSession(id, hashKey(key)).catch((error: unknown) => {
+            logFailure(error);
+            return previous;
+          }),
+        () => canUseCache,
+      );
+      return isAllowed && !endedSessionIds.has(id);
+    },
+    async admitViewer({ address, userId }, openSession) {
+      const id = randomUUID();
+      const key = getValidationKey(id, address);
+      const opening = openSession({ id, networkHash: hashKey(key) });
+      await validations.getValue(key, () => opening.then(() => ({ isAllowed: true, userId })));
+      return opening;
+    },
   };
+}
+
+function getValidationKey(playbackSessionId: string, address: string): string {
+  return `${playbackSessionId} ${getNetwork(address)}`;
 }
 
 /** The /24 of an IPv4 address or the /48 of an IPv6 one: carriers rotate addresses within these. */
