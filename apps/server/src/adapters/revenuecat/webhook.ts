@@ -1,6 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 
 import { ApiError } from '@combat/contract';
+import { memoize } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createValidationError } from '../../http/errors';
@@ -66,12 +67,14 @@ const transferBodySchema = z.object({
   }),
 });
 
+const getExpectedDigest = memoize(getDigest);
+
 export function parseRevenueCatWebhook(
   expectedAuthorization: string,
   authorization: string | undefined,
   body: unknown,
 ): BillingWebhook {
-  if (!timingSafeEqual(getDigest(authorization ?? ''), getDigest(expectedAuthorization))) {
+  if (!timingSafeEqual(getDigest(authorization ?? ''), getExpectedDigest(expectedAuthorization))) {
     throw new ApiError(401, 'invalid_signature', 'authorization: Not the configured value');
   }
   const { id, type } = parseEvent(envelopeSchema, body);
