@@ -95,7 +95,7 @@ test.describe('where 12:00 UTC is already the next day', () => {
 
 test('an open fight card follows the sandbox’s fight night and a cancellation', async ({
   page,
-  context,
+  secondPage: sandbox,
   server,
 }) => {
   await page.goto('/schedule');
@@ -103,7 +103,6 @@ test('an open fight card follows the sandbox’s fight night and a cancellation'
   const boutRows = page.getByRole('region', { name: 'Prelims', exact: true }).getByRole('group');
   await expect(boutRows).toHaveText([/^Up next/, /^Fighting now/, / · R\d/, / · R\d/]);
 
-  const sandbox = await context.newPage();
   await sandbox.goto('/dev');
   await sandbox.getByRole('button', { name: /^Post a result for/ }).click();
   await sandbox.getByRole('button', { name: /^Start .* vs / }).click();

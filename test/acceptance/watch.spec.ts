@@ -112,8 +112,11 @@ test('an old fight plays without its result until the fan reveals it', async ({ 
 
   await expect(boutRow).toContainText('Reveal result');
   await expect(boutRow).not.toContainText(/R\d \d+:/);
+  const readRecords = async () => (await boutRow.innerText()).match(/\d+[-–]\d+[-–]\d+/g);
+  const recordsBeforeReveal = await readRecords();
   await boutRow.getByRole('button', { name: /^Reveal result/ }).click();
   await expect(boutRow).toContainText(/R\d \d+:/);
+  expect(await readRecords()).not.toEqual(recordsBeforeReveal);
 });
 
 test('the library is searched by event, says when nothing matches, and is disabled offline', async ({

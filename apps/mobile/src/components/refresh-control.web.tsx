@@ -25,7 +25,9 @@ export function RefreshControl({
   const touchHandlers: object = {
     onTouchStart({ currentTarget, touches }: TouchEvent) {
       const isAtTop = Number(currentTarget.lastElementChild?.scrollTop) <= 0;
-      startPoint.current = isAtTop && touches.length === 1 ? touches[0] : undefined;
+      const touch = isAtTop && touches.length === 1 ? touches[0] : undefined;
+      // Mobile Safari reuses a touch object between events.
+      startPoint.current = touch && { clientX: touch.clientX, clientY: touch.clientY };
     },
     onTouchMove({ touches: { 0: touch } }: TouchEvent) {
       if (!startPoint.current || !touch) return;

@@ -32,15 +32,19 @@ test('a guest’s reveals merge into the account, and a guest’s "off" leaves i
   expect(store.getState().unsentChanges).toEqual({ revealedIds: ['guest bout'] });
 });
 
-test('a change that is made while another is being sent outlasts the answer', async () => {
+test('a change that is made while another is being sent outlasts the answer, and dates from it', async () => {
   const store = await setUpStore();
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
   store.signIn();
   store.changeSettings({ isEnabled: false });
   const sentChanges = store.getState().unsentChanges ?? undefined;
 
   store.changeSettings({ isEnabled: true });
+  vi.advanceTimersByTime(800);
   store.applyAccountSettings({ isEnabled: false, revealedIds: [] }, sentChanges);
 
+  expect(store.getModeChangeAgeMs()).toBe(0);
   expect(store.getState()).toMatchObject({
     settings: { isEnabled: true },
     unsentChanges: { isEnabled: true },

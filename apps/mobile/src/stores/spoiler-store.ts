@@ -60,10 +60,15 @@ export async function createSpoilerStore(
       },
       applyAccountSettings(accountSettings, sentChanges) {
         const unsentChanges = get().unsentChanges === sentChanges ? null : get().unsentChanges;
+        // The server dated the sent change with its latency, possibly after the one that replaces it.
+        const isModeReplaced =
+          sentChanges?.isEnabled !== undefined &&
+          unsentChanges?.isEnabled === !sentChanges.isEnabled;
         set({
           settings: mergeSpoilerSettings(accountSettings, unsentChanges ?? {}),
           unsentChanges,
           hasAnsweredOffer: get().hasAnsweredOffer || accountSettings.isEnabled,
+          ...(isModeReplaced && { modeChangedAtMs: Date.now() }),
         });
       },
     }),

@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit';
 import { ApiError } from '@combat/contract';
+import { noop } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { advanceClock, resetClock } from '../../../../test/support/clock';

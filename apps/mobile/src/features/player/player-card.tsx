@@ -38,7 +38,7 @@ export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
   if (!event) return null;
   const bouts = event.bouts.map((bout, index) =>
     bout.id === boutId && bout.result && !hasEnded && !isRevealed
-      ? { ...bout, result: null, isHidden: true }
+      ? { ...rewindBout(bout, 'live', event.discipline), status: bout.status, isHidden: true }
       : rewindBout(bout, progressByIndex?.[index], event.discipline),
   );
   return (
