@@ -54,7 +54,7 @@ export function getTotalLimit({
   perPage,
   q,
 }: Pick<AdminListQuery, 'page' | 'perPage' | 'q'>): number {
-  return (page - 1) * perPage + (q ? 1000 : 10_000);
+  return (page - 1) * perPage + (q ? 200 : 10_000);
 }
 
 export function createAdminListSchema<Item extends z.ZodType>(

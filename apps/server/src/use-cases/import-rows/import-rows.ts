@@ -28,6 +28,9 @@ import { venueImporter } from './kinds/venues';
 const SERIALIZATION_FAILURE_CODE = '40001';
 const PROGRESS_STEP_PERCENT = 5;
 
+/** A smaller import leaves the statistics to autovacuum: sampling would take longer than it did. */
+const MIN_ANALYZED_ROW_COUNT = 500;
+
 const IMPORTERS: Record<ImportKind, Importer<ImportKind>> = {
   fighters: fighterImporter,
   events: eventImporter,
@@ -86,9 +89,10 @@ async function runImport(
   const isSaved = !request.isDryRun && (invalidRows.length === 0 || request.skipsInvalidRows);
   if (isSaved && plan.writes.length > 0) {
     await executePlan(transaction, plan, createProgressReporter('saving', request));
-    await sql`analyze ${sql.join(importer.tables.map((name) => sql.table(name)))}`.execute(
-      transaction,
-    );
+    if (plan.counts.createdCount + plan.counts.updatedCount >= MIN_ANALYZED_ROW_COUNT) {
+      const tables = sql.join(importer.tables.map((name) => sql.table(name)));
+      await sql`analyze ${tables}`.execute(transaction);
+    }
     const eventTags = [...plan.changedEventIds].map((eventId) => `event:${eventId}` as const);
     await publishChange(transaction, [...importer.tags, ...eventTags]);
   }
