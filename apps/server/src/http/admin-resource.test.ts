@@ -59,13 +59,13 @@ test('of two saves from the same version one is refused, and leaves no audit ent
   expect((await admin.call(listAuditEntries, { query: { q: id } })).total).toBe(2);
 });
 
-test('a search counts 1,000 rows from the start of the requested page', async () => {
-  const names = range(1030).map((index) => ({ name: `Regional ${index}` }));
+test('a search counts 200 rows from the start of the requested page', async () => {
+  const names = range(230).map((index) => ({ name: `Regional ${index}` }));
   await server.database.insertInto('promotions').values(names).execute();
   const { list } = getResourceEndpoints(promotionResource);
   const listPage = (page: number) => editor.call(list, { query: { q: 'regional', page } } as never);
 
-  expect([await listPage(1), await listPage(3)]).toMatchObject([{ total: 1000 }, { total: 1030 }]);
+  expect([await listPage(1), await listPage(3)]).toMatchObject([{ total: 200 }, { total: 230 }]);
 });
 
 test('lists are searched literally, sorted and paged', async () => {
