@@ -19,7 +19,7 @@ async function startPlayer({ isLive = false } = {}) {
     liveOriginAt: isLive ? new Date(originMs).toISOString() : null,
   }));
   const reportError = vi.fn();
-  const engine = { load: vi.fn(), unload: vi.fn(), seekTo: vi.fn() };
+  const engine = { load: vi.fn(), unload: vi.fn(), seekTo: vi.fn(), play: vi.fn() };
   const player = new PlayerController({
     openSession,
     reportError,
@@ -75,6 +75,17 @@ test('rewinding a live stream loads all of it once, and the live edge loads the 
 
   expect(getStartPositions()).toEqual([null, 0, null]);
   expect(engine.seekTo.mock.calls).toEqual([[200]]);
+});
+
+test('Play during a change of source applies to the new source', async () => {
+  const { player, engine } = await startPlayer({ isLive: true });
+  player.onStatusChange({ isPaused: true });
+
+  player.seekTo(0);
+  player.togglePlayback();
+  await vi.runAllTimersAsync();
+
+  expect(engine.load.mock.lastCall).toMatchObject([{ startPositionSec: 0, shouldPlay: true }]);
 });
 
 test('a paused live stream resumes where it was paused', async () => {

@@ -75,7 +75,10 @@ export class PlayerController implements MediaListener {
   }
 
   togglePlayback(): void {
-    if (this.state.isPaused) this.engine?.play();
+    const { isPaused, phase } = this.state;
+    // Loading the next source discards the engine's pending report of this change.
+    if (phase !== 'loaded') this.store.setState({ isPaused: !isPaused });
+    if (isPaused) this.engine?.play();
     else this.engine?.pause();
   }
 
