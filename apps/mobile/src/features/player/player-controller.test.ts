@@ -71,10 +71,22 @@ test('rewinding a live stream loads all of it once, and the live edge loads the 
   for (const positionSec of [0, 200, Infinity]) {
     player.seekTo(positionSec);
     await vi.runAllTimersAsync();
+    player.onStatusChange({ isBuffering: false });
   }
 
   expect(getStartPositions()).toEqual([null, 0, null]);
   expect(engine.seekTo.mock.calls).toEqual([[200]]);
+});
+
+test('a seek while the source is loading becomes its start position', async () => {
+  const { player, getStartPositions } = await startPlayer({ isLive: true });
+
+  for (const offsetSec of [-10, -10]) {
+    player.seekBy(offsetSec);
+    await vi.runAllTimersAsync();
+  }
+
+  expect(getStartPositions()).toEqual([null, 590, 580]);
 });
 
 test('Play during a change of source applies to the new source', async () => {

@@ -31,6 +31,7 @@ export class PlayerController implements MediaListener {
   private engine: MediaEngine | undefined;
   private session: (PlaybackSession & { openedAtMs: number }) | undefined;
   private requestCount = 0;
+  private isSourceReady = false;
   private retryCount = 0;
   private mediaErrorCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -87,7 +88,9 @@ export class PlayerController implements MediaListener {
     if (!this.session) return;
     const positionSec = clamp(targetSec, 0, this.getDurationSec());
     this.store.setState({ positionSec });
-    if (phase === 'loaded' && mode !== 'live_window' && !this.isNearLiveEdge()) {
+    // A source that is still loading would move to its start position after the seek.
+    const canSeekInSource = phase === 'loaded' && this.isSourceReady && mode !== 'live_window';
+    if (canSeekInSource && !this.isNearLiveEdge()) {
       this.engine?.seekTo(positionSec);
     } else {
       this.store.setState({ phase: 'opening' });
@@ -124,7 +127,10 @@ export class PlayerController implements MediaListener {
     const { isPaused, mode, phase, positionSec } = this.state;
     this.store.setState(status);
     if (phase !== 'loaded') return;
-    if (status.isBuffering === false) this.store.setState({ hasPicture: true });
+    if (status.isBuffering === false) {
+      this.isSourceReady = true;
+      this.store.setState({ hasPicture: true });
+    }
     // The live window slides past a paused playhead, so resuming needs the whole stream.
     const hasResumedLive = mode === 'live_window' && isPaused && status.isPaused === false;
     if (hasResumedLive && !this.isNearLiveEdge()) this.seekTo(positionSec);
@@ -167,6 +173,7 @@ export class PlayerController implements MediaListener {
     const positionSec = startPositionSec ?? durationSec;
 
     this.session = { ...session, openedAtMs: Date.now() };
+    this.isSourceReady = false;
     this.store.setState({
       phase: 'loaded',
       isBuffering: true,
