@@ -1,6 +1,5 @@
 import { createApiClient } from '@combat/contract';
 import { sample } from 'es-toolkit';
-import pg from 'pg';
 
 import { startEmailSandbox } from '../../../dev/server/sandbox/email-sandbox';
 import { postPaymentWebhook } from '../../../dev/server/sandbox/payment-sandbox';
@@ -9,22 +8,12 @@ import { createProductionStorage } from '../production-storage';
 import { startRevenueCatServer } from '../revenuecat-server';
 import { type ServerProcess, startServerProcess } from '../server-process';
 import { startStripeServer } from '../stripe-server';
+import { startDatabaseProxy } from './database-proxy';
 import { startTcpProxy } from './tcp-proxy';
 
 const SMTP_FAULTS = { timeout: 'hang', server_error: 'reset' } as const;
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
-
-async function startDatabaseProxy(databaseUrl: string) {
-  const { host, port } = new pg.Client(databaseUrl);
-  const proxy = await startTcpProxy(
-    host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port },
-  );
-  const url = new URL(databaseUrl);
-  url.host = proxy.host;
-  url.searchParams.delete('host');
-  return { ...proxy, url: url.href };
-}
 
 /** Two API processes and two workers, whose database connections and providers can be made to fail. */
 export async function startCluster() {

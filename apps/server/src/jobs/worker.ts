@@ -50,7 +50,10 @@ export async function runDueJobs(
   if (jobCount > 0) await runDueJobs(context, modules);
 }
 
-function getRunnerOptions(context: ServerContext, modules: readonly ServerModule[]): RunnerOptions {
+export function getRunnerOptions(
+  context: ServerContext,
+  modules: readonly ServerModule[],
+): RunnerOptions {
   return {
     pgPool: context.pool,
     taskList: createTaskList(context, modules),
