@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 
+import { TimeoutError, withTimeout } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -13,8 +14,8 @@ interface ChangeEvents {
   change: [Change];
   /** The connection was lost and is back: any data may have changed in between. */
   reset: [];
-  /** An attempt to restore the lost connection failed. */
-  unreachable: [];
+  /** The connection stopped answering, or an attempt to restore it failed. */
+  unresponsive: [];
 }
 
 /** Receives what `publishChange` sends from any process, on a dedicated connection. */
@@ -65,7 +66,7 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
     const { client } = this;
     try {
       if (client) {
-        await client.query('select 1');
+        await withTimeout(() => client.query('select 1'), QUERY_TIMEOUT_MS);
       } else {
         await this.openConnection();
         this.isUnreachable = false;
@@ -75,7 +76,7 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
       this.logger.warn({ err: error }, 'LISTEN connection is unavailable');
       void this.closeConnection();
       this.isUnreachable = client === undefined;
-      if (this.isUnreachable) this.emit('unreachable');
+      if (this.isUnreachable || error instanceof TimeoutError) this.emit('unresponsive');
     }
   }
 
@@ -83,7 +84,6 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
     const client = new pg.Client({
       ...getClientConfig(this.databaseUrl),
       application_name: 'change-listener',
-      query_timeout: QUERY_TIMEOUT_MS,
     });
     client.on('error', (error) => this.logger.warn({ err: error }, 'LISTEN connection failed'));
     client.on('notification', ({ payload = '' }) =>
@@ -91,7 +91,7 @@ export class ChangeListener extends EventEmitter<ChangeEvents> {
     );
     await client.connect();
     this.client = client;
-    await client.query(`listen ${CHANGE_CHANNEL}`);
+    await withTimeout(() => client.query(`listen ${CHANGE_CHANNEL}`), QUERY_TIMEOUT_MS);
   }
 
   private async closeConnection(): Promise<void> {

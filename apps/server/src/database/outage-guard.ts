@@ -16,12 +16,12 @@ export interface ConnectionPool {
  * stale values. Without it, a query to a host that drops packets waits for TCP's 15-minute timeout.
  */
 export function createGuardedPool(pool: pg.Pool, changes: ChangeListener): ConnectionPool {
-  const acquiredClients = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  changes.on('unreachable', () => {
-    for (const client of acquiredClients) void client.end();
-    acquiredClients.clear();
+  const clients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => clients.add(client));
+  pool.on('remove', (client) => clients.delete(client));
+  // A failover or a firewall restart silences idle connections too. `client.end` waits for a reply.
+  changes.on('unresponsive', () => {
+    for (const client of clients) client.connection.stream.destroy();
   });
   return {
     connect: () =>
