@@ -1,0 +1,4 @@
+export default /* sql */ `
+-- Finds a league's owner without sorting its members.
+create index on league_members (league_id, join_order) include (user_id);
+`;
