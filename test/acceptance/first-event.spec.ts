@@ -87,7 +87,7 @@ test('from an empty database, staff run a first event in the console while a fan
       await staffPage.goto('/admin/#/ticket-tiers/create');
       await chooseOption(staffPage, staffPage, 'Event', EVENT_NAME);
       await staffPage.getByRole('textbox', { name: 'Name' }).fill('Floor');
-      const priceField = staffPage.getByRole('spinbutton', { name: 'Price' });
+      const priceField = staffPage.getByRole('textbox', { name: 'Price' });
       await priceField.fill('5000');
       for (const currency of ['JPY', 'EUR']) {
         await selectOption(staffPage, 'Currency', currency);

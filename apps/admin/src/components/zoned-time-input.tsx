@@ -3,7 +3,12 @@ import { format, isValid, parse } from 'date-fns';
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-admin';
 
+import { useTypedText } from './use-typed-text';
+
 const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
+
+/** Without a maximum, Chromium's year takes six digits, and so the hour that is typed after it. */
+const MAX_INPUT_VALUE = '9999-12-31T23:59';
 
 export const BROWSER_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -19,13 +24,16 @@ export function ZonedTimeInput({
     return isValid(date) ? new Date(date.getTime()).toISOString() : null;
   }
 
+  const textProps = useTypedText<string>(
+    (timestamp) => format(timestamp, INPUT_FORMAT, zone),
+    parseWallClockTime,
+  );
   return (
     <TextInput
       type="datetime-local"
       helperText={`Time in ${timeZone}`}
-      slotProps={{ inputLabel: { shrink: true } }}
-      format={(value: string | null) => (value ? format(value, INPUT_FORMAT, zone) : '')}
-      parse={parseWallClockTime}
+      slotProps={{ inputLabel: { shrink: true }, htmlInput: { max: MAX_INPUT_VALUE } }}
+      {...textProps}
       {...props}
     />
   );

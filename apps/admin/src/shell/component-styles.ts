@@ -1,4 +1,5 @@
 import { brand } from '@combat/domain';
+import type { WheelEvent } from 'react';
 import type { RaThemeOptions } from 'react-admin';
 
 import { COLORS } from '../components/colors';
@@ -7,6 +8,11 @@ const BORDER = `1px solid ${COLORS.border}`;
 const TOUCH_TARGET_STYLE = { '@media (pointer: coarse)': { minHeight: 44, minWidth: 44 } };
 const POPUP_STYLE = { backgroundColor: COLORS.border };
 const ACCENT_STYLE = { backgroundColor: brand.accentColor, color: '#FFFFFF' };
+
+/** Chromium changes a focused number input when the page is scrolled with the pointer over it. */
+function blurNumberInput({ target }: WheelEvent): void {
+  if (target instanceof HTMLInputElement && target.type === 'number') target.blur();
+}
 
 export const COMPONENT_STYLES: RaThemeOptions['components'] = {
   MuiCssBaseline: {
@@ -43,7 +49,7 @@ export const COMPONENT_STYLES: RaThemeOptions['components'] = {
     styleOverrides: { paper: { margin: 16, border: BORDER }, paperFullWidth: { width: '100%' } },
   },
   MuiDialogActions: { styleOverrides: { root: { flexWrap: 'wrap', rowGap: 8, padding: 16 } } },
-  MuiTextField: { defaultProps: { variant: 'outlined' } },
+  MuiTextField: { defaultProps: { variant: 'outlined', onWheel: blurNumberInput } },
   // MUI sets these two offsets in px, so a label in large text would cover its value.
   MuiFormControl: {
     defaultProps: { variant: 'outlined' },

@@ -1,32 +1,42 @@
-import { getMinorUnitsPerUnit, TICKET_CURRENCIES } from '@combat/domain';
+import { ticketTierResource } from '@combat/contract/admin';
+import { formatMinorAmount, getMinorUnitsPerUnit, TICKET_CURRENCIES } from '@combat/domain';
 import type { ReactNode } from 'react';
-import { NumberInput, required, SelectInput } from 'react-admin';
+import { required, SelectInput, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { InputRow } from '../../components/input-row';
+import { useTypedText } from '../../components/use-typed-text';
+import { parsePrice } from './parse-price';
 
 interface PriceValues {
   currency: string;
   priceMinor: number | null;
 }
 
+const priceSchema = ticketTierResource.input.shape.priceMinor;
+
+const PRICE_VALIDATORS = [
+  required('Enter the price in digits, without thousands separators'),
+  validatePriceRange,
+];
+
 /** Staff type the price as it is printed; the API takes minor units. */
 export function PriceInputs(): ReactNode {
   const { control, getValues, setValue } = useFormContext<PriceValues>();
-  const minorUnitsPerUnit = getMinorUnitsPerUnit(useWatch({ control, name: 'currency' }));
+  const currency = useWatch({ control, name: 'currency' });
+  const textProps = useTypedText(formatPrice, (text) => parsePrice(text, currency));
 
-  function formatPrice(priceMinor: number | null): string {
-    return priceMinor ? String(priceMinor / minorUnitsPerUnit) : '';
+  function formatPrice(priceMinor: number): string {
+    return String(priceMinor / getMinorUnitsPerUnit(currency));
   }
 
-  function parsePrice(price: string): number | null {
-    if (price === '') return null;
-    return Math.round(Number(price) * getMinorUnitsPerUnit(getValues('currency')));
-  }
-
-  /** Until the next render, `formatPrice` uses the previous currency and `parsePrice` the new one. */
+  /** Until the next render, `formatPrice` uses the previous currency. */
   function preserveDisplayedPrice(): void {
-    setValue('priceMinor', parsePrice(formatPrice(getValues('priceMinor'))), { shouldDirty: true });
+    const { priceMinor, currency: newCurrency } = getValues();
+    if (priceMinor)
+      setValue('priceMinor', parsePrice(formatPrice(priceMinor), newCurrency), {
+        shouldDirty: true,
+      });
   }
 
   return (
@@ -38,13 +48,23 @@ export function PriceInputs(): ReactNode {
         validate={required()}
         onChange={preserveDisplayedPrice}
       />
-      <NumberInput
+      {/* In an English browser, a number input drops the comma of "45,50" and yields 4550. */}
+      <TextInput
         source="priceMinor"
         label="Price"
-        validate={required()}
-        format={formatPrice}
-        parse={parsePrice}
+        validate={PRICE_VALIDATORS}
+        slotProps={{ htmlInput: { inputMode: 'decimal' } }}
+        {...textProps}
       />
     </InputRow>
   );
+}
+
+/** The server's message states the range in minor units. */
+function validatePriceRange(priceMinor: number, { currency }: PriceValues): string | undefined {
+  if (priceSchema.safeParse(priceMinor).success) return undefined;
+  const [minPrice, maxPrice] = [priceSchema.minValue, priceSchema.maxValue].map((limit) =>
+    formatMinorAmount(Number(limit), currency),
+  );
+  return `Enter a price from ${minPrice} to ${maxPrice}`;
 }
