@@ -24,6 +24,8 @@ export function ConfirmButton({
       </Button>
       <Confirm
         isOpen={isOpen}
+        // The second click of a double click arrives while the dialog fades out.
+        loading={!isOpen}
         title={`${label}?`}
         content={consequence}
         confirm={label}

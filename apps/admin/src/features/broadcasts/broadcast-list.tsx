@@ -1,7 +1,7 @@
 import type { Broadcast } from '@combat/contract/admin';
-import { Button, Stack } from '@mui/material';
+import { Stack } from '@mui/material';
 import type { ReactNode } from 'react';
-import { Create, Form, TextInput } from 'react-admin';
+import { Create, Form, SaveButton, TextInput } from 'react-admin';
 
 import { EventPicker } from '../../components/event-picker';
 import { ListColumn } from '../../components/list-column';
@@ -40,9 +40,7 @@ function BroadcastForm(): ReactNode {
         <Stack direction={{ md: 'row' }} sx={{ alignItems: { md: 'start' }, columnGap: 2, p: 2 }}>
           <EventPicker source="eventId" helperText="One feed serves the whole card" />
           <TextInput source="name" helperText="For a stream without an event, such as a weigh-in" />
-          <Button type="submit" variant="contained" sx={{ flexShrink: 0, mt: 1.25 }}>
-            Create broadcast
-          </Button>
+          <SaveButton label="Create broadcast" icon={null} sx={{ flexShrink: 0, mt: 1.25 }} />
         </Stack>
       </Form>
     </Create>

@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput } from '@combat/contract';
 import { Button, type ButtonProps } from '@mui/material';
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 
 import { useApiMutation } from '../../api/queries';
 
@@ -16,5 +16,11 @@ export function StepButton<E extends Endpoint>({
   ...props
 }: StepButtonProps<E>): ReactNode {
   const step = useApiMutation(endpoint);
-  return <Button {...props} loading={step.isPending} onClick={() => step.mutate(input)} />;
+
+  function runStep({ detail: clickCount }: MouseEvent): void {
+    // By the second click of a double click, the step's undo button is under the pointer.
+    if (clickCount <= 1) step.mutate(input);
+  }
+
+  return <Button {...props} loading={step.isPending} onClick={runStep} />;
 }
