@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@combat/domain';
 
 import { expect, signInToConsole, test } from '../support/browser-fixtures';
 import { confirmAction, openConsolePage } from '../support/console-actions';
+import { createNumberedFighters } from '../support/factories/content';
 import { createPlayableVideo } from '../support/factories/videos';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
@@ -74,4 +75,23 @@ test('an admin previews a video, deletes it and then deletes its recording', asy
   await confirmAction(page, 'Delete recording');
 
   await expect(page.getByText('No recordings yet')).toBeVisible();
+});
+
+test('a search with over 200 matches pages on, and shows its total near the end', async ({
+  page,
+  server,
+}) => {
+  await createNumberedFighters(server, 230);
+  await signInToConsole(page, server, 'editor');
+  await openConsolePage(page, 'Fighters');
+  await expect(page.getByText('1-25 of 230')).toBeVisible();
+
+  await page.getByRole('textbox', { name: 'Search' }).fill('Fighter');
+  for (const expectedLabel of ['1-25 of many', '26-50 of many']) {
+    await expect(page.getByText(expectedLabel)).toBeVisible();
+    await page.getByRole('button', { name: 'Go to next page' }).click();
+  }
+
+  await expect(page.getByText('51-75 of 230')).toBeVisible();
+  await expect(page.getByRole('cell', { name: 'Fighter 00051' })).toBeVisible();
 });

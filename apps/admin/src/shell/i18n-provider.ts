@@ -20,7 +20,11 @@ const messages = toMerged(englishMessages, {
       delete_title: 'Delete %{recordRepresentation}?',
       invalid_form: 'Nothing was saved. Correct the marked fields.',
     },
-    navigation: { no_filtered_results: 'Nothing matches this search.', no_results: 'None yet.' },
+    navigation: {
+      no_filtered_results: 'Nothing matches this search.',
+      no_results: 'None yet.',
+      partial_page_range_info: '%{offsetBegin}-%{offsetEnd} of many',
+    },
     notification: {
       created: 'Saved',
       deleted: 'Deleted',

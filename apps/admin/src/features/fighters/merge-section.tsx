@@ -61,7 +61,7 @@ function MergeInputs({ survivorId }: { survivorId: string }): ReactNode {
         label="Merge fighters"
         disabled={!duplicate || duplicateId === survivorId}
         loading={merge.isPending}
-        consequence={`The bouts, picks, rankings, articles and fans of ${duplicate?.name ?? ''} move to this fighter, and that record is deleted. This cannot be undone.`}
+        consequence={`The bouts, picks, rankings, articles and fans of ${duplicate?.name ?? ''} move to this fighter, and that record is deleted. Unsaved changes on this page are lost. This cannot be undone.`}
         onConfirm={mergeDuplicate}
       />
     </>

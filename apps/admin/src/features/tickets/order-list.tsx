@@ -83,10 +83,20 @@ function RefundButton({ order }: { order: AdminTicketOrder }): ReactNode {
     <ConfirmButton
       label="Refund"
       size="small"
-      consequence={`${formatTotal(order)} goes back to the fan’s card, and the code ${order.code} stops working.`}
+      loading={refund.isPending}
+      consequence={describeRefund(order)}
       onConfirm={() => refund.mutate({ params: { id: order.id } })}
     />
   );
+}
+
+function describeRefund(order: AdminTicketOrder): string {
+  const repayment = `${formatTotal(order)} goes back to the fan’s card`;
+  if (order.refundStatus === 'failed')
+    return `The last refund failed. If this one succeeds, ${repayment}.`;
+  return order.checkedInAt
+    ? `${repayment}, although these tickets were used at the door. This cannot be undone.`
+    : `${repayment}, and the code ${order.code} stops working. This cannot be undone.`;
 }
 
 function formatTotal({ totalMinor, currency }: AdminTicketOrder): string {
