@@ -3,7 +3,7 @@ import { formatCount } from '@combat/domain';
 import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
 import type { ReactNode } from 'react';
 import { BooleanInput, Form } from 'react-admin';
-import { useWatch } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
 import { ErrorAlert } from '../../components/error-alert';
@@ -20,36 +20,47 @@ interface PublishValues {
   isAlertRequested: boolean;
 }
 
-export function PublishDialog(props: PublishDialogProps): ReactNode {
-  const { article, onClose } = props;
+export function PublishDialog({ article, onClose }: PublishDialogProps): ReactNode {
   const publishAt = getArticleStatus(article) === 'scheduled' ? article.publishedAt : null;
+  const publication = useApiMutation(publishArticle, 'Article published');
+  const scheduling = useApiMutation(publishArticle, 'Article scheduled');
+
+  function submitForm(values: FieldValues): void {
+    const { publishAt, isAlertRequested } = values as PublishValues;
+    const body = {
+      rowVersion: article.rowVersion,
+      publishAt,
+      isAlertRequested: isAlertRequested && article.alertSentAt === null,
+    };
+    (publishAt ? scheduling : publication).mutate(
+      { params: { id: article.id }, body },
+      { onSuccess: onClose },
+    );
+  }
+
   return (
-    // React passes a submit event through the dialog's portal, to the article's form.
-    <Dialog
-      open
-      fullWidth
-      maxWidth="xs"
-      onClose={onClose}
-      onSubmit={(event) => event.stopPropagation()}
-    >
+    <Dialog open fullWidth maxWidth="xs" onClose={onClose}>
       <DialogTitle>Publish article</DialogTitle>
-      <Form defaultValues={{ publishAt }} onSubmit={() => undefined}>
-        <PublishInputs {...props} />
+      <Form defaultValues={{ publishAt }} onSubmit={submitForm}>
+        <PublishInputs
+          article={article}
+          isPending={publication.isPending || scheduling.isPending}
+          onClose={onClose}
+        />
       </Form>
     </Dialog>
   );
 }
 
-function PublishInputs({ article, onClose }: PublishDialogProps): ReactNode {
+function PublishInputs({
+  article,
+  isPending,
+  onClose,
+}: PublishDialogProps & { isPending: boolean }): ReactNode {
   const { publishAt, isAlertRequested } = useWatch<PublishValues>();
   const recipients = useApiQuery(getAlertRecipientCount, { query: { topic: 'news' } });
-  const publication = useApiMutation(
-    publishArticle,
-    publishAt ? 'Article scheduled' : 'Article published',
-  );
   const isAlertSent = article.alertSentAt !== null;
   const willSendAlert = isAlertRequested === true && !isAlertSent;
-  const body = { rowVersion: article.rowVersion, publishAt, isAlertRequested: willSendAlert };
   return (
     <>
       <DialogContent sx={{ pt: 0 }}>
@@ -70,13 +81,12 @@ function PublishInputs({ article, onClose }: PublishDialogProps): ReactNode {
       </DialogContent>
       <DialogActions>
         <Button onClick={onClose}>Cancel</Button>
+        {/* A half-typed time has no value. The browser refuses to submit it. */}
         <Button
+          type="submit"
           variant="contained"
           disabled={willSendAlert && !recipients.data}
-          loading={publication.isPending}
-          onClick={() =>
-            publication.mutate({ params: { id: article.id }, body }, { onSuccess: onClose })
-          }
+          loading={isPending}
         >
           {publishAt ? 'Schedule' : 'Publish now'}
           {willSendAlert && ' with alert'}
