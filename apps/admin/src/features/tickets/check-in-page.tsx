@@ -1,7 +1,7 @@
 import { type CheckInResult, checkInTicketOrder, listCheckInEvents } from '@combat/contract/admin';
 import { Alert, AlertTitle, Button, Stack, TextField } from '@mui/material';
 import { Camera } from 'lucide-react';
-import { type ReactNode, type SyntheticEvent, useState } from 'react';
+import { type ReactNode, type SyntheticEvent, useRef, useState } from 'react';
 import { Form, Loading, Title } from 'react-admin';
 
 import { useApiMutation, useApiQuery } from '../../api/queries';
@@ -34,6 +34,7 @@ export function CheckInPage(): ReactNode {
   const [selectedEventId, setSelectedEventId] = useState<string>();
   const [code, setCode] = useState('');
   const [isCameraOn, setIsCameraOn] = useState(false);
+  const codeInputRef = useRef<HTMLInputElement>(null);
 
   const eventId = selectedEventId ?? events?.[0]?.id;
 
@@ -45,6 +46,12 @@ export function CheckInPage(): ReactNode {
   function submitForm(event: SyntheticEvent): void {
     event.preventDefault();
     submitCode(code);
+    codeInputRef.current?.focus();
+  }
+
+  function selectEvent(id: string): void {
+    setSelectedEventId(id);
+    if (id) codeInputRef.current?.focus();
   }
 
   if (!events && !error) return <Loading />;
@@ -61,7 +68,7 @@ export function CheckInPage(): ReactNode {
           optionText="name"
           helperText={false}
           sort={{ field: 'startsAt', order: 'ASC' }}
-          onChange={setSelectedEventId}
+          onChange={selectEvent}
         />
       </Form>
       <Stack component="form" onSubmit={submitForm} spacing={2}>
@@ -69,6 +76,7 @@ export function CheckInPage(): ReactNode {
           label="Order code"
           size="medium"
           autoFocus
+          inputRef={codeInputRef}
           autoComplete="off"
           value={code}
           onChange={(event) => setCode(event.target.value)}
