@@ -12,6 +12,7 @@ import {
   TextInput,
   useRecordContext,
 } from 'react-admin';
+import { useFormContext } from 'react-hook-form';
 
 import { useApiQuery } from '../../api/queries';
 import { DisciplineInput } from '../../components/discipline-input';
@@ -55,6 +56,7 @@ export function VideoInputs(): ReactNode {
 
 function StandaloneInputs(): ReactNode {
   const isAdmin = useStaffRole() === 'admin';
+  const { setValue } = useFormContext<VideoRecord>();
   return (
     <>
       <TextInput source="title" validate={required()} />
@@ -80,7 +82,7 @@ function StandaloneInputs(): ReactNode {
         <DisciplineInput />
       </InputRow>
       <InputRow>
-        <EventPicker source="eventId" />
+        <EventPicker source="eventId" onChange={() => setValue('boutId', null)} />
         <FormDataConsumer<VideoRecord>>
           {({ formData: { eventId } }) => eventId && <BoutInput eventId={eventId} />}
         </FormDataConsumer>
