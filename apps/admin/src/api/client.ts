@@ -1,4 +1,4 @@
-import { ApiError, createApiClient, errorResponseSchema } from '@combat/contract';
+import { ApiError, createApiClient, errorResponseSchema, NetworkError } from '@combat/contract';
 
 import { getActivityHeaders } from './user-activity';
 
@@ -37,8 +37,18 @@ async function fetchAsStaff(path: string, init?: RequestInit): Promise<Response>
   const response = await fetch(path, {
     ...init,
     headers: { authorization: `Bearer ${getToken()}` },
+  }).catch((cause: unknown) => {
+    throw new NetworkError(`The request for ${path} received no response`, { cause });
   });
   if (response.ok) return response;
-  const { error } = errorResponseSchema.parse(await response.json());
+  const body: unknown = await response.json().catch(() => undefined);
+  const error = errorResponseSchema.safeParse(body).data?.error ?? getProxyError(response.status);
   throw new ApiError(response.status, error.code, error.message, error.fields);
+}
+
+/** For a response of the reverse proxy, which is not in the API's format. */
+function getProxyError(status: number): Pick<ApiError, 'code' | 'message' | 'fields'> {
+  return status === 413
+    ? { code: 'invalid_request', message: 'The file is too large.' }
+    : { code: 'unavailable', message: 'The service is unavailable. Try again in a moment.' };
 }

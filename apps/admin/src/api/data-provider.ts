@@ -26,15 +26,20 @@ async function callResource<Result>(
   try {
     return (await api.call(endpoint, { query: input.query, body: input.body })) as Result;
   } catch (error) {
-    if (!(error instanceof ApiError))
-      throw new Error(getErrorMessage(error as Error), { cause: error });
-    // react-admin shows `body.errors` beside the form's fields.
-    throw error.fields
-      ? new HttpError(error.message, error.status, {
-          errors: { ...error.fields, root: { serverError: error.message } },
-        })
-      : error;
+    if (error instanceof ApiError) throw error;
+    throw new Error(getErrorMessage(error as Error), { cause: error });
   }
+}
+
+/**
+ * react-admin shows `body.errors` beside the form's fields. After a failure without them, the form
+ * counts as saved and no longer warns of unsaved changes.
+ */
+function throwFormError(error: Error): never {
+  const { status, fields } = error instanceof ApiError ? error : { status: 0, fields: {} };
+  throw new HttpError(error.message, status, {
+    errors: { ...fields, root: { serverError: error.message } },
+  });
 }
 
 async function listRecords(
@@ -77,10 +82,12 @@ export const dataProvider: DataProvider = {
   },
   getOne: async (resource, { id }) => ({ data: await callResource('GET', `${resource}/${id}`) }),
   create: async (resource, { data }) => ({
-    data: await callResource('POST', resource, { body: data }),
+    data: await callResource<never>('POST', resource, { body: data }).catch(throwFormError),
   }),
   update: async (resource, { id, data }) => ({
-    data: await callResource('PUT', `${resource}/${id}`, { body: data }),
+    data: await callResource<never>('PUT', `${resource}/${id}`, { body: data }).catch(
+      throwFormError,
+    ),
   }),
   async delete(resource, { id, previousData }) {
     await callResource('DELETE', `${resource}/${id}`);

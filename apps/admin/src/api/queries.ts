@@ -6,6 +6,7 @@ import {
   NetworkError,
 } from '@combat/contract';
 import {
+  type MutationKey,
   QueryClient,
   useMutation,
   type UseMutationResult,
@@ -69,10 +70,12 @@ export function useApiMutation<E extends Endpoint>(
 export function useNotifyingMutation<Input, Output>(
   mutationFn: (input: Input) => Promise<Output>,
   onSuccess?: (output: Output) => Promise<string | undefined> | string | undefined,
+  mutationKey?: MutationKey,
 ): UseMutationResult<Output, Error, Input> {
   const notify = useNotify();
   return useMutation({
     mutationFn,
+    mutationKey,
     onError: (error) => notify(getErrorMessage(error), { type: 'error', multiLine: true }),
     async onSuccess(output) {
       const message = await onSuccess?.(output);

@@ -8,6 +8,7 @@ import { useNotifyingMutation } from '../api/queries';
 import { FileButton } from './file-button';
 
 export const IMAGE_TYPES = 'image/jpeg,image/png,image/webp';
+export const IMAGE_UPLOAD_KEY = ['image-upload'];
 
 export function uploadImage(file: File): Promise<{ url: string; aspectRatio: number }> {
   return uploadFile('/v1/admin/images', file);
@@ -17,7 +18,11 @@ export function uploadImage(file: File): Promise<{ url: string; aspectRatio: num
 export function ImageUploadInput({ source, label }: { source: string; label: string }): ReactNode {
   const { field, fieldState } = useInput({ source });
   const imageUrl = field.value as string;
-  const upload = useNotifyingMutation(uploadImage, ({ url }) => void field.onChange(url));
+  const upload = useNotifyingMutation(
+    uploadImage,
+    ({ url }) => void field.onChange(url),
+    IMAGE_UPLOAD_KEY,
+  );
   return (
     <Box sx={{ mb: 2 }}>
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 2 }}>

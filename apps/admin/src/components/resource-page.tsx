@@ -7,7 +7,6 @@ import {
   Edit,
   type RaRecord,
   type ResourceProps,
-  SaveButton,
   SimpleForm,
   type SortPayload,
   Toolbar,
@@ -15,7 +14,10 @@ import {
 } from 'react-admin';
 
 import type { ConsolePage } from '../console-page';
+import { RECORD_FORM_PROPS } from './record-form-props';
 import { RecordList } from './record-list';
+import { RecordSaveButton } from './record-save-button';
+import { SessionRenewalDialog } from './session-renewal-dialog';
 
 interface ResourcePageOptions extends Required<Pick<ConsolePage, 'label' | 'recordName' | 'icon'>> {
   resource: Pick<AdminResource, 'name' | 'access'>;
@@ -55,11 +57,12 @@ export function createResourcePage({
 }: ResourcePageOptions): ConsolePage {
   const form = (
     <SimpleForm
-      warnWhenUnsavedChanges
+      {...RECORD_FORM_PROPS}
       defaultValues={defaultValues}
       toolbar={<FormToolbar isReadOnly={isReadOnly} canDelete={canDelete} />}
     >
       {inputs}
+      <SessionRenewalDialog />
     </SimpleForm>
   );
   return {
@@ -102,7 +105,7 @@ function FormToolbar({
   if (record && isReadOnly?.(record)) return null;
   return (
     <Toolbar sx={{ justifyContent: 'space-between' }}>
-      <SaveButton />
+      <RecordSaveButton />
       {record && canDelete(record) && <DeleteButton mutationMode="pessimistic" />}
     </Toolbar>
   );

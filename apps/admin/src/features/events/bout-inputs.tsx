@@ -79,7 +79,6 @@ export function BoutInputs({
         />
       </InputRow>
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap' }}>
-        {' '}
         <BooleanInput source={`${path}.isTitleBout`} label="Title bout" helperText={false} />
         <BooleanInput
           source={`${path}.isCancelled`}

@@ -10,7 +10,7 @@ import { InputRow } from '../../components/input-row';
 import { PromotionPicker } from '../../components/promotion-picker';
 import { SectionCard } from '../../components/section-card';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
-import type { EventDraft } from './event-draft';
+import { type EventDraft, getDateOnlyStart } from './event-draft';
 
 export function DetailInputs(): ReactNode {
   return (
@@ -57,7 +57,9 @@ function StartInputs(): ReactNode {
           type="date"
           isRequired
           slotProps={{ inputLabel: { shrink: true } }}
-          format={(startsAt: string | null) => startsAt?.split('T')[0] ?? ''}
+          format={(startsAt: string | null) =>
+            getDateOnlyStart({ startsAt, timeZone })?.split('T')[0] ?? ''
+          }
           parse={(date: string) => getDateOnlyInstant(date).toJSON()}
         />
       )}

@@ -2,9 +2,12 @@ import { type AdminEvent, eventInputSchema } from '@combat/contract/admin';
 import { formatCount } from '@combat/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Confirm, Form, SaveButton, Toolbar, useRecordContext, useSaveContext } from 'react-admin';
+import { Confirm, Form, Toolbar, useRecordContext, useSaveContext } from 'react-admin';
 import type { FieldValues } from 'react-hook-form';
 
+import { RECORD_FORM_PROPS } from '../../components/record-form-props';
+import { RecordSaveButton } from '../../components/record-save-button';
+import { SessionRenewalDialog } from '../../components/session-renewal-dialog';
 import { SidebarLayout } from '../../components/sidebar-layout';
 import { BROWSER_TIME_ZONE } from '../../components/zoned-time-input';
 import { BroadcastInputs } from './broadcast-inputs';
@@ -13,7 +16,7 @@ import { type Consequences, findConsequences } from './consequences';
 import { DetailInputs } from './detail-inputs';
 import { EventActions } from './event-actions';
 import { EventChecklist } from './event-checklist';
-import { type EventDraft, omitUnchangedStreams } from './event-draft';
+import { type EventDraft, getDateOnlyStart, omitUnchangedStreams } from './event-draft';
 import { VoidedPicks } from './voided-picks';
 
 const NEW_EVENT = {
@@ -49,15 +52,18 @@ export function EventForm(): ReactNode {
       !consequences ||
       (await new Promise((resolve) => setPendingSave({ ...consequences, resolve })));
     setPendingSave(undefined);
-    return isConfirmed
-      ? save?.({ ...draft, segments: omitUnchangedStreams(draft, event) })
-      : undefined;
+    // A form that is submitted without an error no longer warns of unsaved changes.
+    if (!isConfirmed) return { root: { serverError: 'Your changes are not saved yet.' } };
+    return save?.({
+      ...draft,
+      startsAt: draft.hasStartTime ? draft.startsAt : getDateOnlyStart(draft),
+      segments: omitUnchangedStreams(draft, event),
+    });
   }
 
   return (
     <Form
-      warnWhenUnsavedChanges
-      noValidate
+      {...RECORD_FORM_PROPS}
       defaultValues={NEW_EVENT}
       resolver={resolver}
       onSubmit={confirmAndSave}
@@ -75,9 +81,10 @@ export function EventForm(): ReactNode {
         <CardInputs />
       </SidebarLayout>
       <Toolbar sx={{ mt: 2, border: 1, borderColor: 'divider', borderRadius: 1 }}>
-        <SaveButton />
+        <RecordSaveButton />
       </Toolbar>
       {pendingSave && <SaveConfirmation {...pendingSave} />}
+      <SessionRenewalDialog />
     </Form>
   );
 }

@@ -5,7 +5,6 @@ import {
   BooleanInput,
   DeleteButton,
   required,
-  SaveButton,
   SimpleForm,
   TextArrayInput,
   TextInput,
@@ -17,15 +16,23 @@ import { useFormContext } from 'react-hook-form';
 import { useNotifyingMutation } from '../../api/queries';
 import { EventPicker } from '../../components/event-picker';
 import { FileButton } from '../../components/file-button';
-import { IMAGE_TYPES, ImageUploadInput, uploadImage } from '../../components/image-upload-input';
+import {
+  IMAGE_TYPES,
+  IMAGE_UPLOAD_KEY,
+  ImageUploadInput,
+  uploadImage,
+} from '../../components/image-upload-input';
+import { RECORD_FORM_PROPS } from '../../components/record-form-props';
 import { RecordArrayPicker } from '../../components/record-picker';
+import { RecordSaveButton } from '../../components/record-save-button';
+import { SessionRenewalDialog } from '../../components/session-renewal-dialog';
 import { ArticlePreview } from './article-preview';
 import { PublicationControls } from './publication-controls';
 
 export function ArticleForm(): ReactNode {
   const article = useRecordContext<AdminArticle>();
   return (
-    <SimpleForm warnWhenUnsavedChanges toolbar={<ArticleToolbar />}>
+    <SimpleForm {...RECORD_FORM_PROPS} toolbar={<ArticleToolbar />}>
       {article?.id && <PublicationControls article={article} />}
       <Stack
         direction="row"
@@ -61,6 +68,7 @@ export function ArticleForm(): ReactNode {
         </Box>
         <ArticlePreview />
       </Stack>
+      <SessionRenewalDialog />
     </SimpleForm>
   );
 }
@@ -68,12 +76,16 @@ export function ArticleForm(): ReactNode {
 /** Uploads an image and appends its Markdown to the body. */
 function BodyImageButton(): ReactNode {
   const { getValues, setValue } = useFormContext<{ body: string | null }>();
-  const upload = useNotifyingMutation(uploadImage, ({ url }) => {
-    setValue('body', `${getValues('body') ?? ''}\n\n![Caption](${url})`.trimStart(), {
-      shouldDirty: true,
-    });
-    return 'Image added at the end of the body';
-  });
+  const upload = useNotifyingMutation(
+    uploadImage,
+    ({ url }) => {
+      setValue('body', `${getValues('body') ?? ''}\n\n![Caption](${url})`.trimStart(), {
+        shouldDirty: true,
+      });
+      return 'Image added at the end of the body';
+    },
+    IMAGE_UPLOAD_KEY,
+  );
   return (
     <FileButton
       label="Add image to body"
@@ -89,7 +101,7 @@ function ArticleToolbar(): ReactNode {
   const article = useRecordContext<AdminArticle>();
   return (
     <Toolbar>
-      <SaveButton label={article?.publishedAt ? 'Save' : 'Save draft'} />
+      <RecordSaveButton label={article?.publishedAt ? 'Save' : 'Save draft'} />
       <DeleteButton mutationMode="pessimistic" sx={{ ml: 'auto' }} />
     </Toolbar>
   );

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { ArrayInput, TextInput, useInput } from 'react-admin';
 import { useFormContext } from 'react-hook-form';
 
-import { useNotifyingMutation } from '../../api/queries';
+import { getErrorMessage, useNotifyingMutation } from '../../api/queries';
 import { FileButton } from '../../components/file-button';
-import { IMAGE_TYPES, uploadImage } from '../../components/image-upload-input';
+import { IMAGE_TYPES, IMAGE_UPLOAD_KEY, uploadImage } from '../../components/image-upload-input';
 import { ItemIterator } from '../../components/item-iterator';
 
 interface PhotoListInputProps {
@@ -18,7 +18,9 @@ interface PhotoListInputProps {
 /** Uploads several images at once into a list that staff can reorder. */
 export function PhotoListInput({ source, hasCaptions }: PhotoListInputProps): ReactNode {
   const form = useFormContext<Record<string, unknown[] | undefined>>();
-  const upload = useNotifyingMutation(async (files: File[]) => {
+  const upload = useNotifyingMutation(addPhotos, undefined, IMAGE_UPLOAD_KEY);
+
+  async function addPhotos(files: File[]): Promise<void> {
     const failures: string[] = [];
     for (const file of files) {
       try {
@@ -29,11 +31,11 @@ export function PhotoListInput({ source, hasCaptions }: PhotoListInputProps): Re
           { shouldDirty: true },
         );
       } catch (error) {
-        failures.push(`${file.name} was not added. ${(error as Error).message}`);
+        failures.push(`${file.name} was not added. ${getErrorMessage(error as Error)}`);
       }
     }
     if (failures.length > 0) throw new Error(failures.join('\n'));
-  });
+  }
 
   return (
     <>
