@@ -1,4 +1,4 @@
-import { ApiError, createApiClient, errorResponseSchema, NetworkError } from '@combat/contract';
+import { createApiClient, NetworkError, parseApiError } from '@combat/contract';
 
 import { getActivityHeaders } from './user-activity';
 
@@ -41,14 +41,5 @@ async function fetchAsStaff(path: string, init?: RequestInit): Promise<Response>
     throw new NetworkError(`The request for ${path} received no response`, { cause });
   });
   if (response.ok) return response;
-  const body: unknown = await response.json().catch(() => undefined);
-  const error = errorResponseSchema.safeParse(body).data?.error ?? getProxyError(response.status);
-  throw new ApiError(response.status, error.code, error.message, error.fields);
-}
-
-/** For a response of the reverse proxy, which is not in the API's format. */
-function getProxyError(status: number): Pick<ApiError, 'code' | 'message' | 'fields'> {
-  return status === 413
-    ? { code: 'invalid_request', message: 'The file is too large.' }
-    : { code: 'unavailable', message: 'The service is unavailable. Try again in a moment.' };
+  throw parseApiError(response.status, await response.json().catch(() => undefined));
 }

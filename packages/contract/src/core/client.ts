@@ -83,9 +83,11 @@ async function fetchJson(
 }
 
 /** A proxy in front of the server can answer with an error that is not in the API's format. */
-function parseApiError(status: number, payload: unknown): ApiError {
+/** A `payload` that is not in the API's format comes from a reverse proxy. */
+export function parseApiError(status: number, payload: unknown): ApiError {
   const error = errorResponseSchema.safeParse(payload).data?.error;
-  return error
-    ? new ApiError(status, error.code, error.message, error.fields)
+  if (error) return new ApiError(status, error.code, error.message, error.fields);
+  return status === 413
+    ? new ApiError(status, 'invalid_request', 'The file is too large.')
     : new ApiError(status, 'unavailable', 'The service is unavailable. Try again in a moment.');
 }
