@@ -10,7 +10,7 @@ import {
   test,
 } from '../support/browser-fixtures';
 import { grantPpv, setEntitlement } from '../support/factories/billing';
-import { createEventWithCard } from '../support/factories/events';
+import { createEventWithCard, postResult } from '../support/factories/events';
 import { expectVideoToPlay } from '../support/playback';
 import {
   answerSandboxSheet,
@@ -88,6 +88,19 @@ test.describe('on an empty database', () => {
 
     await server.billing.provider.updateSettings({ areWebhooksDelayed: false });
     await expect(getNotice(page, 'You own this pay-per-view')).toBeVisible();
+  });
+
+  test('the paywall shows no result, also in the fighters’ records', async ({ page, server }) => {
+    const event = await createEventWithCard(server);
+    const [bout] = event.bouts;
+    await postResult(server, bout.id, { winnerId: bout.redFighterId });
+    await server.database.updateTable('fighters').set({ weightClass: 'Lightweight' }).execute();
+    await page.goto(`/events/${event.id}`);
+    await expect(page.getByRole('region', { name: 'Main card' })).toContainText(/1-0-0.*0-1-0/);
+
+    await getPpvButton(page).click();
+
+    await expect(page.getByRole('region', { name: 'On the card' })).toHaveText(/0-0-0.*0-0-0$/);
   });
 
   test('each outcome of a purchase has its own message', async ({ page, context, server }) => {

@@ -3,7 +3,7 @@ import { getEventTitles, joinDetails } from '@combat/domain';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
 
-import { BoutRow } from '../../components/fight-card';
+import { BoutRow, removeBoutResult } from '../../components/fight-card';
 import { PriceRow } from '../../components/price-option';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
@@ -68,7 +68,7 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
           <Section title="On the card">
             {bouts.map((bout) => (
               // Someone who buys the replay has not seen it yet.
-              <BoutRow key={bout.id} bout={{ ...bout, result: null }} />
+              <BoutRow key={bout.id} bout={removeBoutResult(bout, event.discipline)} />
             ))}
           </Section>
         )

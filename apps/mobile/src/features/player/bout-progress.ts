@@ -1,6 +1,7 @@
-import type { Bout, FighterSummary, VideoDetails } from '@combat/contract';
-import { hasPassed, subtractResultFromRecord } from '@combat/domain';
+import type { Bout, VideoDetails } from '@combat/contract';
+import { hasPassed } from '@combat/domain';
 
+import { removeBoutResult } from '../../components/fight-card';
 import type { Masked } from '../../queries/spoilers';
 import type { PlayerState } from './player-state';
 
@@ -43,16 +44,11 @@ export function rewindBout(
   discipline: VideoDetails['discipline'],
 ): Masked<Bout> {
   if (progress === undefined || progress === 'completed' || progress === bout.status) return bout;
-  const rewindFighter = (fighter: FighterSummary): FighterSummary =>
-    bout.result && discipline === 'mma' ? subtractResultFromRecord(fighter, bout.result) : fighter;
   return {
-    ...bout,
+    ...removeBoutResult(bout, discipline),
     status: progress,
     startedAt: progress === 'live' ? bout.startedAt : null,
     endedAt: null,
-    result: null,
     isHidden: false,
-    redFighter: rewindFighter(bout.redFighter),
-    blueFighter: bout.blueFighter && rewindFighter(bout.blueFighter),
   };
 }
