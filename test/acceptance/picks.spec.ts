@@ -129,3 +129,17 @@ test('selections survive a failed save and a restart, and card changes say why a
   await expect(mainCard).toContainText('Void: the event was cancelled');
   await expect(mainCard.getByRole('radio', { disabled: true })).toHaveCount(5);
 });
+
+test('switching to another event warns about the selections that are not saved', async ({
+  page,
+  server,
+}) => {
+  const { event, mainCard } = await createNamedCard(page, server);
+  await createEventWithCard(server, { name: 'Ironclad 89' });
+  await page.goto(`/picks?eventId=${event.id}`);
+  await selectOptions(mainCard, 'Lucia Reyes', 'KO/TKO');
+
+  await page.getByRole('radio', { name: 'Ironclad 89' }).click();
+
+  await expect(page.getByRole('alert')).toContainText('1 pick for Ironclad 88 not saved yet');
+});

@@ -20,6 +20,11 @@ export function MakePicksTab({ eventId, form }: MakePicksTabProps): ReactNode {
   const game = usePickGame();
   const openEvents = game.data?.openEvents ?? [];
 
+  function selectEvent(id: string): void {
+    if (id !== eventId) form.warnAboutDrafts();
+    router.setParams({ eventId: id });
+  }
+
   if (eventId === undefined) {
     return (
       <QueryView query={game}>
@@ -41,7 +46,7 @@ export function MakePicksTab({ eventId, form }: MakePicksTabProps): ReactNode {
           label="Event"
           options={openEvents.map(({ id, name }) => ({ value: id, label: name }))}
           value={eventId}
-          onChange={(id) => router.setParams({ eventId: id })}
+          onChange={selectEvent}
         />
       )}
       <QueryView query={form.query} skeletonHeights={[40, 150, 150, 150]}>

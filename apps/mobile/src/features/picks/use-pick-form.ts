@@ -1,5 +1,5 @@
 import type { FightEvent } from '@combat/contract';
-import { formatCount } from '@combat/domain';
+import { formatCount, getEventTitles } from '@combat/domain';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { QueryState } from '../../components/query-view';
@@ -25,6 +25,8 @@ export interface PickForm {
   saveErrors: ReadonlyMap<string, unknown>;
   isSaving: boolean;
   savePicks: () => void;
+  /** Call it before showing another event, because `savePicks` covers only the current one. */
+  warnAboutDrafts: () => void;
 }
 
 export function usePickForm(eventId: string | undefined): PickForm {
@@ -46,14 +48,18 @@ export function usePickForm(eventId: string | undefined): PickForm {
   });
   const incompleteCount = rows.filter((row) => row.draftStatus === 'incomplete').length;
 
-  const warnAboutDrafts = useEffectEvent(() => {
+  function warnAboutDrafts(): void {
     const draftCount = submissions.length + incompleteCount;
-    if (draftCount > 0)
-      showToast(
-        `${formatCount(draftCount, 'pick')} not saved yet. Finish in the pick game before the lock.`,
-      );
-  });
-  useEffect(() => () => warnAboutDrafts(), []);
+    if (!query.data || draftCount === 0) return;
+    const { event } = query.data;
+    const eventName = getEventTitles(event).overline ?? event.name;
+    showToast(
+      `${formatCount(draftCount, 'pick')} for ${eventName} not saved yet. Finish in the pick game before the lock.`,
+    );
+  }
+
+  const warnOnUnmount = useEffectEvent(warnAboutDrafts);
+  useEffect(() => () => warnOnUnmount(), []);
 
   return {
     query,
@@ -66,6 +72,7 @@ export function usePickForm(eventId: string | undefined): PickForm {
     ),
     isSaving: save.isPending,
     savePicks: () => saveWithSession(submissions),
+    warnAboutDrafts,
   };
 }
 
