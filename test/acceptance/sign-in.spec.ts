@@ -1,3 +1,5 @@
+import { requestSignInCode } from '@combat/contract';
+
 import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
 
 test('cancelling sign-in returns to the same screen as a guest', async ({ page }) => {
@@ -23,7 +25,7 @@ test('finishing sign-in returns to the same screen, and the session survives a r
   await expect(page.getByRole('region', { name: 'Profile' })).toContainText('fan@example.com');
 });
 
-test('a bad address and a wrong code each show their error beside the field', async ({
+test('a bad address, a failed resend and a wrong code each show their error beside the field', async ({
   page,
   server,
 }) => {
@@ -36,6 +38,10 @@ test('a bad address and a wrong code each show their error beside the field', as
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
   await expect(codeField).toBeVisible();
+  await page.route(`**${requestSignInCode.path}`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await expect(page.getByRole('alert')).toContainText('We can’t reach the server');
+
   await codeField.fill(server.email.listEmails()[0].text.includes('000000') ? '000001' : '000000');
 
   await expect(page.getByRole('alert')).toHaveText('That code is not right. 4 tries left.');

@@ -29,7 +29,7 @@ export function CodeForm({
     defaultValues: { challengeId, code: '' },
   });
   const submitForm = handleSubmit((body) => signIn.mutate({ body }));
-  const error = requestCode.error ?? signIn.error;
+  const { error } = requestCode.submittedAt > signIn.submittedAt ? requestCode : signIn;
 
   function resendCode(): void {
     requestCode.mutate(email, {
