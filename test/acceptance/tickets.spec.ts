@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../payment-fake';
 import { expect, signInToApp, submitSignInForm, test } from '../support/browser-fixtures';
+import { createEventWithCard } from '../support/factories/events';
 import { buyTickets, createTier, getAvailableCount } from '../support/factories/tickets';
 
 async function payWithCard(page: Page, cardNumber: string, total: string) {
@@ -104,4 +105,27 @@ test('an open ticket shows the cancellation of its event without a reload', asyn
   // The catch-up after the socket opens can deliver one change, but not both.
   await admin.call(setEventStatus, { params: { id: tier.eventId }, body: { status: 'scheduled' } });
   await expect(page.getByRole('img', { name: 'QR code of the order' })).toBeVisible();
+});
+
+test('an event that has started offers tickets only while they are on sale', async ({
+  page,
+  server,
+}) => {
+  const eventWithoutTiers = await createEventWithCard(server, { status: 'live' });
+  const params = { id: (await createTier(server.database)).eventId };
+  const editor = await server.createUser({ staffRole: 'editor' });
+  await editor.call(setEventStatus, { params, body: { status: 'live' } });
+  const buyButton = page.getByRole('button', { name: 'Buy tickets' });
+
+  await page.goto(`/events/${eventWithoutTiers.id}`);
+  await expect(page.getByRole('button', { name: 'Make picks' })).toBeVisible();
+  await expect(buyButton).toBeHidden();
+  await page.goto(`/events/${eventWithoutTiers.id}/tickets`);
+  await expect(page.getByText('This event has started.')).toBeVisible();
+
+  await page.goto(`/events/${params.id}`);
+  await buyButton.click();
+  await expect(page.getByRole('button', { name: 'Continue to payment' })).toBeEnabled();
+  await editor.call(setEventStatus, { params, body: { status: 'completed' } });
+  await expect(page.getByText('This event is over.')).toBeVisible();
 });

@@ -43,7 +43,9 @@ export function EventActions({ event }: { event: FightEvent }): ReactNode {
       <PpvButton event={event} variant={watchHref ? 'secondary' : 'primary'} />
       {status !== 'completed' && (
         <Row gap="sm" align="stretch">
-          <Button label="Buy tickets" href={`/events/${id}/tickets`} {...linkProps} />
+          {(status !== 'live' || event.ticketsOnSale) && (
+            <Button label="Buy tickets" href={`/events/${id}/tickets`} {...linkProps} />
+          )}
           <Button label="Make picks" href={`/picks?eventId=${id}`} {...linkProps} />
         </Row>
       )}

@@ -67,6 +67,15 @@ function CheckoutSteps({ event }: { event: FightEvent }): ReactNode {
         onAbandon={(failureMessage) => setAttempt({ orderId: pendingOrder.id, failureMessage })}
       />
     );
+  if (['live', 'completed'].includes(event.status) && !event.ticketsOnSale)
+    return (
+      <MessageView
+        icon={Ban}
+        title="No tickets on sale"
+        message={event.status === 'live' ? 'This event has started.' : 'This event is over.'}
+        action={{ label: 'See upcoming events', href: '/schedule' }}
+      />
+    );
   if (!isOnline)
     return <MessageView icon={WifiOff} title="No connection" message="Go online to buy tickets." />;
   return (
