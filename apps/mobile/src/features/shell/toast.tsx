@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppStore } from '../../stores/app-context';
@@ -10,7 +10,7 @@ const BOTTOM_OFFSET = 84;
 
 export function Toast(): ReactNode {
   const message = useAppStore('toast', (state) => state.message);
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (message !== null) AccessibilityInfo.announceForAccessibility(message);
@@ -18,12 +18,24 @@ export function Toast(): ReactNode {
 
   if (message === null) return null;
   return (
-    <View role="alert" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View role="alert" style={[styles.toast, { bottom }]}>
       <Text variant="captionStrong" color="background" align="center">
         {message}
       </Text>
     </View>
   );
+}
+
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', (event) => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
 }
 
 const styles = StyleSheet.create({
