@@ -1,6 +1,6 @@
 import type { AppServices } from '@combat/mobile/src/interfaces/app-services';
 import { AppProviders } from '@combat/mobile/src/providers/app-providers';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
@@ -92,4 +92,14 @@ test.each(routes)('%s renders with data from the server', async (route) => {
 
   expect((await findText(screens[route].text))[0]).toBeOnTheScreen();
   expect(services.errorReporter.reportError).not.toHaveBeenCalled();
+});
+
+test('a swipe across the player does not go back, so that the seek bar can be dragged', async () => {
+  const { url, text } = screens['videos/[id]'];
+  renderApp(url, createServices(true));
+  await findText(text);
+
+  const nativeScreen = screen.UNSAFE_getByProps({ fullScreenSwipeEnabled: false });
+
+  expect(within(nativeScreen).getByLabelText('Player')).toBeOnTheScreen();
 });

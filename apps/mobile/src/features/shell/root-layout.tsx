@@ -27,6 +27,9 @@ const NAVIGATION_THEME = {
 /** Not `presentation: 'modal'`: on iOS a native modal would cover the toast and the offline banner. */
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' } as const;
 
+/** From iOS 26 a swipe anywhere goes back by default, which would cancel a drag of the seek bar. */
+const PLAYER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
@@ -36,6 +39,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="sign-in" options={MODAL_OPTIONS} />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
+          <Stack.Screen name="videos/[id]" options={PLAYER_OPTIONS} />
         </Stack>
       </OfflineFrame>
       <Toast />
