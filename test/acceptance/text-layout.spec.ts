@@ -1,5 +1,5 @@
 import { createLeague, updateSpoilerSettings } from '@combat/contract';
-import { test as testWithoutServer } from '@playwright/test';
+import { type Page, test as testWithoutServer } from '@playwright/test';
 import { kebabCase } from 'es-toolkit';
 
 import { expect, navigateInApp, signInToApp, test } from '../support/browser-fixtures';
@@ -22,18 +22,8 @@ const OTHER_SCREENS: ScreenExample[] = [
   { url: '/picks?tab=points', text: 'Total points' },
 ];
 
-test('long names, missing photos and large text break no word on any screen', async ({
-  page,
-  context,
-  server,
-}) => {
-  test.slow();
-  await applyLongNames(server);
-  const fan = await signInToApp(page, server, 'maximilian.papadimitriou@example.com');
-  await fan.call(createLeague, { body: { name: 'Northumberland Armchair Champions' } });
-  const catalog = await createScreenCatalog(server, fan);
-  const routes = listAppRoutes().filter((route) => route !== 'sign-in');
-  const devtools = await context.newCDPSession(page);
+async function createLayoutChecker(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
 
   /** Does what the browser's font size setting does. The app reads it when it regains focus. */
   async function setWindow({ width, fontScale }: (typeof WINDOWS)[number]) {
@@ -58,13 +48,57 @@ test('long names, missing photos and large text break no word on any screen', as
     }
   }
 
+  return { checkLayout, setWindow };
+}
+
+test('long names, missing photos and large text break no word on any screen', async ({
+  page,
+  server,
+}) => {
+  test.slow();
+  await applyLongNames(server);
+  const fan = await signInToApp(page, server, 'maximilian.papadimitriou@example.com');
+  await fan.call(createLeague, { body: { name: 'Northumberland Armchair Champions' } });
+  const catalog = await createScreenCatalog(server, fan);
+  const routes = listAppRoutes().filter((route) => route !== 'sign-in');
+  const { checkLayout, setWindow } = await createLayoutChecker(page);
+
   for (const screen of [...routes.map((route) => catalog[route]), ...OTHER_SCREENS])
     await checkLayout(screen);
+  await checkLayout({ url: catalog['videos/[id]'].url, text: 'Reveal result' });
   await fan.call(updateSpoilerSettings, { body: { isEnabled: true } });
   await checkLayout({ url: '/spoilers', text: 'Hidden events' });
 
   await setWindow({ width: 390, fontScale: 1.5 });
   await expect(page.getByText('Hide results')).toHaveCSS('font-size', '22.5px');
+});
+
+test('a fighter’s family name of 17 letters shrinks to stay on one line', async ({
+  page,
+  server,
+}) => {
+  await server.database.updateTable('fighters').set({ name: 'Nikos Konstantinopoulos' }).execute();
+  const catalog = await createScreenCatalog(server, await signInToApp(page, server));
+  const { checkLayout } = await createLayoutChecker(page);
+
+  for (const route of ['events/[id]', 'fighters/[id]', 'picks']) await checkLayout(catalog[route]);
+  await checkLayout({ url: '/fighters?tab=rankings', text: 'Arrows show movement' });
+});
+
+test('tab bar labels follow the text size as far as their tabs allow', async ({
+  page,
+  context,
+}) => {
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 2 * DEFAULT_FONT_SIZE } });
+  const label = page.getByRole('tablist').getByText('Schedule');
+
+  await page.goto('/more');
+  await expect(label).toHaveCSS('font-size', '14px');
+
+  await page.setViewportSize({ width: 1280, height: 844 });
+  await expect(label).toHaveCSS('font-size', '22px');
+  await expect.poll(() => listTextLayoutFaults(page)).toEqual([]);
 });
 
 testWithoutServer('the layout check finds each kind of fault', async ({ page }) => {

@@ -15,8 +15,8 @@ export async function applyLongNames({ database }: TestServer) {
       title = title || ', as Nurmagomedov accepts an intercontinental rematch';
     update videos set image_url = null, title = 'Nurmagomedov vs dos Santos 2: ' || title;
     update promotions set name = name || ' World Championships';
-    update galleries set title = title || ': backstage at the weigh-ins';
-    update presenters set photo_urls = '{}', name = name || ' Papadimitriou',
+    update galleries set title = title || ': backstage with Konstantinopoulos';
+    update presenters set photo_urls = '{}', name = name || ' Konstantinopoulos',
       hometown = 'Santiago de Compostela, Spain';
     update venues set name = name || ' Sportsbar and Microbrewery',
       address_line = address_line || ', Northumberland Shopping Centre';

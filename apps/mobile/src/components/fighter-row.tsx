@@ -3,7 +3,7 @@ import { CHAMPION_RANK, formatRank, formatRecord, hasRecord, joinDetails } from 
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, Column, space, Text, Touchable, useIsStacked } from '../ui';
+import { colors, Column, FittedText, space, Text, Touchable, useIsStacked } from '../ui';
 import { Avatar } from './avatar';
 
 interface FighterLinkRowProps {
@@ -31,7 +31,7 @@ export function FighterLinkRow({
       <Avatar photoUrl={fighter.photoUrl} />
       {isStacked && trailing}
       <Column grow={!isStacked} style={isStacked && styles.stackedText}>
-        <Text variant="name">{fighter.name}</Text>
+        <FittedText variant="name">{fighter.name}</FittedText>
         <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? undefined : 1}>
           {joinDetails(hasRecord(fighter) ? formatRecord(fighter) : 'No MMA bouts listed', detail)}
         </Text>

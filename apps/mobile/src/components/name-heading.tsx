@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getLongestWordLength } from '../formatting/word-length';
-import { Text } from '../ui';
+import { FittedText, getLongestWordLength } from '../ui';
 
 /** The longest word that fits a small phone in each variant. */
 const VARIANTS = [
@@ -14,8 +13,8 @@ export function NameHeading({ name }: { name: string }): ReactNode {
   const wordLength = getLongestWordLength(name);
   const variant = VARIANTS.find(({ maxWordLength }) => wordLength <= maxWordLength)?.variant;
   return (
-    <Text role="heading" aria-level={1} variant={variant ?? 'title'}>
+    <FittedText role="heading" aria-level={1} variant={variant ?? 'title'}>
       {name}
-    </Text>
+    </FittedText>
   );
 }

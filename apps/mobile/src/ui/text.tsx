@@ -6,7 +6,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
-import { createScalingProps } from './font-scale';
+import { createScalingProps, useFontScale } from './font-scale';
 import {
   type ColorName,
   colors,
@@ -36,6 +36,14 @@ const VariantPropsContext = createContext(createVariantProps(Infinity));
 /** Limits the text size in a part that cannot grow: a bar, a thumbnail or the player. */
 export function FixedSizeArea({ children }: { children: ReactNode }): ReactNode {
   return <VariantPropsContext value={FIXED_AREA_VARIANT_PROPS}>{children}</VariantPropsContext>;
+}
+
+/** The size at which `Text` draws `variant` here, with the system's text size applied. */
+export function useFontSize(variant: TextVariant): number {
+  const { fontSize } = typography[variant];
+  const isFixedArea = use(VariantPropsContext) === FIXED_AREA_VARIANT_PROPS;
+  const maxAreaScale = isFixedArea ? MAX_FIXED_AREA_FONT_SCALE : Infinity;
+  return fontSize * Math.min(useFontScale(), maxAreaScale, getMaxFontScale(fontSize));
 }
 
 export function Text({

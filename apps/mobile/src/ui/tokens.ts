@@ -46,6 +46,9 @@ export const sizes = {
 
 export const DISPLAY_FONT_FAMILY = 'BarlowCondensed_700Bold';
 
+/** Slightly more than the average width of the display font's capitals. */
+export const DISPLAY_LETTER_WIDTH_EM = 0.5;
+
 export type TypeStyle = TextStyle & { fontSize: number };
 
 export const MAX_FONT_SCALE = 2;
@@ -58,7 +61,7 @@ export function getMaxFontScale(fontSize: number): number {
   return fontSize >= 18 ? 1.6 : MAX_FONT_SCALE;
 }
 
-function createDisplayStyle(fontSize: number): TypeStyle {
+export function createDisplayStyle(fontSize: number): TypeStyle {
   return {
     fontFamily: DISPLAY_FONT_FAMILY,
     fontSize,

@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, space, Text } from '../../ui';
+import { Column, FittedText, Row, space, Text } from '../../ui';
 import { Avatar } from '../avatar';
 import type { CornerLayout } from './corner-layout';
 
@@ -37,9 +37,13 @@ export function BoutCorner({ corner, fighter, hasLost, layout }: BoutCornerProps
     >
       <Avatar photoUrl={fighter?.photoUrl} corner={corner} size={layout.avatarSize} />
       <Column grow={!layout.isAvatarAbove} style={layout.isAvatarAbove && styles.fullWidth}>
-        <Text variant="name" color={hasLost || !fighter ? 'textSecondary' : 'text'} align={align}>
+        <FittedText
+          variant="name"
+          color={hasLost || !fighter ? 'textSecondary' : 'text'}
+          align={align}
+        >
           {fighter ? getFamilyName(fighter.name) : 'TBA'}
-        </Text>
+        </FittedText>
         {fighter && <RankAndRecord fighter={fighter} corner={corner} />}
       </Column>
     </Row>

@@ -2,8 +2,14 @@ import type { Bout } from '@combat/contract';
 import { getFamilyName } from '@combat/domain';
 import { useWindowDimensions } from 'react-native';
 
-import { getLongestWordLength } from '../../formatting/word-length';
-import { space, useFontScale, useIsStacked } from '../../ui';
+import {
+  DISPLAY_LETTER_WIDTH_EM,
+  getLongestWordLength,
+  space,
+  typography,
+  useFontScale,
+  useIsStacked,
+} from '../../ui';
 
 /** A wider window has more columns, in which a bout is about this wide with its margins. */
 const MAX_ROW_WIDTH = 400;
@@ -12,7 +18,7 @@ const MAX_ROW_WIDTH = 400;
 const ROW_INSET = 94;
 
 /** Widths at a font scale of 1. */
-const NAME_LETTER_WIDTH = 9;
+const NAME_LETTER_WIDTH = typography.name.fontSize * DISPLAY_LETTER_WIDTH_EM;
 const RECORD_WIDTH = 74;
 
 const AVATAR_SIZES = [48, 40, 30];

@@ -11,10 +11,13 @@ import type { ReactNode } from 'react';
 
 import { formatEventDate, formatEventStart } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
-import { Badge, Column, Text, type TextProps } from '../../ui';
+import { Badge, Column, FittedText, type FittedTextProps, Text } from '../../ui';
 
-/** An event's badge, titles, date and venue. The `Text` props apply to the headline. */
-export function EventHeading({ event, ...props }: TextProps & { event: EventSummary }): ReactNode {
+/** An event's badge, titles, date and venue. The other props apply to the headline. */
+export function EventHeading({
+  event,
+  ...props
+}: Omit<FittedTextProps, 'children'> & { event: EventSummary }): ReactNode {
   const formatter = useDateFormatter();
   const { status, mainBout, discipline } = event;
   const { overline, headline } = getEventTitles(event);
@@ -37,7 +40,7 @@ export function EventHeading({ event, ...props }: TextProps & { event: EventSumm
             {caption}
           </Text>
         )}
-        <Text {...props}>{headline}</Text>
+        <FittedText {...props}>{headline}</FittedText>
         <Text variant="caption" color="textSecondary">
           {joinDetails(formatStart(event, formatter), formatEventLocation(event))}
         </Text>

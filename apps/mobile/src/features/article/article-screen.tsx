@@ -13,7 +13,16 @@ import { SpoilerNotice } from '../../components/spoiler-notice';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useArticle } from '../../queries/articles';
-import { Button, Column, Content, IconButton, Section, Text, useContentLayout } from '../../ui';
+import {
+  Button,
+  Column,
+  Content,
+  FittedText,
+  IconButton,
+  Section,
+  Text,
+  useContentLayout,
+} from '../../ui';
 import { MarkdownBody } from './markdown-body';
 
 const POSTER_HEIGHTS = { phone: 280, wide: 480 };
@@ -76,9 +85,9 @@ function ArticleHeader({ article }: { article: ArticleDetail }): ReactNode {
       />
       <Content width="narrow" gap="xs" style={{ marginTop: -height * HEADLINE_OVERLAP_RATIO }}>
         <ArticleLabel article={article} />
-        <Text role="heading" aria-level={1} variant={isWide ? 'hero' : 'title'}>
+        <FittedText role="heading" aria-level={1} variant={isWide ? 'hero' : 'title'}>
           {article.title}
-        </Text>
+        </FittedText>
         <Text variant="caption" color="textSecondary">
           {formatDateTime(article.publishedAt)}
         </Text>

@@ -4,7 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FighterBanner } from '../../components/fighter-banner';
-import { colors, FixedSizeArea, space, Text, Touchable, useContentLayout } from '../../ui';
+import {
+  colors,
+  FittedText,
+  FixedSizeArea,
+  space,
+  Text,
+  Touchable,
+  useContentLayout,
+} from '../../ui';
 
 interface CornerPortraitProps {
   corner: Corner;
@@ -36,9 +44,9 @@ export function CornerPortrait({ corner, fighter }: CornerPortraitProps): ReactN
             </Text>
           )}
         </FighterBanner>
-        <Text variant="heading" align="center" style={styles.name}>
+        <FittedText variant="heading" align="center" style={styles.name}>
           {fighter?.name ?? 'To be announced'}
-        </Text>
+        </FittedText>
       </FixedSizeArea>
     </Touchable>
   );
@@ -46,5 +54,5 @@ export function CornerPortrait({ corner, fighter }: CornerPortraitProps): ReactN
 
 const styles = StyleSheet.create({
   corner: { flex: 1 },
-  name: { paddingHorizontal: space.xs },
+  name: { marginHorizontal: space.xs },
 });

@@ -14,6 +14,7 @@ import {
   Card,
   Column,
   Content,
+  FittedText,
   Grid,
   Section,
   sizes,
@@ -66,9 +67,9 @@ function FormColumn({
 }): ReactNode {
   return (
     <Card style={styles.card} role="group" aria-label={fighter.name} gap="xs">
-      <Text variant="label" color="textSecondary">
+      <FittedText variant="name" color="textSecondary">
         {getFamilyName(fighter.name)}
-      </Text>
+      </FittedText>
       {bouts.map((bout) => (
         <Touchable key={bout.id} href={`/events/${bout.eventId}`} style={styles.bout}>
           <OutcomeMark bout={bout} fighterId={fighter.id} />

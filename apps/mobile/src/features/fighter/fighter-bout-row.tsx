@@ -20,6 +20,7 @@ import {
   Badge,
   cardStyle,
   Column,
+  FittedText,
   IconButton,
   Row,
   space,
@@ -64,7 +65,7 @@ export function FighterBoutRow({ fighterId, bout }: FighterBoutRowProps): ReactN
               {formatBoutClass(bout)}
             </Text>
           )}
-          <Text variant="name">{opponentName}</Text>
+          <FittedText variant="name">{opponentName}</FittedText>
           {summary !== '' && <Text variant="caption">{summary}</Text>}
           <Text variant="caption" color="textSecondary">
             {joinDetails(formatEventDate(bout, formatter), bout.eventName)}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FighterBanner } from '../../components/fighter-banner';
-import { colors, radii, space, Text, Touchable, useIsStacked } from '../../ui';
+import { colors, FittedText, radii, space, Text, Touchable, useIsStacked } from '../../ui';
 
 const PHOTO_LAYOUT = { height: 164, right: '2%' } as const;
 
@@ -25,7 +25,7 @@ export function ChampionCard({
         <Text variant="label" color="gold">
           {isInterim ? 'Interim champion' : 'Champion'}
         </Text>
-        <Text variant="title">{fighter.name}</Text>
+        <FittedText variant="title">{fighter.name}</FittedText>
         <Text variant="caption" color="textSecondary">
           {formatRecord(fighter)}
         </Text>

@@ -20,6 +20,7 @@ import {
   Badge,
   Button,
   Column,
+  FittedText,
   radii,
   Row,
   Skeleton,
@@ -55,7 +56,7 @@ export function EventBanner({ event, isLive, stream }: FeaturedEvent): ReactNode
           <Badge label={isLive ? 'Live' : 'Next event'} tone={isLive ? 'live' : 'neutral'} />
           <Column>
             <Text variant="label">{joinDetails(overline, event.city)}</Text>
-            <Text variant={textVariant}>{headline}</Text>
+            <FittedText variant={textVariant}>{headline}</FittedText>
           </Column>
         </Touchable>
         <Row wrap style={styles.actions}>

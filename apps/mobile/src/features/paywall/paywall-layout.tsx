@@ -13,6 +13,7 @@ import {
   colors,
   Column,
   Content,
+  FittedText,
   IconButton,
   Row,
   sizes,
@@ -78,9 +79,9 @@ export function PaywallLayout({
               {overline}
             </Text>
           )}
-          <Text role="heading" aria-level={1} variant="display">
+          <FittedText role="heading" aria-level={1} variant="display">
             {headline}
-          </Text>
+          </FittedText>
         </Poster>
         <Content width="narrow" gap="md">
           <Column role="list" gap="xs">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Poster } from '../../components/poster';
-import { radii, space, Text, Touchable } from '../../ui';
+import { FittedText, radii, space, Text, Touchable } from '../../ui';
 
 interface CoverLinkProps {
   href: string;
@@ -27,7 +27,7 @@ export function CoverLink({
         isPortrait={aspectRatio < 1}
         style={{ aspectRatio, marginBottom: space.sm, borderRadius: radii.md }}
       />
-      <Text variant="name">{title}</Text>
+      <FittedText variant="name">{title}</FittedText>
       <Text variant="caption" color="textSecondary">
         {subtitle}
       </Text>

@@ -8,7 +8,7 @@ import { getVideoSubtitle } from '../../formatting/video-subtitle';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useShareLink } from '../../hooks/use-share-link';
 import { useEventVideos } from '../../queries/videos';
-import { Column, Grid, IconButton, Row, Section, Text } from '../../ui';
+import { Column, FittedText, Grid, IconButton, Row, Section, Text } from '../../ui';
 
 const MAX_RELATED_VIDEO_COUNT = 16;
 
@@ -19,9 +19,9 @@ export function VideoHeading({ video }: { video: VideoDetails }): ReactNode {
   return (
     <Row gap="sm">
       <Column grow gap="xxs">
-        <Text role="heading" aria-level={1} variant="title">
+        <FittedText role="heading" aria-level={1} variant="title">
           {video.title}
-        </Text>
+        </FittedText>
         <Text variant="caption" color="textSecondary">
           {joinDetails(getVideoSubtitle(video), formatStart(video.startsAt))}
         </Text>

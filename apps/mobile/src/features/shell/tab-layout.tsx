@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { Tabs } from 'expo-router/js-tabs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import House from 'lucide-react-native/icons/house';
@@ -5,11 +6,19 @@ import Menu from 'lucide-react-native/icons/menu';
 import Play from 'lucide-react-native/icons/play';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, space, useContentLayout } from '../../ui';
+import { colors, space, useContentLayout, useFontScale } from '../../ui';
 
-const TAB_BAR_HEIGHT = 60;
+const BAR_HEIGHT_WITHOUT_LABEL = 45;
+const LABEL_FONT_SIZE = 11;
+
+/** "Schedule" in a wide system font. */
+const LONGEST_LABEL_WIDTH_EM = 4.7;
+
+/** Set by the navigation library, on each side of a tab. */
+const TAB_PADDING = 5;
 
 const TABS = [
   { name: 'index', title: 'Home', Icon: House },
@@ -21,7 +30,9 @@ const TABS = [
 
 export function TabLayout(): ReactNode {
   const insets = useSafeAreaInsets();
-  const { gutter } = useContentLayout('narrow');
+  const { gutter, contentWidth } = useContentLayout('narrow');
+  const fontSize = useLabelFontSize((contentWidth + 2 * space.lg) / TABS.length);
+  const lineHeight = fontSize + space.xs;
   return (
     <Tabs
       screenOptions={{
@@ -30,11 +41,11 @@ export function TabLayout(): ReactNode {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        // The bar has a fixed height, which a larger label would overflow.
+        // The library's scaling has no upper limit, and would truncate the labels.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15 },
+        tabBarLabelStyle: { fontSize, lineHeight },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: BAR_HEIGHT_WITHOUT_LABEL + lineHeight + insets.bottom,
           paddingTop: space.xs,
           paddingHorizontal: gutter - space.lg,
         },
@@ -58,4 +69,12 @@ export function TabLayout(): ReactNode {
       ))}
     </Tabs>
   );
+}
+
+/** iOS keeps tab labels at one size, and enlarges a tab in its Large Content Viewer on a long press. */
+function useLabelFontSize(tabWidth: number): number {
+  const fontScale = useFontScale();
+  if (Platform.OS === 'ios') return LABEL_FONT_SIZE;
+  const fittingSize = (tabWidth - 2 * TAB_PADDING) / LONGEST_LABEL_WIDTH_EM;
+  return Math.floor(clamp(fittingSize, LABEL_FONT_SIZE, LABEL_FONT_SIZE * fontScale));
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Poster } from '../../components/poster';
 import { formatEventStart } from '../../formatting/event-start';
 import { useDateFormatter } from '../../hooks/use-date-formatter';
-import { radii, space, Text } from '../../ui';
+import { FittedText, radii, space, Text } from '../../ui';
 
 export function TicketBanner({ event }: { event: TicketOrder['event'] }): ReactNode {
   const formatter = useDateFormatter();
@@ -16,7 +16,7 @@ export function TicketBanner({ event }: { event: TicketOrder['event'] }): ReactN
       hasScrim
       style={{ padding: space.lg, paddingTop: '26%', borderRadius: radii.lg }}
     >
-      <Text variant="heading">{event.name}</Text>
+      <FittedText variant="heading">{event.name}</FittedText>
       <Text variant="caption">{formatEventStart(event, formatter)}</Text>
       <Text variant="caption" color="textSecondary">
         {formatEventLocation(event)}

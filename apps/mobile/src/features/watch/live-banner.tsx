@@ -10,9 +10,9 @@ import {
   Badge,
   colors,
   Column,
+  FittedText,
   radii,
   space,
-  Text,
   useContentLayout,
 } from '../../ui';
 
@@ -37,7 +37,7 @@ export function LiveBanner({ video }: { video: Video }): ReactNode {
         >
           <Column gap="sm">
             <Badge label="Live" tone="live" />
-            <Text variant={isWide ? 'hero' : 'title'}>{video.title}</Text>
+            <FittedText variant={isWide ? 'hero' : 'title'}>{video.title}</FittedText>
           </Column>
         </AccessoryRow>
       </Poster>
