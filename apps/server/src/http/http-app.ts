@@ -8,6 +8,7 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from '../server-context';
+import { handleRequestsAfterAccepts } from './accept-priority';
 import { sendApiError, toApiError } from './error-handler';
 import { createFieldError, createNotFoundError } from './errors';
 import { createRateLimit } from './rate-limit';
@@ -92,15 +93,13 @@ export async function createHttpApp(
 
 /** Answers cache hits before Fastify routes them: a hit then costs less than refusing it would. */
 function createCachingServer(cache: ResponseCache, handleRequest: RequestListener): Server {
-  const server: Server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    (request, response) => {
-      // During shutdown Fastify answers, and closes the keep-alive connection.
-      const cachedResponse =
-        server.listening && request.method === 'GET' && cache.getFresh(request.url ?? '');
-      if (cachedResponse) cachedResponse.send(request, response);
-      else handleRequest(request, response);
-    },
-  );
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  handleRequestsAfterAccepts(server, (request, response) => {
+    // During shutdown Fastify answers, and closes the keep-alive connection.
+    const cachedResponse =
+      server.listening && request.method === 'GET' && cache.getFresh(request.url ?? '');
+    if (cachedResponse) cachedResponse.send(request, response);
+    else handleRequest(request, response);
+  });
   return server;
 }
