@@ -83,11 +83,10 @@ async function fetchJson(
 }
 
 /** A proxy in front of the server can answer with an error that is not in the API's format. */
-/** A `payload` that is not in the API's format comes from a reverse proxy. */
 export function parseApiError(status: number, payload: unknown): ApiError {
   const error = errorResponseSchema.safeParse(payload).data?.error;
   if (error) return new ApiError(status, error.code, error.message, error.fields);
   return status === 413
-    ? new ApiError(status, 'invalid_request', 'The file is too large.')
+    ? new ApiError(status, 'invalid_request', 'This is too large to send.')
     : new ApiError(status, 'unavailable', 'The service is unavailable. Try again in a moment.');
 }
