@@ -6,7 +6,7 @@ export interface JobExecution {
   /** 1 on the first run. */
   attemptCount: number;
   isLastAttempt: boolean;
-  /** Aborted when the worker shuts down. */
+  /** Aborted 5 s after the worker starts to shut down, or its job runner fails. */
   abortSignal: AbortSignal;
 }
 

@@ -33,4 +33,4 @@ test('queries resume when the open connections go silent while new ones are acce
   await expect(runQuery()).rejects.toThrow('Connection terminated');
   await changes.flush();
   await expect(runOnEveryConnection()).resolves.toHaveLength(POOL_SIZE);
-}, 30_000);
+});

@@ -1,6 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 
-import { delay, range, withTimeout } from 'es-toolkit';
+import { range, withTimeout } from 'es-toolkit';
+import { Logger } from 'graphile-worker';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -10,93 +11,104 @@ import { createPool } from '../database/connection';
 import { startJobRunner } from './job-runner';
 import { getRunnerOptions } from './worker';
 
+/** graphile-worker's shutdown hangs after this many failed outcome batches. */
 const JOB_COUNT = 4;
 const STOP_TIMEOUT_MS = 15_000;
 
-const { context, database } = await setUpTestServer({ environment: { WORKER_CONCURRENCY: '5' } });
+const { context, database } = await setUpTestServer({
+  environment: { WORKER_CONCURRENCY: String(JOB_COUNT + 1) },
+});
 
-function enqueueTask(name: string) {
-  return sql`select graphile_worker.add_job(${name}, run_at => ${new Date()})`.execute(database);
+function enqueueTask(taskName: string) {
+  const statement = sql`select graphile_worker.add_job(${taskName}, run_at => ${new Date()})`;
+  return statement.execute(database);
 }
 
-async function listTaskNames() {
-  const { rows } = await sql<{ name: string }>`
-    select task_identifier as name from graphile_worker.jobs
-    where task_identifier in ('blockedTask', 'quickTask')
-  `.execute(database);
-  return rows.map(({ name }) => name);
+async function listJobs(taskName: string) {
+  const statement = sql`select id from graphile_worker.jobs where task_identifier = ${taskName}`;
+  return (await statement.execute(database)).rows;
 }
 
-/** Starts a runner whose first `JOB_COUNT` jobs run until `finishJobs` is called. */
-async function startBlockedRunner() {
+async function countRunners() {
+  return (await database.selectFrom('workerHeartbeats').select('poolId').execute()).length;
+}
+
+/** Starts a runner with `JOB_COUNT` jobs of `taskName`, whose first runs wait for `finishJob`. */
+async function startBlockedRunner(taskName: string) {
   const proxy = await startDatabaseProxy(context.config.DATABASE_URL);
   const pool = createPool(proxy.url, 4, () => undefined);
   const finishSignals = new EventEmitter();
+  const logMessages: string[] = [];
   let startCount = 0;
   const stop = await startJobRunner(context, {
     ...getRunnerOptions({ ...context, pool }, []),
+    logger: new Logger(() => (_level, message) => void logMessages.push(message)),
     pollInterval: 50,
     parsedCronItems: [],
     taskList: {
       quickTask: () => undefined,
-      async blockedTask() {
+      async [taskName]() {
         const index = startCount++;
         if (index < JOB_COUNT) await once(finishSignals, String(index));
       },
     },
   });
   const stopRunner = () => withTimeout(stop, STOP_TIMEOUT_MS);
+  const finishJob = (index: number) => finishSignals.emit(String(index));
+  const countMessages = (prefix: string) =>
+    logMessages.filter((message) => message.startsWith(prefix)).length;
 
-  /** The delay puts each job's outcome into a batch of its own. */
-  async function finishJobs() {
+  async function finishJobsDuringOutage() {
+    proxy.setFault('reset');
     for (const index of range(JOB_COUNT)) {
-      finishSignals.emit(String(index));
-      await delay(100);
+      finishJob(index);
+      await expect.poll(() => countMessages('Failed to complete jobs')).toBe(index + 1);
     }
   }
 
   onTestFinished(async () => {
-    await finishJobs();
+    range(JOB_COUNT).forEach(finishJob);
     await stopRunner();
     await proxy.close();
     await pool.end();
   });
-  await Promise.all(range(JOB_COUNT).map(() => enqueueTask('blockedTask')));
-  await expect.poll(() => startCount).toBe(JOB_COUNT);
-  return { proxy, finishJobs, stopRunner, getStartCount: () => startCount };
+  await Promise.all(range(JOB_COUNT).map(() => enqueueTask(taskName)));
+  const getStartCount = () => startCount;
+  await expect.poll(getStartCount).toBe(JOB_COUNT);
+  return { proxy, finishJob, finishJobsDuringOutage, countMessages, getStartCount, stopRunner };
 }
 
 test('jobs whose outcomes could not be recorded run again', async () => {
-  const { proxy, finishJobs, getStartCount } = await startBlockedRunner();
+  const runner = await startBlockedRunner('repeatedTask');
 
-  proxy.setFault('reset');
-  await finishJobs();
-  proxy.setFault(null);
+  await runner.finishJobsDuringOutage();
+  runner.proxy.setFault(null);
 
-  await expect.poll(listTaskNames).toEqual([]);
-  expect(getStartCount()).toBe(2 * JOB_COUNT);
-});
-
-test('jobs that outlast a database error run once, and delay no other job', async () => {
-  const { proxy, finishJobs, getStartCount } = await startBlockedRunner();
-
-  proxy.setFault('reset');
-  await delay(300);
-  proxy.setFault(null);
-  await delay(1500);
-  await enqueueTask('quickTask');
-
-  await expect.poll(listTaskNames).not.toContain('quickTask');
-  await finishJobs();
-  await expect.poll(listTaskNames).toEqual([]);
-  expect(getStartCount()).toBe(JOB_COUNT);
+  await expect.poll(() => listJobs('repeatedTask')).toEqual([]);
+  expect(runner.getStartCount()).toBe(2 * JOB_COUNT);
 });
 
 test('a runner that could not record outcomes stops', async () => {
-  const { proxy, finishJobs, stopRunner } = await startBlockedRunner();
+  const runner = await startBlockedRunner('abandonedTask');
 
-  proxy.setFault('reset');
-  await finishJobs();
+  await runner.finishJobsDuringOutage();
 
-  await expect(stopRunner()).resolves.toBeUndefined();
+  await expect(runner.stopRunner()).resolves.toBeUndefined();
+});
+
+test('jobs that outlast a database error run once, and delay no other job', async () => {
+  const runnerCount = await countRunners();
+  const runner = await startBlockedRunner('longTask');
+  await expect.poll(countRunners).toBe(runnerCount + 1);
+
+  runner.proxy.setFault('reset');
+  await expect.poll(() => runner.countMessages('Failed to acquire job')).toBeGreaterThan(0);
+  runner.proxy.setFault(null);
+  await expect.poll(countRunners).toBeGreaterThan(runnerCount + 1);
+  await enqueueTask('quickTask');
+
+  await expect.poll(() => listJobs('quickTask')).toEqual([]);
+  range(JOB_COUNT).forEach(runner.finishJob);
+  await expect.poll(() => listJobs('longTask')).toEqual([]);
+  expect(runner.getStartCount()).toBe(JOB_COUNT);
 });

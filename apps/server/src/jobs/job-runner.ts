@@ -11,8 +11,8 @@ const RESTART_INTERVAL_MS = 1000;
 /**
  * Keeps a graphile-worker runner running. A runner stops permanently when it cannot record a job's
  * outcome, and never runs a job that it locked in a query whose response was lost. After either
- * error another runner starts at once. The failed one finishes its running jobs, and then the jobs
- * that it still holds are unlocked.
+ * error another runner starts at once. The failed one stops, which signals its running jobs to abort
+ * after 5 s. When they have returned, the jobs that it still holds are unlocked.
  */
 export async function startJobRunner(
   context: ServerContext,

@@ -12,7 +12,7 @@ export interface MonitoredRunner {
   poolId: string;
   hasFailed(): boolean;
   hasStopped(): boolean;
-  /** Resolves when the running jobs have finished, and never rejects. */
+  /** Resolves when the running jobs have returned, and never rejects. */
   stop: StopFunction;
 }
 
