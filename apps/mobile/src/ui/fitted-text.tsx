@@ -5,9 +5,10 @@ import { createDisplayStyle, DISPLAY_LETTER_WIDTH_EM } from './tokens';
 import { getLongestWordLength } from './word-length';
 
 /** Every layout has room for a word of this length, so most text needs no measurement. */
-const MAX_UNMEASURED_WORD_LENGTH = 12;
+const MAX_UNMEASURED_WORD_LENGTH = 10;
 
-/** A word that needs a smaller size, such as a URL, is split instead. */
+/** A longer word, such as a URL, is split instead. */
+const MAX_FITTED_WORD_LENGTH = 24;
 const MIN_FONT_SIZE = 13;
 
 export interface FittedTextProps extends TextProps {
@@ -21,7 +22,8 @@ export interface FittedTextProps extends TextProps {
  */
 export function FittedText(props: FittedTextProps): ReactNode {
   const wordLength = getLongestWordLength(props.children);
-  if (wordLength <= MAX_UNMEASURED_WORD_LENGTH) return <Text {...props} />;
+  if (wordLength <= MAX_UNMEASURED_WORD_LENGTH || wordLength > MAX_FITTED_WORD_LENGTH)
+    return <Text {...props} />;
   return <MeasuredText {...props} wordLength={wordLength} />;
 }
 

@@ -15,6 +15,7 @@ import {
   colors,
   Column,
   Content,
+  FittedText,
   Notice,
   Row,
   Section,
@@ -45,9 +46,9 @@ function VenueDetails({ venue }: { venue: Venue }): ReactNode {
     <ScreenScrollView>
       <Content width="narrow" gap="xl">
         <Column gap="sm">
-          <Text role="heading" aria-level={2} variant="display">
+          <FittedText role="heading" aria-level={2} variant="display">
             {venue.name}
-          </Text>
+          </FittedText>
           <Row gap="sm">
             <View>
               <MapPin aria-hidden size={18} color={colors.accentText} />
