@@ -1,6 +1,7 @@
 import { getMyBilling, listVideos, LIVE_SOCKET_PATH, reportCheckout } from '@combat/contract';
 import { HOUR_MS } from '@combat/domain';
 import type { Page } from '@playwright/test';
+import { sql } from 'kysely';
 
 import {
   expect,
@@ -90,17 +91,35 @@ test.describe('on an empty database', () => {
     await expect(getNotice(page, 'You own this pay-per-view')).toBeVisible();
   });
 
-  test('the paywall shows no result, also in the fighters’ records', async ({ page, server }) => {
+  test('a replay’s paywall gives no result away in a record, rank or link', async ({
+    page,
+    server,
+  }) => {
+    const { database } = server;
     const event = await createEventWithCard(server);
     const [bout] = event.bouts;
+    await database
+      .updateTable('fighters')
+      .set({ weightClass: 'Lightweight', baseWins: 5, baseLosses: 2 })
+      .execute();
+    await sql`
+      with list as (
+        insert into ranking_lists (division_id, published_on)
+        select id, '2020-01-01' from divisions where name = 'Lightweight' returning id
+      )
+      insert into ranking_entries select id, ${bout.redFighterId}, 0 from list
+    `.execute(database);
     await postResult(server, bout.id, { winnerId: bout.redFighterId });
-    await server.database.updateTable('fighters').set({ weightClass: 'Lightweight' }).execute();
+    await database.updateTable('events').set({ status: 'completed' }).execute();
     await page.goto(`/events/${event.id}`);
-    await expect(page.getByRole('region', { name: 'Main card' })).toContainText(/1-0-0.*0-1-0/);
+    await expect(page.getByRole('link', { name: /C ·.*6-2-0.*5-3-0/ })).toBeVisible();
 
-    await getPpvButton(page).click();
+    await page.goto(`/paywall?eventId=${event.id}`);
 
-    await expect(page.getByRole('region', { name: 'On the card' })).toHaveText(/0-0-0.*0-0-0$/);
+    const card = page.getByRole('region', { name: 'On the card' });
+    await expect(card).toHaveText(/5-2-0.*5-2-0$/);
+    await expect(card).not.toContainText('C ·');
+    await expect(card.getByRole('link')).toHaveCount(0);
   });
 
   test('each outcome of a purchase has its own message', async ({ page, context, server }) => {

@@ -1,18 +1,19 @@
 import type { Bout, FighterSummary } from '@combat/contract';
 import { formatMatchup } from '@combat/domain';
 import { type ComponentType, memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, colors, Divider, Row, space, Text, Touchable } from '../../ui';
 import { BoutCorner } from './bout-corner';
 import { BoutCaption, BoutResultText } from './bout-texts';
 import { useCornerLayout } from './corner-layout';
+import type { DisplayedBout } from './remove-bout-result';
 
 /** Rendered under the result. It must be defined at module level, or every row re-renders. */
 export type BoutFooter = ComponentType<{ bout: Bout }>;
 
 interface BoutRowProps {
-  bout: Bout;
+  bout: DisplayedBout;
   isNext?: boolean;
   Footer?: BoutFooter;
 }
@@ -30,7 +31,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
       gap="sm"
       style={[styles.card, bout.status === 'live' && styles.liveCard]}
     >
-      <Touchable href={`/events/${bout.eventId}/compare/${bout.id}`} style={styles.matchup}>
+      <ComparisonLink bout={bout}>
         <BoutCaption bout={bout} isNext={isNext} />
         <Row gap="xs" wrap={layout.isStacked} justify="center">
           <BoutCorner
@@ -49,13 +50,29 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
             layout={layout}
           />
         </Row>
-      </Touchable>
+      </ComparisonLink>
       {bout.status === 'completed' && <Divider />}
       <BoutResultText bout={bout} />
       {Footer && <Footer bout={bout} />}
     </Card>
   );
 });
+
+/** The comparison screen would show a result that was removed from the row. */
+function ComparisonLink({
+  bout,
+  children,
+}: {
+  bout: DisplayedBout;
+  children: ReactNode;
+}): ReactNode {
+  if (bout.isResultRemoved) return <View style={styles.matchup}>{children}</View>;
+  return (
+    <Touchable href={`/events/${bout.eventId}/compare/${bout.id}`} style={styles.matchup}>
+      {children}
+    </Touchable>
+  );
+}
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },

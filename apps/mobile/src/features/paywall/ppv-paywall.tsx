@@ -68,7 +68,7 @@ function PpvOffer({ event, productId }: { event: FightEvent; productId: string }
           <Section title="On the card">
             {bouts.map((bout) => (
               // Someone who buys the replay has not seen it yet.
-              <BoutRow key={bout.id} bout={removeBoutResult(bout, event.discipline)} />
+              <BoutRow key={bout.id} bout={removeBoutResult(bout, event)} />
             ))}
           </Section>
         )

@@ -1,4 +1,4 @@
-import type { Bout, VideoDetails } from '@combat/contract';
+import type { Bout, FightEvent, VideoDetails } from '@combat/contract';
 import { hasPassed } from '@combat/domain';
 
 import { removeBoutResult } from '../../components/fight-card';
@@ -41,11 +41,11 @@ export function getBoutProgress(
 export function rewindBout(
   bout: Bout,
   progress: BoutProgress | undefined,
-  discipline: VideoDetails['discipline'],
+  event: FightEvent,
 ): Masked<Bout> {
   if (progress === undefined || progress === 'completed' || progress === bout.status) return bout;
   return {
-    ...removeBoutResult(bout, discipline),
+    ...removeBoutResult(bout, event),
     status: progress,
     startedAt: progress === 'live' ? bout.startedAt : null,
     endedAt: null,

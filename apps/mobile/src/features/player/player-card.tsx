@@ -38,8 +38,8 @@ export function PlayerCard({ video }: { video: VideoDetails }): ReactNode {
   if (!event) return null;
   const bouts = event.bouts.map((bout, index) =>
     bout.id === boutId && bout.result && !hasEnded && !isRevealed
-      ? { ...rewindBout(bout, 'live', event.discipline), status: bout.status, isHidden: true }
-      : rewindBout(bout, progressByIndex?.[index], event.discipline),
+      ? { ...rewindBout(bout, 'live', event), status: bout.status, isHidden: true }
+      : rewindBout(bout, progressByIndex?.[index], event),
   );
   return (
     <ChaptersContext value={video.chapters}>
