@@ -6,6 +6,8 @@ import { createArticle } from '../support/factories/content';
 import { createEventWithCard } from '../support/factories/events';
 import { readSignInCode } from '../support/sign-in-code';
 
+const COVER_FILE = { name: 'cover.png', mimeType: 'image/png', buffer: Buffer.from('image') };
+
 test.use({ hasDemoData: false });
 
 async function writeArticle(page: Page) {
@@ -43,6 +45,20 @@ test('an editor whose session ends signs in again and saves the same form', asyn
   expect(await server.database.selectFrom('articles').select('body').execute()).toEqual([
     { body: 'An hour of work' },
   ]);
+});
+
+test('an upload after the session has ended asks the editor to sign in again', async ({
+  page,
+  server,
+}) => {
+  await signInToConsole(page, server, 'editor');
+  await writeArticle(page);
+  await expect(page.getByRole('button', { name: 'Refresh' })).toBeVisible();
+  await server.advanceTime(HOUR_MS + MINUTE_MS);
+
+  await page.getByLabel('Upload cover image').setInputFiles(COVER_FILE);
+
+  await expect(page.getByRole('dialog', { name: 'Sign in again' })).toBeVisible();
 });
 
 test('a form shows that its second save failed, and still warns of unsaved changes', async ({
@@ -92,13 +108,11 @@ test('a form cannot be saved during an upload, and states why a proxy refused th
   const uploadRoutes: Route[] = [];
   await page.route('/v1/admin/images', (route) => uploadRoutes.push(route));
 
-  await page
-    .getByLabel('Upload cover image')
-    .setInputFiles({ name: 'cover.png', mimeType: 'image/png', buffer: Buffer.from('image') });
+  await page.getByLabel('Upload cover image').setInputFiles(COVER_FILE);
   await expect.poll(() => uploadRoutes.length).toBe(1);
   await expect(saveButton).toBeDisabled();
   await uploadRoutes[0]!.fulfill({ status: 413, body: '<html>' });
 
-  await expect(page.getByRole('alert')).toHaveText('The file is too large.');
+  await expect(page.getByRole('alert')).toHaveText('This is too large to send.');
   await expect(saveButton).toBeEnabled();
 });

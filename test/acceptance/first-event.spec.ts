@@ -94,7 +94,7 @@ test('from an empty database, staff run a first event in the console while a fan
         await expect(priceField).toHaveValue('5000');
       }
       await priceField.fill('49.50');
-      await staffPage.getByRole('spinbutton', { name: 'Capacity' }).fill('100');
+      await staffPage.getByRole('textbox', { name: 'Capacity' }).fill('100');
       await pressButton(staffPage, 'Save');
       await expect(
         staffPage.getByRole('row', { name: `${EVENT_NAME} Floor €49.50` }),

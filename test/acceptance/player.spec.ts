@@ -144,7 +144,7 @@ test('an editor moves the boundaries of a fight in the console', async ({ page, 
   await signInToConsole(page, server, 'editor');
   await page.goto(`/admin/#/videos/${fight.id}`);
 
-  await page.getByRole('spinbutton', { name: 'Move the start' }).fill('-60');
+  await page.getByRole('textbox', { name: 'Move the start' }).fill('-60');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect

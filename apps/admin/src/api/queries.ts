@@ -47,7 +47,7 @@ export function useApiQuery<E extends Endpoint>(
     'enabled' | 'refetchInterval' | 'placeholderData'
   >,
 ): UseQueryResult<EndpointResponse<E>> {
-  const callEndpoint = useEndpointCall(endpoint);
+  const callEndpoint = useSessionGuard((input: EndpointInput<E>) => api.call(endpoint, input));
   return useQuery({
     ...options,
     queryKey: [endpoint.method, endpoint.path, input],
@@ -60,7 +60,9 @@ export function useApiMutation<E extends Endpoint>(
   endpoint: E,
   successMessage?: string,
 ): UseMutationResult<EndpointResponse<E>, Error, EndpointInput<E>> {
-  return useNotifyingMutation(useEndpointCall(endpoint), async () => {
+  const callEndpoint = (input: EndpointInput<E>): Promise<EndpointResponse<E>> =>
+    api.call(endpoint, input);
+  return useNotifyingMutation(callEndpoint, async () => {
     await queryClient.invalidateQueries();
     return successMessage;
   });
@@ -74,7 +76,7 @@ export function useNotifyingMutation<Input, Output>(
 ): UseMutationResult<Output, Error, Input> {
   const notify = useNotify();
   return useMutation({
-    mutationFn,
+    mutationFn: useSessionGuard(mutationFn),
     mutationKey,
     onError: (error) => notify(getErrorMessage(error), { type: 'error', multiLine: true }),
     async onSuccess(output) {
@@ -84,13 +86,13 @@ export function useNotifyingMutation<Input, Output>(
   });
 }
 
-/** Returns a function that calls `endpoint`, and signs out when the session has ended. */
-export function useEndpointCall<E extends Endpoint>(
-  endpoint: E,
-): (input: EndpointInput<E>) => Promise<EndpointResponse<E>> {
+/** Returns a function that calls `sendRequest`, and signs out when the session has ended. */
+function useSessionGuard<Input, Output>(
+  sendRequest: (input: Input) => Promise<Output>,
+): (input: Input) => Promise<Output> {
   const signOutIfUnauthorized = useLogoutIfAccessDenied();
   return (input) =>
-    api.call(endpoint, input).catch(async (error: unknown) => {
+    sendRequest(input).catch(async (error: unknown) => {
       await signOutIfUnauthorized(error);
       throw error;
     });

@@ -2,13 +2,17 @@ import { IconButton, type IconButtonProps } from '@mui/material';
 import { ArrowDown, ArrowUp, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-export function ItemAction({
-  label,
-  icon: Icon,
-  ...props
-}: IconButtonProps & { label: string; icon: LucideIcon }): ReactNode {
+import { ignoreRepeatedClicks } from './ignore-repeated-clicks';
+
+interface ItemActionProps extends IconButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onClick: () => void;
+}
+
+export function ItemAction({ label, icon: Icon, onClick, ...props }: ItemActionProps): ReactNode {
   return (
-    <IconButton aria-label={label} title={label} {...props}>
+    <IconButton aria-label={label} title={label} onClick={ignoreRepeatedClicks(onClick)} {...props}>
       <Icon size={18} />
     </IconButton>
   );

@@ -3,7 +3,8 @@ import { Box, Button, Card, Stack, Typography } from '@mui/material';
 import { Play } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { useEndpointCall, useNotifyingMutation } from '../api/queries';
+import { api } from '../api/client';
+import { useNotifyingMutation } from '../api/queries';
 import { HlsPlayer } from './hls-player';
 
 interface MediaPreviewProps {
@@ -14,8 +15,8 @@ interface MediaPreviewProps {
 
 /** Waits for a click, because each preview adds an audit entry. */
 export function MediaPreview({ endpoint, id, hasMedia }: MediaPreviewProps): ReactNode {
-  const preview = useNotifyingMutation(useEndpointCall(endpoint));
-  const startPreview = (): void => preview.mutate({ params: { id } });
+  const preview = useNotifyingMutation(() => api.call(endpoint, { params: { id } }));
+  const startPreview = (): void => preview.mutate(undefined);
   return (
     <Card sx={{ width: '100%' }}>
       {preview.data ? (

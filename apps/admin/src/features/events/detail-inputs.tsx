@@ -56,7 +56,7 @@ function StartInputs(): ReactNode {
           label="Date"
           type="date"
           isRequired
-          slotProps={{ inputLabel: { shrink: true } }}
+          slotProps={{ inputLabel: { shrink: true }, htmlInput: { max: '9999-12-31' } }}
           format={(startsAt: string | null) =>
             getDateOnlyStart({ startsAt, timeZone })?.split('T')[0] ?? ''
           }

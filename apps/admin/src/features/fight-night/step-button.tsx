@@ -1,8 +1,9 @@
 import type { Endpoint, EndpointInput } from '@combat/contract';
 import { Button, type ButtonProps } from '@mui/material';
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useApiMutation } from '../../api/queries';
+import { ignoreRepeatedClicks } from '../../components/ignore-repeated-clicks';
 
 interface StepButtonProps<E extends Endpoint> extends ButtonProps {
   endpoint: E;
@@ -16,11 +17,6 @@ export function StepButton<E extends Endpoint>({
   ...props
 }: StepButtonProps<E>): ReactNode {
   const step = useApiMutation(endpoint);
-
-  function runStep({ detail: clickCount }: MouseEvent): void {
-    // By the second click of a double click, the step's undo button is under the pointer.
-    if (clickCount <= 1) step.mutate(input);
-  }
-
+  const runStep = ignoreRepeatedClicks(() => step.mutate(input));
   return <Button {...props} loading={step.isPending} onClick={runStep} />;
 }

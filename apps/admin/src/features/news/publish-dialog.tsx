@@ -1,5 +1,5 @@
 import { type AdminArticle, getAlertRecipientCount, publishArticle } from '@combat/contract/admin';
-import { formatCount } from '@combat/domain';
+import { formatCount, hasPassed } from '@combat/domain';
 import { Alert, Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
 import type { ReactNode } from 'react';
 import { BooleanInput, Form } from 'react-admin';
@@ -52,6 +52,11 @@ export function PublishDialog({ article, onClose }: PublishDialogProps): ReactNo
   );
 }
 
+/** The server publishes at once when `publishAt` has passed, as after a mistyped year. */
+function validateFutureTime(publishAt: string | null): string | undefined {
+  return publishAt && hasPassed(publishAt, Date.now()) ? 'This time has passed' : undefined;
+}
+
 function PublishInputs({
   article,
   isPending,
@@ -64,7 +69,11 @@ function PublishInputs({
   return (
     <>
       <DialogContent sx={{ pt: 0 }}>
-        <ZonedTimeInput source="publishAt" label="Publish at (empty for now)" />
+        <ZonedTimeInput
+          source="publishAt"
+          label="Publish at (empty for now)"
+          validate={validateFutureTime}
+        />
         <BooleanInput
           source="isAlertRequested"
           label="Send a breaking news alert"

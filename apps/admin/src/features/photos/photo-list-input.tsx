@@ -1,3 +1,4 @@
+import { ApiError } from '@combat/contract';
 import { getImageVariantUrl } from '@combat/domain';
 import { Box } from '@mui/material';
 import type { ReactNode } from 'react';
@@ -31,6 +32,7 @@ export function PhotoListInput({ source, hasCaptions }: PhotoListInputProps): Re
           { shouldDirty: true },
         );
       } catch (error) {
+        if (error instanceof ApiError && error.status === 401) throw error;
         failures.push(`${file.name} was not added. ${getErrorMessage(error as Error)}`);
       }
     }

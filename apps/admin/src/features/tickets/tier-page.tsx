@@ -1,12 +1,13 @@
 import { type AdminTicketTier, ticketTierResource } from '@combat/contract/admin';
 import { formatMinorAmount } from '@combat/domain';
 import { Armchair } from 'lucide-react';
-import { NumberField, NumberInput, ReferenceField, required, TextInput } from 'react-admin';
+import { NumberField, ReferenceField, required, TextInput } from 'react-admin';
 
 import { EventPicker } from '../../components/event-picker';
 import { InputRow } from '../../components/input-row';
 import { ListColumn } from '../../components/list-column';
 import { createResourcePage } from '../../components/resource-page';
+import { StrictNumberInput } from '../../components/strict-number-input';
 import { TimeField } from '../../components/time-field';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { PriceInputs } from './price-inputs';
@@ -43,7 +44,7 @@ export const tierPage = createResourcePage({
       <TextInput source="name" validate={required()} />
       <PriceInputs />
       <InputRow>
-        <NumberInput source="capacity" validate={required()} />
+        <StrictNumberInput kind="integer" source="capacity" isRequired />
         <ZonedTimeInput source="onSaleAt" label="On sale from" validate={required()} />
       </InputRow>
     </>

@@ -1,12 +1,13 @@
 import { venueResource } from '@combat/contract/admin';
 import { MapPin } from 'lucide-react';
-import { NumberField, NumberInput, required, TextInput } from 'react-admin';
+import { NumberField, required, TextInput } from 'react-admin';
 
 import { LATEST_EVENT_FIRST } from '../../components/event-picker';
 import { InputRow } from '../../components/input-row';
 import { ListColumn } from '../../components/list-column';
 import { RecordArrayPicker } from '../../components/record-picker';
 import { createResourcePage } from '../../components/resource-page';
+import { StrictNumberInput } from '../../components/strict-number-input';
 
 export const venuePage = createResourcePage({
   resource: venueResource,
@@ -42,12 +43,13 @@ export const venuePage = createResourcePage({
         />
       </InputRow>
       <InputRow>
-        <NumberInput
+        <StrictNumberInput
+          kind="decimal"
           source="lat"
           label="Latitude"
           helperText="Leave both empty to use the postcode or city"
         />
-        <NumberInput source="lng" label="Longitude" />
+        <StrictNumberInput kind="decimal" source="lng" label="Longitude" />
       </InputRow>
       <RecordArrayPicker
         source="eventIds"

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import {
   BooleanInput,
   FormDataConsumer,
-  NumberInput,
   required,
   SelectInput,
   TextInput,
@@ -22,6 +21,7 @@ import { InputRow } from '../../components/input-row';
 import { MediaPicker } from '../../components/media-picker';
 import { MediaPreview } from '../../components/media-preview';
 import { PromotionPicker } from '../../components/promotion-picker';
+import { StrictNumberInput } from '../../components/strict-number-input';
 import { useStaffRole } from '../../components/use-staff-role';
 import { ZonedTimeInput } from '../../components/zoned-time-input';
 import { ACCESS_CHOICES, KIND_CHOICES } from './video-choices';
@@ -110,10 +110,11 @@ function BoutInput({ eventId }: { eventId: string }): ReactNode {
 
 function OffsetInput(props: { source: string; label: string }): ReactNode {
   return (
-    <NumberInput
+    <StrictNumberInput
       {...props}
+      kind="integer"
       defaultValue={0}
-      validate={required()}
+      isRequired
       helperText="A negative number is earlier"
     />
   );
