@@ -18,7 +18,7 @@ import spoilerModeTime from './17-spoiler-mode-time';
 import leagueModeration from './18-league-moderation';
 import counters from './19-counters';
 import pushTotals from './20-push-totals';
-import leagueOwners from './21-league-owners';
+import lookupIndexes from './21-lookup-indexes';
 
 /** SQL by migration name, applied in name order. A released migration is never edited. */
 export const MIGRATIONS: Record<string, string> = {
@@ -42,5 +42,5 @@ export const MIGRATIONS: Record<string, string> = {
   '18-league-moderation': leagueModeration,
   '19-counters': counters,
   '20-push-totals': pushTotals,
-  '21-league-owners': leagueOwners,
+  '21-lookup-indexes': lookupIndexes,
 };

@@ -2,6 +2,7 @@ import * as api from '@combat/contract';
 import * as adminApi from '@combat/contract/admin';
 import { MAX_LEAGUE_MEMBERS, MAX_LEAGUES_PER_USER } from '@combat/domain';
 import { range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { createEventWithCard, postResult } from '../../../../../test/support/factories/events';
@@ -191,4 +192,18 @@ test('repeated wrong codes are rate limited', async () => {
   expect(await listErrorCodes(range(31).map(() => joinLeague(fan, '00000000')))).toContain(
     'rate_limited',
   );
+});
+
+test('a staff search stops counting at 200 matches', async () => {
+  const rows = range(201).map((index) => ({ name: 'Office pool', inviteCode: `POOL${index}` }));
+  await server.database.insertInto('leagues').values(rows).execute();
+  const editor = await server.createUser({ staffRole: 'editor' });
+  await sql`
+    insert into league_members (league_id, user_id)
+    select id, ${editor.id} from leagues where name = 'Office pool'
+  `.execute(server.database);
+
+  const { total } = await editor.call(adminApi.listLeagues, { query: { q: 'office' } });
+
+  expect(total).toBe(200);
 });

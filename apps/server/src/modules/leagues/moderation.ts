@@ -14,8 +14,9 @@ type LeagueVersion = Pick<AdminLeague, 'id' | 'rowVersion'>;
 
 export function listLeagues(
   database: Database,
-  { q: text = '', ...query }: AdminListQuery,
+  query: AdminListQuery,
 ): Promise<{ items: AdminLeague[]; total: number }> {
+  const text = query.q ?? '';
   const ownerName = sql<string>`(select ${PLAYER_NAME} from users where users.id = ${OWNER_ID})`;
   const selection = database
     .selectFrom('leagues')
