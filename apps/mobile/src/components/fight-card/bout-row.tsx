@@ -3,6 +3,7 @@ import { formatMatchup } from '@combat/domain';
 import { type ComponentType, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Masked } from '../../queries/spoilers';
 import { Card, colors, Divider, Row, space, Text, Touchable } from '../../ui';
 import { BoutCorner } from './bout-corner';
 import { BoutCaption, BoutResultText } from './bout-texts';
@@ -13,7 +14,7 @@ import type { DisplayedBout } from './remove-bout-result';
 export type BoutFooter = ComponentType<{ bout: Bout }>;
 
 interface BoutRowProps {
-  bout: DisplayedBout;
+  bout: Masked<DisplayedBout>;
   isNext?: boolean;
   Footer?: BoutFooter;
 }
@@ -51,7 +52,7 @@ export const BoutRow = memo(function BoutRow({ bout, isNext, Footer }: BoutRowPr
           />
         </Row>
       </ComparisonLink>
-      {bout.status === 'completed' && <Divider />}
+      {bout.status === 'completed' && (result !== null || bout.isHidden) && <Divider />}
       <BoutResultText bout={bout} />
       {Footer && <Footer bout={bout} />}
     </Card>
